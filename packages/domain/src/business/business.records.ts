@@ -1,0 +1,42 @@
+import type { Instant } from '../calendar/shopDay.ts';
+
+export interface BusinessDetails {
+  name: string;
+  taxId: string;
+  taxOffice: string;
+  address: string;
+  district: string;
+  /** The province. */
+  city: string;
+  phone: string | null;
+  invoicePrefix: string;
+}
+
+export interface BusinessSettings {
+  /** The largest outgoing entry that a technician may add; null for no limit. */
+  expenseLimit: number | null;
+  /** The initial state of every "KDV dahil" switch. */
+  pricesIncludeVat: boolean;
+}
+
+export interface Business extends BusinessDetails, BusinessSettings {
+  id: string;
+  trialStart: Instant;
+  /** The end of the paid period. Only the server writes it. */
+  subscriptionEnd: Instant | null;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export const ROLES = ['owner', 'technician'] as const;
+export type Role = (typeof ROLES)[number];
+
+export interface Member {
+  id: string;
+  /** Null once the user has deleted their account; the name stays for the history. */
+  userId: string | null;
+  role: Role;
+  name: string;
+  active: boolean;
+  updatedAt: Instant;
+}

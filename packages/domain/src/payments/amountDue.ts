@@ -1,0 +1,9 @@
+/** Returns what is still unpaid on a sale or work order; 0 when it is overpaid. */
+export function getAmountDue(document: { total: number; paid: number }): number {
+  return Math.max(document.total - document.paid, 0);
+}
+
+/** Returns what was paid above the total of a sale or work order. */
+export function getOverpaidAmount(document: { total: number; paid: number }): number {
+  return Math.max(document.paid - document.total, 0);
+}

@@ -1,0 +1,98 @@
+import { assertCanVoidEntry } from '../business/technicianLimits.ts';
+import { reverseCashMove } from '../cash/cashPosting.ts';
+import { DomainError } from '../errors.ts';
+import { raiseFlag } from '../flags/raiseFlag.ts';
+import { reverseLedgerEntry } from '../ledger/ledgerPosting.ts';
+import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
+import { getPayMethod } from '../sales/payMethod.ts';
+import { requireRecord } from '../store/recordStore.ts';
+import { isOpenStatus } from '../workOrders/workOrderStatus.ts';
+import type { Payment, PaymentInput } from './payment.records.ts';
+import { getReceivedAmount, postPayment } from './paymentPosting.ts';
+
+export interface CustomerPaymentInput extends PaymentInput {
+  customerId: string;
+  workOrderId?: string | null;
+  note?: string | null;
+}
+
+/** The money has changed hands, so a missing or closed order raises a flag and rejects nothing. */
+async function postCustomerPayment(
+  context: MutationContext,
+  input: CustomerPaymentInput & Pick<Payment, 'kind'>,
+): Promise<void> {
+  const { store } = context;
+  const workOrder = input.workOrderId
+    ? await store.get('workOrders', input.workOrderId)
+    : undefined;
+  if (workOrder && workOrder.customerId !== input.customerId) {
+    throw new DomainError(
+      'invalid_input',
+      `workOrderId ${workOrder.id} does not belong to customerId ${input.customerId}`,
+    );
+  }
+  await postPayment(context, { ...input, workOrderId: workOrder?.id });
+
+  if (!workOrder) {
+    if (input.workOrderId) await raiseFlag(context, 'payment_without_order', input.customerId);
+    return;
+  }
+  const paid = workOrder.paid + getReceivedAmount(input);
+  store.put('workOrders', { ...workOrder, paid });
+  if (paid < 0) await raiseFlag(context, 'excess_refund', workOrder.id);
+  if (input.kind === 'payment' && !isOpenStatus(workOrder.status)) {
+    await raiseFlag(context, 'payment_on_closed_order', workOrder.id);
+  }
+}
+
+function recordPayment(context: MutationContext, input: CustomerPaymentInput): Promise<void> {
+  return postCustomerPayment(context, { ...input, kind: 'payment' });
+}
+
+function recordRefund(context: MutationContext, input: CustomerPaymentInput): Promise<void> {
+  return postCustomerPayment(context, { ...input, kind: 'refund' });
+}
+
+async function subtractFromDocument(context: MutationContext, payment: Payment): Promise<void> {
+  const { store } = context;
+  if (payment.workOrderId) {
+    const workOrder = await requireRecord(store, 'workOrders', payment.workOrderId);
+    const paid = workOrder.paid - getReceivedAmount(payment);
+    store.put('workOrders', { ...workOrder, paid });
+    if (paid < 0) await raiseFlag(context, 'excess_refund', workOrder.id);
+  }
+  if (payment.saleId && payment.kind === 'payment') {
+    const sale = await requireRecord(store, 'sales', payment.saleId);
+    const salePayments = await store.list('payments', 'saleId', sale.id);
+    const remainingPayments = salePayments.filter(
+      ({ kind, voidedAt }) => kind === 'payment' && voidedAt === null,
+    );
+    const payMethod = getPayMethod(sale.total, remainingPayments);
+    store.put('sales', { ...sale, paid: sale.paid - payment.amount, payMethod });
+  }
+}
+
+async function voidPayment(context: MutationContext, { id }: IdInput): Promise<void> {
+  const { store, occurredAt } = context;
+  const payment = await requireRecord(store, 'payments', id);
+  if (payment.voidedAt) return;
+  assertCanVoidEntry(context, payment);
+  if (!payment.customerId) {
+    throw new DomainError('not_voidable', `payment ${id} has no customer to owe its amount`);
+  }
+
+  store.put('payments', { ...payment, voidedAt: occurredAt });
+  for (const move of await store.list('cashMoves', 'refId', id)) {
+    await reverseCashMove(context, move);
+  }
+  for (const entry of await store.list('ledgerEntries', 'refId', id)) {
+    await reverseLedgerEntry(context, entry);
+  }
+  await subtractFromDocument(context, payment);
+}
+
+export const paymentMutations = {
+  recordPayment: { permission: 'editRecords', handle: recordPayment },
+  recordRefund: { permission: 'editRecords', handle: recordRefund },
+  voidPayment: { permission: 'editRecords', handle: voidPayment },
+} as const;

@@ -1,0 +1,76 @@
+import { DomainError } from '../errors.ts';
+import { raiseFlag } from '../flags/raiseFlag.ts';
+import { postLedgerEntry } from '../ledger/ledgerPosting.ts';
+import { listDocumentLines, moveLineStock } from '../lines/documentLines.ts';
+import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
+import { requireRecord } from '../store/recordStore.ts';
+import type { WorkOrder } from './workOrder.records.ts';
+import { putWorkOrderWithEvent } from './workOrderEvents.ts';
+import { assertOpenWorkOrder } from './workOrderGuards.ts';
+import { canChangeStatus, type OpenStatus, type WorkOrderStatus } from './workOrderStatus.ts';
+
+export interface DeliveryInput {
+  id: string;
+  /** The total that the person saw when handing the device over. */
+  expectedTotal: number;
+  /** Whether the person agreed to leave the unpaid amount on the customer's account. */
+  shouldPostRemainder: boolean;
+}
+
+function changeStatus(
+  context: MutationContext,
+  workOrder: WorkOrder,
+  status: WorkOrderStatus,
+): void {
+  assertOpenWorkOrder(workOrder);
+  if (!canChangeStatus(workOrder.status, status)) {
+    throw new DomainError(
+      'invalid_status_change',
+      `status cannot change from ${workOrder.status} to ${status}`,
+    );
+  }
+  const changedWorkOrder = { ...workOrder, status, statusChangedAt: context.occurredAt };
+  putWorkOrderWithEvent(context, changedWorkOrder, 'status_changed');
+}
+
+async function setWorkOrderStatus(
+  context: MutationContext,
+  { id, status }: { id: string; status: OpenStatus },
+): Promise<void> {
+  const workOrder = await requireRecord(context.store, 'workOrders', id);
+  if (workOrder.status !== status) changeStatus(context, workOrder, status);
+}
+
+async function deliverWorkOrder(context: MutationContext, input: DeliveryInput): Promise<void> {
+  const { store, occurredAt } = context;
+  const workOrder = await requireRecord(store, 'workOrders', input.id);
+  const { id, customerId, total, paid } = workOrder;
+  if (workOrder.status === 'delivered') return;
+
+  changeStatus(context, workOrder, 'delivered');
+  if (!input.shouldPostRemainder && paid < Math.min(input.expectedTotal, total)) {
+    throw new DomainError('payment_required', `paid ${paid} is less than the total ${total}`);
+  }
+  for (const line of await listDocumentLines(store, id)) {
+    store.put('lines', { ...line, postedAt: occurredAt });
+  }
+  await postLedgerEntry(context, { customerId, amount: total, refType: 'work_order', refId: id });
+  if (total !== input.expectedTotal) await raiseFlag(context, 'total_changed', id);
+}
+
+/** A deposit stays on the account as an advance, unless a `recordRefund` accompanies this. */
+async function cancelWorkOrder(context: MutationContext, { id }: IdInput): Promise<void> {
+  const workOrder = await requireRecord(context.store, 'workOrders', id);
+  if (workOrder.status === 'cancelled') return;
+
+  changeStatus(context, workOrder, 'cancelled');
+  for (const line of await listDocumentLines(context.store, id)) {
+    await moveLineStock(context, line, { delta: line.qty, reason: 'work_order', refId: id });
+  }
+}
+
+export const workOrderStatusMutations = {
+  setWorkOrderStatus: { permission: 'editRecords', handle: setWorkOrderStatus },
+  deliverWorkOrder: { permission: 'editRecords', handle: deliverWorkOrder },
+  cancelWorkOrder: { permission: 'editRecords', handle: cancelWorkOrder },
+} as const;
