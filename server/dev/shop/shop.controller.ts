@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { Body, Controller, Post } from '@nestjs/common';
+import { z } from 'zod';
+import { Access } from '../../src/auth/access.decorator.js';
+import { ShopSeeder, type SeededShop } from './shopSeeder.js';
+
+const shopRequestSchema = z.object({
+  hasDemoData: z.boolean().default(false),
+  trialAgeDays: z.number().optional(),
+});
+
+/** Gives each test a shop of its own, with a signed-in owner and technician. */
+@Controller('dev/shops')
+export class DevShopController {
+  constructor(private readonly seeder: ShopSeeder) {}
+
+  @Post()
+  @Access('public')
+  createShop(
+    @Body({ schema: shopRequestSchema }) body: z.infer<typeof shopRequestSchema>,
+  ): Promise<SeededShop> {
+    const domain = `${randomUUID().slice(0, 8)}.test`;
+    return this.seeder.seedShop({
+      ...body,
+      ownerEmail: `usta@${domain}`,
+      technicianEmail: `kalfa@${domain}`,
+    });
+  }
+}

@@ -1,0 +1,33 @@
+import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Pool } from 'pg';
+import { CONFIG, type Config } from '../config/config.js';
+
+/** The pool or a transaction on it. */
+export type Executor = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+@Injectable()
+export class Database implements OnApplicationShutdown {
+  readonly orm: NodePgDatabase;
+  private readonly pool: Pool;
+  private readonly logger = new Logger(Database.name);
+
+  constructor(@Inject(CONFIG) config: Config) {
+    this.pool = new Pool({
+      connectionString: config.DATABASE_URL,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
+    // An `error` event with no listener would end the process when PostgreSQL drops a connection.
+    const logLostConnection = (error: Error): void => this.logger.warn(error.message);
+    this.pool.on('error', logLostConnection);
+    this.pool.on('connect', (client) => client.on('error', logLostConnection));
+    this.orm = drizzle({ client: this.pool, casing: 'snake_case' });
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+}

@@ -1,0 +1,12 @@
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant } from '../database/columns.js';
+
+export const rateLimits = pgTable(
+  'rate_limits',
+  {
+    keyHash: text().primaryKey(),
+    requestCount: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);

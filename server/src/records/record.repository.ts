@@ -1,0 +1,99 @@
+import type {
+  LookupKey,
+  RecordByTable,
+  RecordChanges,
+  RecordReader,
+  TableName,
+} from '@tezgah/domain';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Executor } from '../database/database.js';
+import { requireRow } from '../database/requireRow.js';
+import { getRecordFields, RECORD_TABLES, TABLE_NAMES } from './recordTables.js';
+
+const ISO_INSTANT_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+
+function formatSelectedField(column: PgColumn): string {
+  const columnName = `"${toSnakeCase(column.name)}"`;
+  const expression = column.getSQLType().startsWith('timestamp')
+    ? `to_char(${columnName} at time zone 'UTC', ${ISO_INSTANT_FORMAT})`
+    : columnName;
+  return `${expression} as "${column.name}"`;
+}
+
+/**
+ * Reads and writes the synced records of one business. Rows cross the connection as JSON in the
+ * domain's shape, so that any number of rows and tables takes one statement.
+ */
+export class RecordRepository implements RecordReader {
+  constructor(
+    private readonly executor: Executor,
+    private readonly businessId: string,
+  ) {}
+
+  async get<Table extends TableName>(
+    table: Table,
+    id: string,
+  ): Promise<RecordByTable[Table] | undefined> {
+    const [record] = await this.findRecords(table, eq(RECORD_TABLES[table].id, id));
+    return record;
+  }
+
+  list<Table extends TableName>(
+    table: Table,
+    key: LookupKey<Table>,
+    value: string,
+  ): Promise<RecordByTable[Table][]> {
+    return this.findRecords(table, sql`${sql.identifier(toSnakeCase(key))} = ${value}`);
+  }
+
+  /** Returns the records of every table with a version in `(afterVersion, lastVersion]`. */
+  async listChanges(afterVersion: number, lastVersion: number): Promise<Required<RecordChanges>> {
+    const condition = sql`version > ${afterVersion} and version <= ${lastVersion}`;
+    const selections = TABLE_NAMES.map(
+      (table) => sql`${this.selectAsJson(table, condition)} as ${sql.identifier(table)}`,
+    );
+    const { rows } = await this.executor.execute<Required<RecordChanges>>(
+      sql`select ${sql.join(selections, sql`, `)}`,
+    );
+    return requireRow(rows);
+  }
+
+  async upsertRows(tableName: TableName, rows: { id: string; version: number }[]): Promise<void> {
+    const table: PgTable = RECORD_TABLES[tableName];
+    const { businessId, id } = RECORD_TABLES[tableName];
+    const columns = Object.values(getTableColumns(table));
+    const definitions = columns.map((column) => `"${column.name}" ${column.getSQLType()}`);
+    const json = JSON.stringify(rows.map((row) => ({ ...row, businessId: this.businessId })));
+    await this.executor
+      .insert(table)
+      .select(sql`select * from json_to_recordset(${json}) as (${sql.raw(definitions.join(', '))})`)
+      .onConflictDoUpdate({
+        target: [businessId, id],
+        set: Object.fromEntries(
+          columns.map(({ name }) => [name, sql.raw(`excluded."${toSnakeCase(name)}"`)]),
+        ),
+      });
+  }
+
+  private async findRecords<Table extends TableName>(
+    table: Table,
+    condition: SQL,
+  ): Promise<RecordByTable[Table][]> {
+    const { rows } = await this.executor.execute<{ records: RecordByTable[Table][] }>(
+      sql`select ${this.selectAsJson(table, condition)} as records`,
+    );
+    return requireRow(rows).records;
+  }
+
+  private selectAsJson(table: TableName, condition: SQL): SQL {
+    const fields = sql.raw(getRecordFields(table).map(formatSelectedField).join(', '));
+    return sql`(
+      select coalesce(json_agg(record), '[]') from (
+        select ${fields} from ${RECORD_TABLES[table]}
+        where business_id = ${this.businessId} and ${condition}
+      ) as record
+    )`;
+  }
+}

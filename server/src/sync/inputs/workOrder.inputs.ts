@@ -1,0 +1,35 @@
+import { OPEN_STATUSES } from '@tezgah/domain';
+import { z } from 'zod';
+import { amountSchema, daySchema, idSchema, noteSchema } from '../../http/fields.dto.js';
+import { discountInput, idInput, lineInput } from './common.inputs.js';
+
+const workOrderInput = idInput.extend({
+  fault: noteSchema.min(1),
+  accessories: noteSchema.optional(),
+  estimate: amountSchema.nullish(),
+  dueDate: daySchema.nullish(),
+});
+
+export const workOrderInputs = {
+  createWorkOrder: workOrderInput.extend({
+    customerId: idSchema,
+    deviceId: idSchema,
+    assignedMemberId: idSchema.nullish(),
+  }),
+  updateWorkOrder: workOrderInput.partial({ fault: true }),
+  assignWorkOrder: idInput.extend({ assignedMemberId: idSchema.nullable() }),
+  addWorkOrderNote: idInput.extend({ workOrderId: idSchema, text: noteSchema.min(1) }),
+  setWorkOrderStatus: idInput.extend({ status: z.enum(OPEN_STATUSES) }),
+  deliverWorkOrder: idInput.extend({
+    expectedTotal: amountSchema,
+    shouldPostRemainder: z.boolean(),
+  }),
+  cancelWorkOrder: idInput,
+  addWorkOrderLine: lineInput.extend({ workOrderId: idSchema }),
+  updateWorkOrderLine: lineInput
+    .omit({ kind: true, stockItemId: true })
+    .partial()
+    .extend(idInput.shape),
+  removeWorkOrderLine: idInput,
+  setWorkOrderDiscount: idInput.extend({ discount: discountInput.nullable() }),
+};

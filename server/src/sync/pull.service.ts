@@ -1,0 +1,33 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database.js';
+import { readCounters } from '../records/counter.repository.js';
+import { RecordRepository } from '../records/record.repository.js';
+import type { PullQueryDto, PullResponseDto } from './sync.dto.js';
+
+/** Each row has a version of its own, so a range of versions bounds the rows of a page. */
+const VERSIONS_PER_PAGE = 5000;
+
+@Injectable()
+export class PullService {
+  constructor(private readonly database: Database) {}
+
+  /** One snapshot serves the counter and the rows, so the last page misses no committed write. */
+  pullChanges(businessId: string, { since }: PullQueryDto): Promise<PullResponseDto> {
+    return this.database.orm.transaction(
+      async (transaction) => {
+        const { lastVersion } = await readCounters(transaction, businessId);
+        const sinceVersion = Number(since ?? 0);
+        const cursorVersion = Math.min(sinceVersion + VERSIONS_PER_PAGE, lastVersion);
+        const repository = new RecordRepository(transaction, businessId);
+        return {
+          cursor: String(cursorVersion),
+          hasMore: cursorVersion < lastVersion,
+          progress: cursorVersion / lastVersion,
+          changes: await repository.listChanges(sinceVersion, cursorVersion),
+          serverTime: new Date().toISOString(),
+        };
+      },
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+  }
+}

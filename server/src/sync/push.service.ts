@@ -1,0 +1,56 @@
+import { Injectable } from '@nestjs/common';
+import { applyMutation, DomainError, type Instant, type MutationEnvironment } from '@tezgah/domain';
+import { v7 as createId } from 'uuid';
+import type { Membership } from '../auth/user.repository.js';
+import { Database } from '../database/database.js';
+import { writeRecords } from '../records/writeRecords.js';
+import { parseMutation } from './mutation.dto.js';
+import { findMutationResults, insertMutationResults } from './mutationResult.repository.js';
+import type { MutationResultDto, PushEnvelopeDto, PushResponseDto } from './sync.dto.js';
+
+async function processMutation(
+  environment: MutationEnvironment,
+  unvalidatedMutation: { id: string },
+  now: Instant,
+): Promise<MutationResultDto> {
+  const { id } = unvalidatedMutation;
+  try {
+    const mutation = parseMutation(unvalidatedMutation);
+    const occurredAt = mutation.occurredAt < now ? mutation.occurredAt : now;
+    await applyMutation(environment, { ...mutation, occurredAt });
+    return { id, status: 200 };
+  } catch (error) {
+    if (!(error instanceof DomainError)) throw error;
+    return { id, status: error.status, error: { code: error.code, message: error.message } };
+  }
+}
+
+@Injectable()
+export class PushService {
+  constructor(private readonly database: Database) {}
+
+  /** Applies each mutation once: its result commits with its effects, and answers any resend. */
+  pushMutations(
+    { id: memberId, businessId }: Pick<Membership, 'id' | 'businessId'>,
+    { mutations }: PushEnvelopeDto,
+  ): Promise<PushResponseDto> {
+    return this.database.orm.transaction((transaction) =>
+      writeRecords(transaction, businessId, async (store) => {
+        const environment = { store, businessId, memberId, createId };
+        const now = new Date().toISOString();
+        const mutationIds = mutations.map(({ id }) => id);
+        const resultsById = await findMutationResults(transaction, businessId, mutationIds);
+        const newResults: MutationResultDto[] = [];
+
+        for (const mutation of mutations) {
+          if (resultsById.has(mutation.id)) continue;
+          const result = await processMutation(environment, mutation, now);
+          resultsById.set(result.id, result);
+          newResults.push(result);
+        }
+        await insertMutationResults(transaction, businessId, newResults);
+        return { results: mutationIds.flatMap((id) => resultsById.get(id) ?? []) };
+      }),
+    );
+  }
+}
