@@ -1,0 +1,40 @@
+import { TextInput } from 'react-native';
+import type { PlatformAdapters } from '../../src/platform/adapters';
+import { browserCamera } from './browserCamera';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles, browserPrinter } from './browserFiles';
+
+/** Replaces the device features that a browser lacks. */
+export function createBrowserStandIns(): Partial<PlatformAdapters> {
+  return {
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      deleteItem: async (key) => localStorage.removeItem(key),
+    },
+    links: {
+      openUrl: async (url) => alert(`A phone would open ${decodeURIComponent(url)}`),
+      openSettings: async () => alert('A phone would open its settings.'),
+    },
+    files: browserFiles,
+    printer: browserPrinter,
+    camera: browserCamera,
+    playHaptic: () => undefined,
+    subscribeToReconnection: (listener) => {
+      addEventListener('online', listener);
+      return () => removeEventListener('online', listener);
+    },
+    subscribeToBackButton,
+    DatePicker: BrowserDatePicker,
+    SheetTextInput: TextInput,
+  };
+}
+
+const backListeners: (() => void)[] = [];
+
+/** Escape stands in for Android's back button, which reaches only the newest listener. */
+function subscribeToBackButton(listener: () => void): () => void {
+  backListeners.push(listener);
+  onkeyup = ({ key }) => key === 'Escape' && backListeners.at(-1)?.();
+  return () => void backListeners.splice(backListeners.indexOf(listener), 1);
+}

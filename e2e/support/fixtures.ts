@@ -1,0 +1,101 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as baseTest, expect } from '@playwright/test';
+import { SESSION_KEY } from '../../src/api/sessionStore';
+import { setLanguage } from '../../src/i18n';
+
+export { expect };
+
+/** Chromium logs each refused or failed request, which offline flows cause on purpose. */
+const FAILED_REQUEST_MESSAGE = /^Failed to load resource/;
+
+export async function createServerShop(options = {}) {
+  const response = await fetch(`${process.env.TEST_SERVER_URL}/dev/shops`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify(options),
+  });
+  return response.json();
+}
+
+/** Waits until two screenshots in a row are equal, so that no transition is half done. */
+async function waitUntilStable(page) {
+  let previousImage = await page.screenshot();
+  await expect(async () => {
+    const [image, earlierImage] = [await page.screenshot(), previousImage];
+    previousImage = image;
+    expect(image.equals(earlierImage)).toBe(true);
+  }).toPass({ intervals: [150] });
+}
+
+/** Drives the app in one browser page, as one phone. */
+function createApp(page, projectName) {
+  const serverRequests = `**:${new URL(process.env.TEST_SERVER_URL).port}/**`;
+  const getVisible = (locator) => locator.filter({ visible: true }).last();
+  const app = {
+    page,
+    /** Opens the app signed out, or signed in as `session`. */
+    open: async (session?) => {
+      if (session) {
+        await page.addInitScript(
+          ([key, value]) => (localStorage[key] ??= value),
+          [SESSION_KEY, JSON.stringify(session)],
+        );
+      }
+      await page.goto(process.env.TEST_APP_URL);
+      await page
+        .getByRole(session?.account.membership ? 'tablist' : 'heading')
+        .first()
+        .waitFor({ timeout: 60_000 });
+    },
+    getText: (text) => getVisible(page.getByText(text, { exact: true })),
+    pressControl: (name, role = 'button') =>
+      getVisible(page.getByRole(role, { name, exact: true })).click(),
+    pressText: (text) => app.getText(text).click(),
+    enterText: (label, text) => getVisible(page.getByLabel(label, { exact: true })).fill(text),
+    disconnect: () => page.route(serverRequests, (route) => route.abort()),
+    reconnect: async () => {
+      await page.unroute(serverRequests);
+      await page.evaluate(() => dispatchEvent(new Event('online')));
+    },
+    checkAccessibility: async () => {
+      await waitUntilStable(page);
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+        // It asks for keyboard scrolling, which a phone does not have.
+        .disableRules(['scrollable-region-focusable'])
+        .analyze();
+      expect(
+        violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+      ).toEqual([]);
+    },
+    captureScreen: async (name) => {
+      await waitUntilStable(page);
+      await page.screenshot({
+        path: `screenshots/${projectName.replace('screenshots-', '')}/${name}.png`,
+      });
+    },
+  };
+  return app;
+}
+
+/** `app` is one phone, and `createPhone` gives further ones. A console error fails the test. */
+export const test = baseTest.extend({
+  createPhone: async ({ browser, locale }, provideFixture, testInfo) => {
+    await setLanguage(locale);
+    const errorMessages = [];
+    const pages = [];
+    await provideFixture(async () => {
+      const page = await (await browser.newContext()).newPage();
+      pages.push(page);
+      page.on('pageerror', (error) => errorMessages.push(error.message));
+      page.on('console', (message) => {
+        if (message.type() === 'error' && !FAILED_REQUEST_MESSAGE.test(message.text()))
+          errorMessages.push(message.text());
+      });
+      return createApp(page, testInfo.project.name);
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(errorMessages).toEqual([]);
+  },
+  app: async ({ createPhone }, provideFixture) => provideFixture(await createPhone()),
+});

@@ -1,0 +1,7 @@
+import { getApiUrl } from './src/config/apiUrl';
+import { createExpoAdapters } from './src/platform/expo/createExpoAdapters';
+import { registerApp } from './src/registerApp';
+
+const apiUrl = getApiUrl();
+
+registerApp({ apiUrl, platform: createExpoAdapters(apiUrl) });

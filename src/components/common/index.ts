@@ -1,0 +1,15 @@
+export { Badge, type BadgeProps } from './Badge';
+export { Button, type ButtonProps } from './Button';
+export { Card, CardHeader } from './Card';
+export { Chip, ChipRow } from './Chip';
+export { DividedList, Divider } from './Divider';
+export { Icon, type IconSource } from './Icon';
+export { IconButton } from './IconButton';
+export { Avatar, IconTile } from './IconTile';
+export { Logo } from './Logo';
+export { ProgressBar } from './ProgressBar';
+export { SectionTitle, type SectionTitleProps } from './SectionTitle';
+export { Column, Row } from './Stack';
+export { Text } from './Text';
+export { ReadOnlyContext, Touchable, type ActionProps } from './Touchable';
+export { ValueRow } from './ValueRow';

@@ -1,0 +1,10 @@
+export { Banner } from './Banner';
+export { DialogProvider, useConfirmation } from './Dialog';
+export { EmptyState, type EmptyStateProps } from './EmptyState';
+export { ErrorBoundary } from './ErrorBoundary';
+export { ErrorState } from './ErrorState';
+export { PermissionDenied } from './PermissionDenied';
+export { QueryContent, QueryFallback, type QueryResult } from './QueryContent';
+export { Skeleton } from './Skeleton';
+export { ToastProvider, useToast } from './Toast';
+export { useAction } from './useAction';

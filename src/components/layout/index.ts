@@ -1,0 +1,7 @@
+export { AccentGlow } from './AccentGlow';
+export { MenuSheet } from './MenuSheet';
+export { QueryScreen } from './QueryScreen';
+export { Screen, ScreenNoticeContext, type ScreenFrameProps } from './Screen';
+export { ScreenContent } from './ScreenContent';
+export { FooterAmount, ScreenFooter } from './ScreenFooter';
+export { InsideSheetContext, Sheet, type SheetProps } from './Sheet';

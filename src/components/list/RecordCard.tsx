@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import type { ColorName } from '../../theme';
+import { Badge, Card, Column, Row, Text, Touchable, type BadgeProps } from '../common';
+
+/** The texts of a card, as a `*.view.ts` file derives them. */
+export interface RecordCardView {
+  title: string;
+  amount?: string;
+  amountColor?: ColorName;
+  subtitle?: string;
+  metadata?: string;
+  metadataColor?: ColorName;
+  badge?: BadgeProps;
+}
+
+interface RecordCardProps extends RecordCardView {
+  /** An `IconTile` or an `Avatar`. */
+  leading?: ReactNode;
+  onPress: () => void;
+  /** Shown under the texts. */
+  children?: ReactNode;
+}
+
+/** A record in a list. */
+export function RecordCard({
+  leading,
+  title,
+  amount,
+  amountColor,
+  subtitle,
+  metadata,
+  metadataColor,
+  badge,
+  onPress,
+  children,
+}: RecordCardProps): ReactNode {
+  return (
+    <Touchable onPress={onPress}>
+      <Card gap="sm">
+        <Row gap="md">
+          {leading}
+          <Column isFlexible>
+            <Row>
+              <Text variant="rowTitle" numberOfLines={1} isFlexible>
+                {title}
+              </Text>
+              {amount ? (
+                <Text variant="rowTitle" color={amountColor} isNumeric>
+                  {amount}
+                </Text>
+              ) : null}
+            </Row>
+            {subtitle ? (
+              <Text color="textSecondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+            {metadata || badge ? (
+              <Row>
+                <Text variant="metadata" color={metadataColor} numberOfLines={1} isFlexible>
+                  {metadata}
+                </Text>
+                {badge && <Badge {...badge} />}
+              </Row>
+            ) : null}
+          </Column>
+        </Row>
+        {children}
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Instant } from '@tezgah/domain';
+import { getTableColumns } from 'drizzle-orm';
+import type { Executor } from '../database';
+import { RECORD_TABLES } from '../recordTables';
+import { syncStates } from '../tables/sync.tables';
+
+export type SyncState = Omit<typeof syncStates.$inferSelect, 'id' | 'schemaSignature'>;
+
+const SCHEMA_SIGNATURE = Object.entries(RECORD_TABLES)
+  .map(([name, table]) => `${name}(${Object.keys(getTableColumns(table)).join()})`)
+  .join();
+
+const INITIAL_STATE: SyncState = {
+  cursor: '',
+  syncedAt: null,
+  clockOffsetMs: 0,
+  clockFloor: new Date(0).toISOString(),
+};
+
+/** After an upgrade that adds a table or a column, the cursor restarts, to pull what was ignored. */
+export async function getSyncState(executor: Executor): Promise<SyncState> {
+  const [row] = await executor.select().from(syncStates);
+  if (!row) return INITIAL_STATE;
+  return row.schemaSignature === SCHEMA_SIGNATURE ? row : { ...row, cursor: INITIAL_STATE.cursor };
+}
+
+export async function putSyncState(executor: Executor, state: SyncState): Promise<void> {
+  const row = { ...state, id: 1, schemaSignature: SCHEMA_SIGNATURE };
+  await executor
+    .insert(syncStates)
+    .values(row)
+    .onConflictDoUpdate({ target: syncStates.id, set: row });
+}
+
+export async function putClockFloor(executor: Executor, clockFloor: Instant): Promise<void> {
+  await executor.update(syncStates).set({ clockFloor });
+}

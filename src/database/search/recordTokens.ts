@@ -1,0 +1,21 @@
+import type { RecordByTable, TableName } from '@tezgah/domain';
+import { getCodeTokens, getTextTokens } from './searchTerms';
+
+function getNumberTokens({ number }: { number: number | null }): string[] {
+  return number === null ? [] : [String(number)];
+}
+
+/** The searchable tables, each with the tokens by which its records are found. */
+export const TOKENIZERS: { [Table in TableName]?: (record: RecordByTable[Table]) => string[] } = {
+  customers: ({ name, phone }) => [...getTextTokens(name), ...getCodeTokens(phone)],
+  devices: ({ brand, model, serial }) => [
+    ...getTextTokens(`${brand} ${model} ${serial ?? ''}`),
+    ...getCodeTokens(serial ?? ''),
+  ],
+  workOrders: getNumberTokens,
+  stockItems: ({ name, barcode }) => [
+    ...getTextTokens(`${name} ${barcode ?? ''}`),
+    ...getCodeTokens(barcode ?? ''),
+  ],
+  sales: getNumberTokens,
+};

@@ -1,0 +1,23 @@
+import { PAY_METHODS } from '@tezgah/domain';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { authoredColumns } from './columns';
+
+export const sales = sqliteTable(
+  'sales',
+  {
+    ...authoredColumns,
+    number: integer(),
+    customerId: text(),
+    total: integer().notNull(),
+    payMethod: text({ enum: PAY_METHODS }).notNull(),
+    paid: integer().notNull(),
+    returnedTotal: integer().notNull(),
+  },
+  (table) => [index('sales_by_time').on(table.at), index('sales_by_customer').on(table.customerId)],
+);
+
+export const saleReturns = sqliteTable(
+  'sale_returns',
+  { ...authoredColumns, saleId: text().notNull(), total: integer().notNull(), refundId: text() },
+  (table) => [index('sale_returns_by_sale').on(table.saleId)],
+);

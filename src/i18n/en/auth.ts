@@ -1,0 +1,25 @@
+export const auth = {
+  tagline: 'Work orders, stock, accounts and cash. In your pocket, even offline.',
+  email: 'Email',
+  emailPlaceholder: 'name@example.com',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  sendCode: 'Email me a code',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  usePassword: 'Sign in with a password',
+  useCode: 'Forgot it? Sign in with a code',
+  trialNote: 'New here? Your email is enough: try it free for {{dayCount}} days.',
+  sessionExpired:
+    'Your session has ended. Unsent changes are kept, and are sent when you sign in with the same account.',
+  code: {
+    title: 'Enter the code',
+    label: 'Verification code',
+    sentTo: 'We sent a 6-digit code to {{email}}. It is valid for 10 minutes.',
+    incomplete: 'Enter all 6 digits of the code.',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{seconds}} s',
+    resent: 'A new code is on its way',
+  },
+};

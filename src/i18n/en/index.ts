@@ -1,0 +1,57 @@
+import type { tr } from '../tr';
+import { accounts } from './accounts';
+import { assistant } from './assistant';
+import { auth } from './auth';
+import { cash } from './cash';
+import { common } from './common';
+import { customers } from './customers';
+import { dashboard } from './dashboard';
+import { devices } from './devices';
+import { documents } from './documents';
+import { errors } from './errors';
+import { intake } from './intake';
+import { invoices } from './invoices';
+import { lines } from './lines';
+import { navigation } from './navigation';
+import { payments } from './payments';
+import { reports } from './reports';
+import { sales } from './sales';
+import { settings } from './settings';
+import { setup } from './setup';
+import { spreadsheets } from './spreadsheets';
+import { staff } from './staff';
+import { stock } from './stock';
+import { subscription } from './subscription';
+import { sync } from './sync';
+import { validation } from './validation';
+import { workOrders } from './workOrders';
+
+/** Has every key of the Turkish catalogue, or the type check fails. */
+export const en: typeof tr = {
+  accounts,
+  assistant,
+  auth,
+  cash,
+  common,
+  customers,
+  dashboard,
+  devices,
+  documents,
+  errors,
+  intake,
+  invoices,
+  lines,
+  navigation,
+  payments,
+  reports,
+  sales,
+  settings,
+  setup,
+  spreadsheets,
+  staff,
+  stock,
+  subscription,
+  sync,
+  validation,
+  workOrders,
+};

@@ -1,0 +1,44 @@
+import type { DecimalSeparator } from '@tezgah/domain';
+import { getLanguage } from '..';
+
+const MINUS_SIGN = '−';
+
+export function getDecimalSeparator(): DecimalSeparator {
+  return getLanguage() === 'tr' ? ',' : '.';
+}
+
+/** Formats the magnitude of an integer that is scaled by `digitCount` decimal digits. */
+function formatMagnitude(value: number, digitCount: number): string {
+  const decimalSeparator = getDecimalSeparator();
+  const groupSeparator = decimalSeparator === ',' ? '.' : ',';
+  const digits = String(Math.abs(value)).padStart(digitCount + 1, '0');
+  const integerPart = digits.slice(0, -digitCount).replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+  return `${integerPart}${decimalSeparator}${digits.slice(-digitCount)}`;
+}
+
+/** `₺1.250,50`, or `−₺50,00`. */
+export function formatAmount(kurus: number): string {
+  return `${kurus < 0 ? MINUS_SIGN : ''}₺${formatMagnitude(kurus, 2)}`;
+}
+
+/** `+₺300,00`, or `−₺50,00`. */
+export function formatSignedAmount(kurus: number): string {
+  return `${kurus > 0 ? '+' : ''}${formatAmount(kurus)}`;
+}
+
+/** The text of an amount input: `1.250,50`, or nothing for null. */
+export function formatAmountInput(kurus: number | null | undefined): string {
+  return kurus === null || kurus === undefined ? '' : formatAmount(kurus).replace('₺', '');
+}
+
+/** `2`, `1,5` or `−1`. It also serves as the text of a quantity input. */
+export function formatQuantity(thousandths: number): string {
+  const magnitude = formatMagnitude(thousandths, 3).replace(/[.,]?0{1,3}$/, '');
+  return `${thousandths < 0 ? MINUS_SIGN : ''}${magnitude}`;
+}
+
+/** `%20` in Turkish, `20%` in English. */
+export function formatPercent(percent: number): string {
+  const number = formatQuantity(Math.round(percent * 1000));
+  return getLanguage() === 'tr' ? `%${number}` : `${number}%`;
+}

@@ -1,0 +1,21 @@
+import { getLanguage, t } from '..';
+import type { AppErrorCode } from '../../errors';
+
+/** Joins the parts that are present: `#1048 · 09:05`. */
+export function joinParts(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** `#1048`, or "pending #" until the server has numbered the order or sale. */
+export function formatDocumentNumber(number: number | null): string {
+  return number === null ? t('common.pendingNumber') : `#${number}`;
+}
+
+export function formatError(code: AppErrorCode): string {
+  return t(`errors.${code}`);
+}
+
+/** `textTransform` ignores the app's language, and would turn `i` into `I` in Turkish. */
+export function toUpperCase(text: string, language = getLanguage()): string {
+  return (language === 'tr' ? text.replace(/i/g, 'İ') : text).toUpperCase();
+}

@@ -1,0 +1,44 @@
+import { createInstance, type ParseKeys } from 'i18next';
+import pluralize from 'pluralize';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+import { tr } from './tr';
+
+export const LANGUAGES = ['tr', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+export type MessageKey = ParseKeys;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof tr };
+  }
+}
+
+const i18n = createInstance().use(initReactI18next);
+
+void i18n.init({
+  lng: 'tr',
+  resources: { tr: { translation: tr }, en: { translation: en } },
+  initAsync: false,
+  // React escapes on screen, and the document templates escape by construction.
+  interpolation: { escapeValue: false },
+});
+
+// `{{orderCount, plural(noun: order)}}` gives "1 order" or "2 orders". i18next's own plurals need
+// Intl.PluralRules, which Hermes lacks, so no message has a variable named `count`.
+i18n.services.formatter?.add('plural', (value: number, _language, { noun }: { noun: string }) =>
+  pluralize(noun, value, true),
+);
+
+/** Translates into the current language. Screens are mounted anew when the language changes. */
+export function t(key: MessageKey, values?: Record<string, string | number>): string {
+  return i18n.t(key, { replace: values });
+}
+
+export function getLanguage(): Language {
+  return i18n.language === 'en' ? 'en' : 'tr';
+}
+
+export async function setLanguage(language: Language): Promise<void> {
+  await i18n.changeLanguage(language);
+}

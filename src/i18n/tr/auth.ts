@@ -1,0 +1,25 @@
+export const auth = {
+  tagline: 'İş emri, stok, veresiye ve kasa. Hepsi cebinizde, internet olmasa da.',
+  email: 'E-posta',
+  emailPlaceholder: 'ad@ornek.com',
+  password: 'Şifre',
+  showPassword: 'Şifreyi göster',
+  hidePassword: 'Şifreyi gizle',
+  sendCode: 'Giriş kodu gönder',
+  signIn: 'Giriş yap',
+  signOut: 'Çıkış yap',
+  usePassword: 'Şifreyle giriş yap',
+  useCode: 'Şifremi unuttum, kodla gireyim',
+  trialNote: 'İlk kez mi? E-postanız yeterli: {{dayCount}} gün ücretsiz deneyin.',
+  sessionExpired:
+    'Oturumunuz sona erdi. Gönderilmemiş kayıtlarınız duruyor; aynı hesapla girince gönderilir.',
+  code: {
+    title: 'Kodu girin',
+    label: 'Doğrulama kodu',
+    sentTo: '6 haneli kodu {{email}} adresine gönderdik. Kod 10 dakika geçerli.',
+    incomplete: 'Kodun 6 hanesini de yazın.',
+    resend: 'Yeni kod gönder',
+    resendIn: 'Yeni kod için {{seconds}} sn',
+    resent: 'Yeni kod gönderildi',
+  },
+};

@@ -1,0 +1,3 @@
+import type { RouteTable } from '../routeDefinition';
+
+export const saleRoutes: RouteTable = {};

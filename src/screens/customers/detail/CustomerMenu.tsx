@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Customer } from '@tezgah/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { MenuSheet } from '../../../components/layout';
+import { t } from '../../../i18n';
+import { formatError } from '../../../i18n/format';
+import { useCustomerDeletionBlockerQuery } from '../../../store/endpoints/customer.endpoints';
+import { useShop } from '../../../store/shopContext';
+import { useConfirmedSave } from '../../useConfirmedSave';
+
+export function CustomerMenu({
+  customer,
+  onClose,
+}: {
+  customer: Customer;
+  onClose: () => void;
+}): ReactNode {
+  const { id, name } = customer;
+  const navigation = useNavigation();
+  const confirmAndSave = useConfirmedSave();
+  const isDeletionOffered = useShop().hasPermission('deleteCustomer') && !customer.deleted;
+  const { data: deletionBlocker } = useCustomerDeletionBlockerQuery(id);
+
+  function deleteCustomer(): void {
+    confirmAndSave({
+      title: t('customers.deletion.title', { name }),
+      message: t('customers.deletion.message'),
+      confirmLabel: t('customers.deletion.action'),
+      draft: { name: 'deleteCustomer', input: { id } },
+      successMessage: t('customers.deletion.done'),
+      onSaved: () => navigation.goBack(),
+    });
+  }
+
+  return (
+    <MenuSheet
+      title={name}
+      onClose={onClose}
+      items={[
+        {
+          icon: Wrench,
+          title: t('workOrders.add'),
+          isWriteAction: true,
+          onPress: () => navigation.navigate('WorkOrderIntake', { customerId: id }),
+        },
+        {
+          icon: Pencil,
+          title: t('customers.form.editTitle'),
+          isWriteAction: true,
+          onPress: () => navigation.navigate('CustomerForm', { id }),
+        },
+        isDeletionOffered && {
+          icon: Trash,
+          tone: deletionBlocker ? 'neutral' : 'danger',
+          title: t('customers.deletion.action'),
+          subtitle: deletionBlocker ? formatError(deletionBlocker) : undefined,
+          isWriteAction: true,
+          onPress: deletionBlocker ? undefined : deleteCustomer,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { PagedList } from '../../../components/list';
+import { t } from '../../../i18n';
+import { useWorkOrdersInfiniteQuery } from '../../../store/endpoints/workOrderList.endpoints';
+import { useShop } from '../../../store/shopContext';
+import { WorkOrderCard } from './WorkOrderCard';
+
+interface WorkOrderHistoryProps {
+  customerId: string;
+  deviceId?: string;
+  header: ReactNode;
+}
+
+/** The work orders of a customer, or of one of their devices, under `header`. */
+export function WorkOrderHistory({ header, ...owner }: WorkOrderHistoryProps): ReactNode {
+  const navigation = useNavigation();
+  const { today } = useShop();
+  return (
+    <PagedList
+      query={useWorkOrdersInfiniteQuery({ ...owner, filter: 'all', today })}
+      header={header}
+      renderRow={(order) => <WorkOrderCard order={order} />}
+      emptyState={{
+        icon: Wrench,
+        title: t('workOrders.empty.title'),
+        message: t('workOrders.empty.message'),
+        action: {
+          label: t('workOrders.add'),
+          icon: Plus,
+          isWriteAction: true,
+          onPress: () => navigation.navigate('WorkOrderIntake', owner),
+        },
+      }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getLocales } from 'expo-localization';
+import { z } from 'zod';
+import { LANGUAGES, setLanguage, type Language } from '../i18n';
+import type { AppThunk } from './store';
+
+const STORAGE_KEY = 'settings';
+
+const settingsSchema = z.object({
+  language: z.enum(['system', ...LANGUAGES]).catch('system'),
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+});
+
+/** The preferences of this phone, whoever is signed in. */
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: (): Settings => ({ language: 'system', theme: 'system' }),
+  reducers: { setSettings: (_state, { payload }: PayloadAction<Settings>) => payload },
+});
+
+function getSystemLanguage(): Language {
+  return getLocales()[0].languageCode === 'tr' ? 'tr' : 'en';
+}
+
+function applySettings(settings: Settings): AppThunk {
+  return async (dispatch) => {
+    await setLanguage(settings.language === 'system' ? getSystemLanguage() : settings.language);
+    dispatch(settingsSlice.actions.setSettings(settings));
+  };
+}
+
+export function loadSettings(): AppThunk {
+  return async (dispatch) => {
+    const json = await AsyncStorage.getItem(STORAGE_KEY);
+    await dispatch(applySettings(settingsSchema.parse(JSON.parse(json ?? '{}'))));
+  };
+}
+
+export function changeSettings(change: Partial<Settings>): AppThunk {
+  return async (dispatch, getState) => {
+    const settings = { ...getState().settings, ...change };
+    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
+    await dispatch(applySettings(settings));
+  };
+}

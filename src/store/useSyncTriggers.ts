@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useAppSelector, useServices } from './hooks';
+
+/** Polls while the app is in the foreground, and syncs when the connection returns. */
+export function useSyncTriggers(): void {
+  const services = useServices();
+  const memberId = useAppSelector(({ session }) =>
+    'account' in session ? session.account.membership?.memberId : undefined,
+  );
+
+  useEffect(() => {
+    if (!memberId || !services.workspace) return undefined;
+    const { scheduler } = services.workspace;
+    const unsubscribe = services.platform.subscribeToReconnection(
+      () => void scheduler.requestSync(),
+    );
+    const appStateSubscription = AppState.addEventListener('change', (appState) =>
+      appState === 'active' ? scheduler.startPolling() : scheduler.stopPolling(),
+    );
+    scheduler.startPolling();
+    return () => {
+      unsubscribe();
+      appStateSubscription.remove();
+      scheduler.stopPolling();
+    };
+  }, [memberId, services]);
+}

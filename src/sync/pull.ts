@@ -1,0 +1,55 @@
+import type { RecordChanges, TableName } from '@tezgah/domain';
+import type { Schemas } from '../api/types';
+import type { Executor } from '../database/database';
+import { revertOptimisticChanges } from '../database/optimisticWrites';
+import { countOutbox } from '../database/queries/outbox.queries';
+import { putSyncState, type SyncState } from '../database/queries/syncState.queries';
+import { TABLE_NAMES } from '../database/recordTables';
+import { putRecords } from '../database/recordWriter';
+import type { SyncContext } from './syncContext';
+
+export type PulledPage = Schemas['PullResponse'] & { receivedAtMs: number };
+
+export async function fetchPage({ api, signal }: SyncContext, since: string): Promise<PulledPage> {
+  const page = await api.request('get', '/sync/pull', { query: { since }, signal });
+  return { ...page, receivedAtMs: Date.now() };
+}
+
+function toSyncState({ cursor, hasMore, serverTime, receivedAtMs }: PulledPage): SyncState {
+  return {
+    cursor,
+    syncedAt: hasMore ? null : serverTime,
+    clockOffsetMs: Date.parse(serverTime) - receivedAtMs,
+    clockFloor: serverTime,
+  };
+}
+
+async function putChanges(executor: Executor, changes: RecordChanges): Promise<TableName[]> {
+  const changedTables = TABLE_NAMES.filter((table) => changes[table]?.length);
+  for (const table of changedTables) await putRecords(executor, table, changes[table] ?? []);
+  return changedTables;
+}
+
+/**
+ * Replaces the optimistic changes with the server's rows, in one transaction. Returns false and
+ * stores nothing if a mutation is pending, because its record would disappear until the next pull.
+ */
+export async function applyPages(
+  { database, clock, onTablesChanged }: SyncContext,
+  earlierPages: PulledPage[],
+  lastPage: PulledPage,
+): Promise<boolean> {
+  const changedTables = await database.write(async (executor) => {
+    if ((await countOutbox(executor)).pendingCount > 0) return null;
+    const tables = await revertOptimisticChanges(executor);
+    for (const page of [...earlierPages, lastPage])
+      tables.push(...(await putChanges(executor, page.changes)));
+
+    const state = toSyncState(lastPage);
+    await putSyncState(executor, state);
+    clock.reset(state);
+    return [...new Set(tables)];
+  });
+  if (changedTables?.length) onTablesChanged(changedTables);
+  return changedTables !== null;
+}

@@ -1,0 +1,65 @@
+import type { MutationDraft } from '@tezgah/domain';
+import { Database } from '../database/database';
+import { getSyncState } from '../database/queries/syncState.queries';
+import type { Sqlite } from '../platform/sqlite';
+import { Clock } from './clock';
+import { runSync } from './runSync';
+import { discardMutation, retryMutation, saveMutations } from './saveMutations';
+import type { SyncContext } from './syncContext';
+import { SyncScheduler, type SyncListener } from './syncScheduler';
+
+export interface WorkspaceOptions
+  extends Omit<SyncContext, 'database' | 'clock' | 'signal'>, SyncListener {
+  sqlite: Sqlite;
+}
+
+/** A member is one user in one business, so a queue is only ever sent by its author. */
+export function getDatabaseName(memberId: string): string {
+  return `tezgah-${memberId}.db`;
+}
+
+/** A member's local copy of their business: its database, its queue and its sync. */
+export class Workspace {
+  readonly scheduler: SyncScheduler;
+  private readonly context: SyncContext;
+  private readonly abortController = new AbortController();
+
+  private constructor(
+    readonly database: Database,
+    readonly clock: Clock,
+    options: WorkspaceOptions,
+  ) {
+    this.context = { ...options, database, clock, signal: this.abortController.signal };
+    this.scheduler = new SyncScheduler(() => runSync(this.context), options);
+  }
+
+  static async open(options: WorkspaceOptions): Promise<Workspace> {
+    const database = new Database(
+      await options.sqlite.openDatabase(getDatabaseName(options.memberId)),
+    );
+    await database.migrate();
+    return new Workspace(database, new Clock(await database.read(getSyncState)), options);
+  }
+
+  /** Resolves once the change is on the phone; it reaches the server in the background. */
+  async saveMutations(drafts: MutationDraft[]): Promise<void> {
+    await saveMutations(this.context, drafts);
+    void this.scheduler.requestSync();
+  }
+
+  async retryMutation(id: string): Promise<void> {
+    await retryMutation(this.context, id);
+    void this.scheduler.requestSync();
+  }
+
+  discardMutation(id: string): Promise<void> {
+    return discardMutation(this.context, id);
+  }
+
+  async close(): Promise<void> {
+    const schedulerStop = this.scheduler.stop();
+    this.abortController.abort();
+    await schedulerStop;
+    await this.database.close();
+  }
+}

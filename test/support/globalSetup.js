@@ -1,0 +1,6 @@
+const { startTemporaryServer } = require('../../dev/processes');
+
+module.exports = async function startTestServer() {
+  globalThis.testServer = await startTemporaryServer();
+  process.env.TEST_SERVER_URL = globalThis.testServer.url;
+};

@@ -1,0 +1,3 @@
+module.exports = function stopTestServer() {
+  return globalThis.testServer.stopServer();
+};

@@ -1,0 +1,30 @@
+import { TextInput } from 'react-native';
+import { createMemoryStorage } from './memoryStorage';
+import { createNodeSqlite } from './nodeSqlite';
+
+/** Device features that record their calls. The scanner and the calendar take typed text. */
+export function createTestPlatform(network) {
+  const backListeners = [];
+  return {
+    sqlite: createNodeSqlite(),
+    secureStorage: createMemoryStorage(),
+    links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => {}) },
+    printer: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    camera: {
+      requestPermission: jest.fn(async () => true),
+      ScannerView: ({ onDetect }) => (
+        <TextInput aria-label="Scanned code" onChangeText={onDetect} />
+      ),
+    },
+    playHaptic: jest.fn(),
+    subscribeToReconnection: network.subscribeToReconnection,
+    subscribeToBackButton: (listener) => {
+      backListeners.push(listener);
+      return () => void backListeners.splice(backListeners.indexOf(listener), 1);
+    },
+    pressBackButton: () => backListeners.at(-1)(),
+    DatePicker: ({ onSelect }) => <TextInput aria-label="Picked day" onChangeText={onSelect} />,
+    SheetTextInput: TextInput,
+  };
+}
