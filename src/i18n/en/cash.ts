@@ -1,1 +1,21 @@
-export const cash = {};
+export const cash = {
+  categories: {
+    meals: 'Meals',
+    rent: 'Rent',
+    utilities: 'Utilities',
+    wages: 'Wages',
+    transport: 'Transport',
+    supplies: 'Supplies',
+    taxes: 'Taxes',
+    other_expense: 'Other expense',
+    stock_purchase: 'Stock purchase',
+    owner_withdrawal: 'Owner’s withdrawal',
+    other_income: 'Other income',
+    owner_deposit: 'Owner’s deposit',
+    sale: 'Sale',
+    work_order: 'Work order',
+    collection: 'Collection',
+    refund: 'Refund',
+    count_difference: 'Count difference',
+  },
+};

@@ -1,5 +1,7 @@
+export * from './cash';
 export * from './dates';
 export * from './devices';
+export * from './ledger';
 export * from './numbers';
 export * from './phone';
 export * from './text';

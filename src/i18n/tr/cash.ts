@@ -1,1 +1,21 @@
-export const cash = {};
+export const cash = {
+  categories: {
+    meals: 'Yemek',
+    rent: 'Kira',
+    utilities: 'Elektrik, su, internet',
+    wages: 'Maaş',
+    transport: 'Ulaşım ve kargo',
+    supplies: 'Sarf malzemesi',
+    taxes: 'Vergi ve SGK',
+    other_expense: 'Diğer gider',
+    stock_purchase: 'Mal alımı',
+    owner_withdrawal: 'Kasadan çekilen',
+    other_income: 'Diğer gelir',
+    owner_deposit: 'Kasaya konan',
+    sale: 'Satış',
+    work_order: 'İş emri',
+    collection: 'Tahsilat',
+    refund: 'İade',
+    count_difference: 'Sayım farkı',
+  },
+};

@@ -12,16 +12,19 @@ import { useCustomerForm } from './useCustomerForm';
 
 interface CustomerFormProps {
   draft: Partial<Customer>;
+  /** Shown above the inputs. */
+  header?: ReactNode;
   onSaved: (customerId: string) => void;
 }
 
-export function CustomerForm({ draft, onSaved }: CustomerFormProps): ReactNode {
+export function CustomerForm({ draft, header, onSaved }: CustomerFormProps): ReactNode {
   const form = useCustomerForm({ draft, onSaved });
   return (
     <FormScreen
       title={t(draft.id ? 'customers.form.editTitle' : 'customers.form.createTitle')}
       form={form}
     >
+      {header}
       <CustomerContactFields form={form} customerId={draft.id} />
       <TextField
         control={form.control}

@@ -1,0 +1,70 @@
+import {
+  addWorkOrderLine,
+  createCustomer,
+  createSale,
+  createTestId,
+  createWorkOrder,
+  deliverWorkOrder,
+  payWorkOrder,
+  recordPayment,
+} from '../../../packages/domain/test/builders';
+import { openOfflineClient } from '../../../test/support/testClient';
+import { listLedgerEntries } from './ledger.queries';
+
+const FIRST_PAGE = { limit: 40, offset: 0 };
+
+describe('listLedgerEntries', () => {
+  it('gives each entry the balance after it, newest first', async () => {
+    const client = await openOfflineClient();
+    const { id: customerId } = await createCustomer(client);
+    await createSale(client, { customerId, payments: [] });
+    await recordPayment(client, { customerId, amount: 30_000, method: 'card' });
+
+    expect(await client.runQuery(listLedgerEntries, customerId, FIRST_PAGE)).toMatchObject([
+      { amount: -30_000, balance: 90_000, payment: { method: 'card' }, isDeposit: false },
+      { amount: 120_000, balance: 120_000, payment: null, isDeposit: false },
+    ]);
+  });
+
+  it('continues the running balance on a later page', async () => {
+    const client = await openOfflineClient();
+    const { id: customerId } = await createCustomer(client);
+    for (const amount of [100, 2000, -30_000, 400_000, 5_000_000]) {
+      await client.saveMutation('addLedgerEntry', { id: createTestId(), customerId, amount });
+    }
+    await recordPayment(client, { customerId: (await createCustomer(client)).id, amount: 7 });
+
+    const rows = await client.runQuery(listLedgerEntries, customerId, { limit: 2, offset: 2 });
+
+    expect(rows.map((row) => row.balance)).toEqual([-27_900, 2100]);
+  });
+
+  it('marks only a payment that precedes the delivery as a deposit', async () => {
+    const client = await openOfflineClient();
+    const order = await createWorkOrder(client);
+    await addWorkOrderLine(client, order);
+    await payWorkOrder(client, order, 50_000);
+    client.setTime(new Date(Date.now() + 60_000).toISOString());
+    await deliverWorkOrder(client, order);
+    await payWorkOrder(client, order, 70_000);
+
+    expect(await client.runQuery(listLedgerEntries, order.customerId, FIRST_PAGE)).toMatchObject([
+      { amount: -70_000, isDeposit: false },
+      { amount: 120_000, isDeposit: false },
+      { amount: -50_000, isDeposit: true },
+    ]);
+  });
+
+  it('lists a voided payment beside its reversal', async () => {
+    const client = await openOfflineClient();
+    const { id: customerId } = await createCustomer(client);
+    const { id } = await recordPayment(client, { customerId, amount: 30_000 });
+
+    await client.saveMutation('voidPayment', { id });
+
+    expect(await client.runQuery(listLedgerEntries, customerId, FIRST_PAGE)).toMatchObject([
+      { amount: 30_000, balance: 0, isVoided: false },
+      { amount: -30_000, balance: -30_000, isVoided: true },
+    ]);
+  });
+});

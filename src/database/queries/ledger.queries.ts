@@ -1,0 +1,70 @@
+import type { LedgerEntry, Payment } from '@tezgah/domain';
+import { desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import type { Executor } from '../database';
+import type { Page } from '../page';
+import { addRunningBalances } from '../runningBalance';
+import { payments } from '../tables/cash.tables';
+import { ledgerEntries } from '../tables/customer.tables';
+import { sales } from '../tables/sale.tables';
+import { workOrders } from '../tables/workOrder.tables';
+import { findCustomer } from './customer.queries';
+import { documentFields, type DocumentFields } from './payment.queries';
+
+export interface LedgerRow extends LedgerEntry, DocumentFields {
+  /** The payment or refund that the entry posts or reverses. */
+  payment: Payment | null;
+  isVoided: boolean;
+  /** The customer's balance after the entry. */
+  balance: number;
+}
+
+const NEWEST_FIRST = [desc(ledgerEntries.at), desc(ledgerEntries.id)];
+const reversals = alias(ledgerEntries, 'reversals');
+
+/** Returns the customer's balance before their newest `entryCount` entries. */
+async function getEarlierBalance(
+  executor: Executor,
+  customerId: string,
+  entryCount: number,
+): Promise<number> {
+  const newestEntries = executor
+    .select({ amount: ledgerEntries.amount })
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.customerId, customerId))
+    .orderBy(...NEWEST_FIRST)
+    .limit(entryCount)
+    .as('newest_entries');
+  const [row] = await executor
+    .select({ change: sql<number | null>`sum(${newestEntries.amount})` })
+    .from(newestEntries);
+  const customer = await findCustomer(executor, customerId);
+  return (customer?.balance ?? 0) - (row?.change ?? 0);
+}
+
+/** Lists a customer's ledger entries, newest first. */
+export async function listLedgerEntries(
+  executor: Executor,
+  customerId: string,
+  page: Page,
+): Promise<LedgerRow[]> {
+  const documentId = sql`coalesce(${payments.saleId}, ${payments.workOrderId}, ${ledgerEntries.refId})`;
+  const entries = await executor
+    .select({
+      ...getTableColumns(ledgerEntries),
+      ...documentFields,
+      payment: payments,
+      isVoided: isNotNull(reversals.id).mapWith(Boolean),
+    })
+    .from(ledgerEntries)
+    .leftJoin(payments, eq(payments.id, ledgerEntries.refId))
+    .leftJoin(sales, eq(sales.id, documentId))
+    .leftJoin(workOrders, eq(workOrders.id, documentId))
+    .leftJoin(reversals, eq(reversals.reversalOfId, ledgerEntries.id))
+    .where(eq(ledgerEntries.customerId, customerId))
+    .orderBy(...NEWEST_FIRST)
+    .limit(page.limit)
+    .offset(page.offset);
+  const latestBalance = await getEarlierBalance(executor, customerId, page.offset);
+  return addRunningBalances(entries, latestBalance, (entry) => entry.amount);
+}
