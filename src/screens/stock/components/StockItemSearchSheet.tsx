@@ -1,0 +1,97 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { StockItem } from '@tezgah/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { Column, Text } from '../../../components/common';
+import { EmptyState, QueryContent } from '../../../components/feedback';
+import { SearchInput } from '../../../components/forms';
+import { Sheet } from '../../../components/layout';
+import { t } from '../../../i18n';
+import { useStockItemsInfiniteQuery } from '../../../store/endpoints/stock.endpoints';
+import { ScanButton } from './ScanButton';
+import { StockItemCard } from './StockItemCard';
+import { StockScannerSheet } from './StockScannerSheet';
+
+/** A search of this form is a typed barcode, which a new item takes over. */
+const BARCODE_PATTERN = /^\d{8,14}$/;
+
+interface StockItemSearchSheetProps {
+  onSelect: (item: StockItem) => void;
+  onClose: () => void;
+}
+
+interface StockItemSearchProps extends Pick<StockItemSearchSheetProps, 'onSelect'> {
+  onScan: () => void;
+  onAdd: (search: string) => void;
+}
+
+function StockItemSearch({ onSelect, onScan, onAdd }: StockItemSearchProps): ReactNode {
+  const [search, setSearch] = useState('');
+  const itemsQuery = useStockItemsInfiniteQuery({ search, filter: 'all' });
+  return (
+    <>
+      <SearchInput
+        placeholder={t('stock.searchPlaceholder')}
+        value={search}
+        onChangeText={setSearch}
+        trailing={<ScanButton onPress={onScan} />}
+        autoFocus
+      />
+      <QueryContent query={itemsQuery}>
+        {({ pages: [items = []] }) => (
+          <Column gap="sm">
+            {items.map((item) => (
+              <StockItemCard key={item.id} item={item} onPress={() => onSelect(item)} />
+            ))}
+            {items.length === 0 && (
+              <EmptyState
+                icon={SearchX}
+                tone="neutral"
+                title={t(search === '' ? 'stock.empty.title' : 'common.noResults.title')}
+                message={t('stock.picker.noMatch')}
+                action={{
+                  label: t('stock.add'),
+                  icon: Plus,
+                  isWriteAction: true,
+                  onPress: () => onAdd(search.trim()),
+                }}
+              />
+            )}
+            {itemsQuery.hasNextPage && (
+              <Text color="textMuted" align="center">
+                {t('stock.picker.refine')}
+              </Text>
+            )}
+          </Column>
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+/** Finds a stock item by search or scan, or adds one. The caller closes it in `onSelect`. */
+export function StockItemSearchSheet({ onSelect, onClose }: StockItemSearchSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [isScanning, setIsScanning] = useState(false);
+
+  function openItemForm(search: string): void {
+    navigation.navigate('StockItemForm', { barcode: BARCODE_PATTERN.test(search) ? search : '' });
+  }
+
+  if (isScanning) {
+    return <StockScannerSheet onSelect={onSelect} onClose={() => setIsScanning(false)} />;
+  }
+  // An open sheet would cover the item form.
+  if (!isFocused) return null;
+  return (
+    <Sheet title={t('stock.picker.title')} isFullHeight onClose={onClose}>
+      <StockItemSearch
+        onSelect={onSelect}
+        onScan={() => setIsScanning(true)}
+        onAdd={openItemForm}
+      />
+    </Sheet>
+  );
+}
