@@ -1,1 +1,29 @@
-export const lines = {};
+export const lines = {
+  labour: 'Labour',
+  subtotal: 'Subtotal',
+  grossSubtotal: 'Subtotal (incl. VAT)',
+  vat: 'VAT {{rate}}',
+  includedVat: 'Includes VAT {{rate}}',
+  total: 'Total',
+  form: {
+    createTitle: { part: 'Add a non-stock part', labour: 'Add labour' },
+    editTitle: 'Edit line',
+    description: 'Description',
+    qty: 'Quantity',
+    unitPrice: 'Unit price',
+    gross: 'The customer pays {{amount}}',
+    unitCost: 'Unit cost (excl. VAT)',
+    unitCostHint: 'Optional. The customer never sees it.',
+    remove: 'Remove line',
+  },
+  discount: {
+    title: 'Discount',
+    add: 'Add a discount',
+    kinds: { percent: 'Percent', amount: 'Amount', total: 'Set total' },
+    values: { percent: 'Discount rate', amount: 'Discount amount', total: 'Make the total' },
+    discountedTotal: 'New total',
+    tooLarge: 'Enter {{limit}} at most.',
+    apply: 'Apply',
+    remove: 'Remove discount',
+  },
+};

@@ -1,1 +1,29 @@
-export const lines = {};
+export const lines = {
+  labour: 'İşçilik',
+  subtotal: 'Ara toplam',
+  grossSubtotal: 'Ara toplam (KDV dahil)',
+  vat: 'KDV {{rate}}',
+  includedVat: 'İçindeki KDV {{rate}}',
+  total: 'Toplam',
+  form: {
+    createTitle: { part: 'Stok dışı parça ekle', labour: 'İşçilik ekle' },
+    editTitle: 'Satırı düzenle',
+    description: 'Açıklama',
+    qty: 'Miktar',
+    unitPrice: 'Birim fiyat',
+    gross: 'Müşteri {{amount}} öder',
+    unitCost: 'Birim alış fiyatı (KDV hariç)',
+    unitCostHint: 'İsteğe bağlı. Müşteriye gösterilmez.',
+    remove: 'Satırı çıkar',
+  },
+  discount: {
+    title: 'İndirim',
+    add: 'İndirim ekle',
+    kinds: { percent: 'Yüzde', amount: 'Tutar', total: 'Düz hesap' },
+    values: { percent: 'İndirim oranı', amount: 'İndirim tutarı', total: 'Toplam kaç olsun?' },
+    discountedTotal: 'İndirimli toplam',
+    tooLarge: 'En fazla {{limit}} yazın.',
+    apply: 'Uygula',
+    remove: 'İndirimi kaldır',
+  },
+};
