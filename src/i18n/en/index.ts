@@ -9,6 +9,7 @@ import { dashboard } from './dashboard';
 import { devices } from './devices';
 import { documents } from './documents';
 import { errors } from './errors';
+import { flags } from './flags';
 import { intake } from './intake';
 import { invoices } from './invoices';
 import { lines } from './lines';
@@ -38,6 +39,7 @@ export const en: typeof tr = {
   devices,
   documents,
   errors,
+  flags,
   intake,
   invoices,
   lines,

@@ -8,6 +8,7 @@ import { dashboard } from './dashboard';
 import { devices } from './devices';
 import { documents } from './documents';
 import { errors } from './errors';
+import { flags } from './flags';
 import { intake } from './intake';
 import { invoices } from './invoices';
 import { lines } from './lines';
@@ -36,6 +37,7 @@ export const tr = {
   devices,
   documents,
   errors,
+  flags,
   intake,
   invoices,
   lines,
