@@ -39,6 +39,7 @@ CREATE TABLE "businesses" (
 	"city" text NOT NULL,
 	"phone" text,
 	"invoice_prefix" text NOT NULL,
+	"e_invoice_prefix" text NOT NULL,
 	"expense_limit" bigint,
 	"prices_include_vat" boolean NOT NULL,
 	"trial_start" timestamp (3) with time zone NOT NULL,
@@ -195,6 +196,32 @@ CREATE TABLE "flags" (
 	"at" timestamp (3) with time zone NOT NULL,
 	"resolved_at" timestamp (3) with time zone,
 	CONSTRAINT "flags_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"kind" text,
+	"number" text,
+	"uuid" uuid,
+	"issued_at" timestamp (3) with time zone,
+	"ref_type" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"customer_id" uuid,
+	"customer_snapshot" jsonb NOT NULL,
+	"seller_snapshot" jsonb NOT NULL,
+	"lines" jsonb NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"vat_total" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"status" text NOT NULL,
+	"error_code" text,
+	"error" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted" boolean NOT NULL,
+	CONSTRAINT "invoices_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "lines" (
@@ -357,6 +384,8 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_customer_id_fk" FOREIGN KEY ("busi
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_stock_item_id_fk" FOREIGN KEY ("business_id","stock_item_id") REFERENCES "public"."stock_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_returns" ADD CONSTRAINT "sale_returns_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -399,6 +428,11 @@ CREATE INDEX "ledger_entries_business_id_customer_id_index" ON "ledger_entries" 
 CREATE INDEX "ledger_entries_business_id_ref_id_index" ON "ledger_entries" USING btree ("business_id","ref_id");--> statement-breakpoint
 CREATE INDEX "flags_business_id_version_index" ON "flags" USING btree ("business_id","version");--> statement-breakpoint
 CREATE INDEX "flags_business_id_ref_id_index" ON "flags" USING btree ("business_id","ref_id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_version_index" ON "invoices" USING btree ("business_id","version");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_customer_id_index" ON "invoices" USING btree ("business_id","customer_id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_ref_id_index" ON "invoices" USING btree ("business_id","ref_id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_status_index" ON "invoices" USING btree ("business_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_business_id_number_index" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
 CREATE INDEX "lines_business_id_version_index" ON "lines" USING btree ("business_id","version");--> statement-breakpoint
 CREATE INDEX "lines_business_id_stock_item_id_index" ON "lines" USING btree ("business_id","stock_item_id");--> statement-breakpoint
 CREATE INDEX "lines_business_id_ref_id_index" ON "lines" USING btree ("business_id","ref_id");--> statement-breakpoint

@@ -2,6 +2,7 @@ import type { RecordByTable, TableName } from '@tezgah/domain';
 import { businesses, flags, members } from './tables/business.tables';
 import { cashBoxes, cashCategories, cashMoves, dayCloses, payments } from './tables/cash.tables';
 import { customers, devices, ledgerEntries } from './tables/customer.tables';
+import { invoices } from './tables/invoice.tables';
 import { lines } from './tables/line.tables';
 import { saleReturns, sales } from './tables/sale.tables';
 import { stockItems, stockMoves } from './tables/stock.tables';
@@ -17,6 +18,7 @@ export const RECORD_TABLES = {
   dayCloses,
   devices,
   flags,
+  invoices,
   ledgerEntries,
   lines,
   members,

@@ -13,10 +13,40 @@ const SCHEMA_BY_SQL_TYPE: Record<string, z.ZodType> = {
   boolean: z.boolean(),
 };
 
+const invoicePartySchema = z
+  .object({
+    name: z.string(),
+    taxId: z.string(),
+    taxOffice: z.string().nullable(),
+    address: z.string().nullable(),
+    district: z.string(),
+    city: z.string(),
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+  })
+  .meta({ id: 'InvoiceParty' });
+
+const invoiceLineSchema = z
+  .object({
+    description: z.string(),
+    qty: z.int(),
+    unitPrice: z.int(),
+    vatRate: z.literal(VAT_RATES),
+    priceIncludesVat: z.boolean(),
+    discount: z.int(),
+    net: z.int(),
+    vat: z.int(),
+    gross: z.int(),
+  })
+  .meta({ id: 'InvoiceLine' });
+
 /** The columns whose type is narrower than their SQL type, as `name type`. */
 const SCHEMA_BY_COLUMN: Record<string, z.ZodType> = {
   'vatRate integer': z.literal(VAT_RATES),
   'discount jsonb': z.object({ kind: z.enum(DISCOUNT_KINDS), value: z.int() }),
+  'customerSnapshot jsonb': invoicePartySchema,
+  'sellerSnapshot jsonb': invoicePartySchema,
+  'lines jsonb': z.array(invoiceLineSchema),
 };
 
 function createFieldSchema(column: PgColumn): z.ZodType {

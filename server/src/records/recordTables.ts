@@ -5,6 +5,7 @@ import { businesses, members } from './tables/business.tables.js';
 import { cashBoxes, cashCategories, cashMoves, dayCloses, payments } from './tables/cash.tables.js';
 import { customers, devices, ledgerEntries } from './tables/customer.tables.js';
 import { flags } from './tables/flag.tables.js';
+import { invoices } from './tables/invoice.tables.js';
 import { lines, saleReturns, sales } from './tables/sale.tables.js';
 import { stockItems, stockMoves } from './tables/stock.tables.js';
 import { workOrderEvents, workOrderNotes, workOrders } from './tables/workOrder.tables.js';
@@ -30,6 +31,7 @@ export const RECORD_TABLES = {
   cashMoves,
   dayCloses,
   flags,
+  invoices,
 } satisfies { [Table in TableName]: { $inferSelect: RecordByTable[Table] } };
 
 export const TABLE_NAMES = Object.keys(RECORD_TABLES) as TableName[];

@@ -5,6 +5,7 @@ import { createValidationError } from '../http/validation.js';
 import { businessInputs } from './inputs/business.inputs.js';
 import { cashInputs } from './inputs/cash.inputs.js';
 import { customerInputs } from './inputs/customer.inputs.js';
+import { invoiceInputs } from './inputs/invoice.inputs.js';
 import { saleInputs } from './inputs/sale.inputs.js';
 import { stockInputs } from './inputs/stock.inputs.js';
 import { workOrderInputs } from './inputs/workOrder.inputs.js';
@@ -17,6 +18,7 @@ const INPUT_SCHEMAS: { [Name in MutationName]: z.ZodType<MutationInput<Name>> } 
   ...stockInputs,
   ...saleInputs,
   ...cashInputs,
+  ...invoiceInputs,
 };
 
 const variants = Object.entries(INPUT_SCHEMAS).map(([name, input]) =>

@@ -8,6 +8,7 @@ CREATE TABLE `businesses` (
 	`city` text NOT NULL,
 	`phone` text,
 	`invoice_prefix` text NOT NULL,
+	`e_invoice_prefix` text NOT NULL,
 	`expense_limit` integer,
 	`prices_include_vat` integer NOT NULL,
 	`trial_start` text NOT NULL,
@@ -144,6 +145,33 @@ CREATE TABLE `ledger_entries` (
 CREATE INDEX `ledger_entries_by_customer` ON `ledger_entries` (`customer_id`,`at`);--> statement-breakpoint
 CREATE INDEX `ledger_entries_by_ref` ON `ledger_entries` (`ref_id`);--> statement-breakpoint
 CREATE INDEX `ledger_entries_by_reversal` ON `ledger_entries` (`reversal_of_id`) WHERE reversal_of_id is not null;--> statement-breakpoint
+CREATE TABLE `invoices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text,
+	`number` text,
+	`uuid` text,
+	`issued_at` text,
+	`ref_type` text NOT NULL,
+	`ref_id` text NOT NULL,
+	`customer_id` text,
+	`customer_snapshot` text NOT NULL,
+	`seller_snapshot` text NOT NULL,
+	`lines` text NOT NULL,
+	`subtotal` integer NOT NULL,
+	`vat_total` integer NOT NULL,
+	`total` integer NOT NULL,
+	`status` text NOT NULL,
+	`error_code` text,
+	`error` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `invoices_by_creation` ON `invoices` (`created_at`);--> statement-breakpoint
+CREATE INDEX `invoices_by_status` ON `invoices` (`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `invoices_by_customer` ON `invoices` (`customer_id`);--> statement-breakpoint
+CREATE INDEX `invoices_by_ref` ON `invoices` (`ref_id`);--> statement-breakpoint
 CREATE TABLE `lines` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ref_type` text NOT NULL,

@@ -18,4 +18,7 @@ export const TOKENIZERS: { [Table in TableName]?: (record: RecordByTable[Table])
     ...getCodeTokens(barcode ?? ''),
   ],
   sales: getNumberTokens,
+  // The last nine digits of an invoice number are its position in the series.
+  invoices: ({ number, customerSnapshot: { name, taxId } }) =>
+    getTextTokens(`${name} ${taxId} ${number ?? ''} ${number?.slice(-9) ?? ''}`),
 };

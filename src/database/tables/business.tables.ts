@@ -12,6 +12,7 @@ export const businesses = sqliteTable('businesses', {
   city: text().notNull(),
   phone: text(),
   invoicePrefix: text().notNull(),
+  eInvoicePrefix: text().notNull(),
   expenseLimit: integer(),
   pricesIncludeVat: integer({ mode: 'boolean' }).notNull(),
   trialStart: text().notNull(),

@@ -41,6 +41,22 @@ export const errors = {
   void_not_allowed: 'You can void only your own entries from today.',
   not_voidable: 'This entry cannot be voided on its own.',
 
+  customer_has_invoice: 'A customer with an invoice cannot be deleted.',
+  order_invoiced: 'This work order has an invoice. Cancel the invoice before changing it.',
+  already_invoiced: 'This document already has an invoice.',
+  not_invoiceable: 'This document has no amount to invoice.',
+  buyer_incomplete: 'The buyer’s invoice details are incomplete.',
+  buyer_required: 'This total is above the limit for an unnamed buyer. Enter the buyer’s name.',
+  invoice_locked: 'A sent invoice cannot be changed.',
+  invoice_rejected: 'The integrator refused the invoice. Correct the details and send it again.',
+  invoice_prefix_in_use: 'e-Invoices and e-Archive invoices cannot share a series. Enter another.',
+  cancellation_refused: 'The integrator refused the cancellation.',
+  integrator_not_configured: 'This server has no integrator, so it cannot send invoices.',
+  integrator_key_missing: 'No integrator key has been entered in the invoice settings.',
+  integrator_key_invalid: 'The integrator refused the key. Check it.',
+  integrator_quota_exceeded: 'Your integrator credits have run out. Top up and send again.',
+  integrator_unavailable: 'The integrator is not answering right now.',
+
   speech_not_configured:
     'Speech recognition is not set up on this server. You can type the command.',
   speech_unavailable: 'Speech recognition is not answering right now.',

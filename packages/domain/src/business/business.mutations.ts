@@ -1,3 +1,4 @@
+import { DomainError } from '../errors.ts';
 import type { MutationContext } from '../mutations/mutationContext.ts';
 import { mergeEdit } from '../mutations/mergeEdit.ts';
 import type { BusinessDetails, BusinessSettings } from './business.records.ts';
@@ -6,7 +7,14 @@ function updateBusiness(
   { store, business, occurredAt }: MutationContext,
   input: Partial<BusinessDetails & BusinessSettings>,
 ): void {
-  store.put('businesses', mergeEdit(business, input, occurredAt));
+  const editedBusiness = mergeEdit(business, input, occurredAt);
+  if (editedBusiness.invoicePrefix === editedBusiness.eInvoicePrefix) {
+    throw new DomainError(
+      'invoice_prefix_in_use',
+      `invoicePrefix and eInvoicePrefix must differ; both are ${editedBusiness.invoicePrefix}`,
+    );
+  }
+  store.put('businesses', editedBusiness);
 }
 
 function updateProfile(

@@ -9,6 +9,7 @@ export interface BusinessDetails {
   /** The province. */
   city: string;
   phone: string | null;
+  /** The series of e-archive invoices. */
   invoicePrefix: string;
 }
 
@@ -17,6 +18,8 @@ export interface BusinessSettings {
   expenseLimit: number | null;
   /** The initial state of every "KDV dahil" switch. */
   pricesIncludeVat: boolean;
+  /** The series of e-invoices, which must differ from `invoicePrefix`. */
+  eInvoicePrefix: string;
 }
 
 export interface Business extends BusinessDetails, BusinessSettings {

@@ -1,5 +1,6 @@
 import type { Instant } from '../calendar/shopDay.ts';
 import { DEFAULT_CASH_CATEGORIES } from '../cash/cash.records.ts';
+import { getDefaultEInvoicePrefix } from '../invoices/invoiceNumber.ts';
 import type { MutationEnvironment } from '../mutations/applyMutation.ts';
 import type { BusinessDetails } from './business.records.ts';
 
@@ -23,6 +24,7 @@ export function initializeBusiness(
     id: businessId,
     expenseLimit: DEFAULT_EXPENSE_LIMIT,
     pricesIncludeVat: false,
+    eInvoicePrefix: getDefaultEInvoicePrefix(details.invoicePrefix),
     trialStart,
     subscriptionEnd: null,
     createdAt,

@@ -4,7 +4,8 @@ import { requireRecord, type RecordReader } from '../store/recordStore.ts';
 import { isOpenStatus } from '../workOrders/workOrderStatus.ts';
 import type { Customer } from './customer.records.ts';
 
-export type CustomerDeletionBlocker = 'customer_has_balance' | 'customer_has_open_order';
+export type CustomerDeletionBlocker =
+  'customer_has_balance' | 'customer_has_open_order' | 'customer_has_invoice';
 
 /** Returns the reason why the customer cannot be deleted, or null. */
 export async function findCustomerDeletionBlocker(
@@ -15,6 +16,8 @@ export async function findCustomerDeletionBlocker(
   if (customer.balance !== 0) return 'customer_has_balance';
   const workOrders = await store.list('workOrders', 'customerId', customerId);
   if (workOrders.some(({ status }) => isOpenStatus(status))) return 'customer_has_open_order';
+  const invoices = await store.list('invoices', 'customerId', customerId);
+  if (invoices.some(({ deleted }) => !deleted)) return 'customer_has_invoice';
   return null;
 }
 

@@ -3,6 +3,7 @@ import { cashMutations } from '../cash/cash.mutations.ts';
 import { customerMutations } from '../customers/customer.mutations.ts';
 import { deviceMutations } from '../customers/device.mutations.ts';
 import { flagMutations } from '../flags/flag.mutations.ts';
+import { invoiceMutations } from '../invoices/invoice.mutations.ts';
 import { ledgerMutations } from '../ledger/ledger.mutations.ts';
 import { paymentMutations } from '../payments/payment.mutations.ts';
 import { saleMutations } from '../sales/sale.mutations.ts';
@@ -29,6 +30,7 @@ const definitions = {
   ...ledgerMutations,
   ...cashMutations,
   ...flagMutations,
+  ...invoiceMutations,
 };
 
 export type MutationName = keyof typeof definitions;

@@ -2,6 +2,7 @@ import type { Business, Member } from '../business/business.records.ts';
 import type { CashBox, CashCategory, CashMove, DayClose } from '../cash/cash.records.ts';
 import type { Customer, Device } from '../customers/customer.records.ts';
 import type { Flag } from '../flags/flag.records.ts';
+import type { Invoice } from '../invoices/invoice.records.ts';
 import type { LedgerEntry } from '../ledger/ledger.records.ts';
 import type { Line } from '../lines/line.records.ts';
 import type { Payment } from '../payments/payment.records.ts';
@@ -30,6 +31,7 @@ export interface RecordByTable {
   cashMoves: CashMove;
   dayCloses: DayClose;
   flags: Flag;
+  invoices: Invoice;
 }
 
 export type TableName = keyof RecordByTable;
@@ -48,6 +50,7 @@ interface LookupKeyByTable {
   ledgerEntries: 'refId' | 'reversalOfId';
   cashMoves: 'refId' | 'reversalOfId';
   flags: 'refId';
+  invoices: 'refId' | 'customerId' | 'status';
 }
 
 export type LookupKey<Table extends TableName> = keyof RecordByTable[Table] &

@@ -6,7 +6,7 @@ import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
 import { requireRecord } from '../store/recordStore.ts';
 import type { WorkOrder } from './workOrder.records.ts';
 import { putWorkOrderWithEvent } from './workOrderEvents.ts';
-import { assertOpenWorkOrder } from './workOrderGuards.ts';
+import { assertNotInvoiced, assertOpenWorkOrder } from './workOrderGuards.ts';
 import { canChangeStatus, type OpenStatus, type WorkOrderStatus } from './workOrderStatus.ts';
 
 export interface DeliveryInput {
@@ -64,6 +64,7 @@ async function cancelWorkOrder(context: MutationContext, { id }: IdInput): Promi
   if (workOrder.status === 'cancelled') return;
 
   changeStatus(context, workOrder, 'cancelled');
+  await assertNotInvoiced(context.store, id);
   for (const line of await listDocumentLines(context.store, id)) {
     await moveLineStock(context, line, { delta: line.qty, reason: 'work_order', refId: id });
   }

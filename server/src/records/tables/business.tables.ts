@@ -17,6 +17,7 @@ export const businesses = pgTable(
     city: text().notNull(),
     phone: text(),
     invoicePrefix: text().notNull(),
+    eInvoicePrefix: text().notNull(),
     expenseLimit: safeInteger(),
     pricesIncludeVat: boolean().notNull(),
     trialStart: instant().notNull(),

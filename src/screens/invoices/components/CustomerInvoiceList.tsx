@@ -1,0 +1,36 @@
+import { toShopDay } from '@tezgah/domain';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { PagedList } from '../../../components/list';
+import { t } from '../../../i18n';
+import { formatRelativeDay } from '../../../i18n/format';
+import { useInvoicesInfiniteQuery } from '../../../store/endpoints/invoice.endpoints';
+import { useShop } from '../../../store/shopContext';
+import { InvoiceCard } from './InvoiceCard';
+
+interface CustomerInvoiceListProps {
+  customerId: string;
+  header: ReactNode;
+}
+
+/** The invoices of a customer, under `header`. */
+export function CustomerInvoiceList({ customerId, header }: CustomerInvoiceListProps): ReactNode {
+  const { today } = useShop();
+  return (
+    <PagedList
+      query={useInvoicesInfiniteQuery({ customerId, filter: 'all' })}
+      header={header}
+      renderRow={(invoice) => (
+        <InvoiceCard
+          invoice={invoice}
+          timeText={formatRelativeDay(toShopDay(invoice.createdAt), today)}
+        />
+      )}
+      emptyState={{
+        icon: FileText,
+        title: t('invoices.empty.title'),
+        message: t('invoices.empty.message'),
+      }}
+    />
+  );
+}
