@@ -1,0 +1,57 @@
+import type { BusinessDetails } from '@tezgah/domain';
+import { getLanguage, t } from '../i18n';
+import { formatPhone, joinParts } from '../i18n/format';
+import type { PrintableDocument } from '../platform/printer';
+import { A4_SIZE, A4_STYLES } from './a4Styles';
+import { html, toMarkup, type Html, type HtmlContent } from './html';
+import { formatAddress, formatTaxIdLabel } from './parties';
+import { renderFacts, type Fact } from './parts';
+
+interface A4Document {
+  business: Omit<BusinessDetails, 'invoicePrefix'>;
+  title: string;
+  /** Follows the title in the file's name: a number, a name or a range of days. */
+  reference: string;
+  /** Shown under the title: the number and the dates. */
+  facts: Fact[];
+  /** Shown at the right end of the letterhead. */
+  qrCode?: Html;
+  content: HtmlContent;
+}
+
+function renderLetterhead({ business, title, facts, qrCode }: A4Document): Html {
+  const taxDetails = joinParts(
+    t('documents.taxOfficeName', { name: business.taxOffice }),
+    `${formatTaxIdLabel(business.taxId)}: ${business.taxId}`,
+  );
+  return html`<header class="letterhead">
+    <div class="shop">
+      <p class="shop-name">${business.name}</p>
+      <p>${formatAddress(business)}</p>
+      <p>${business.phone && formatPhone(business.phone)}</p>
+      <p class="muted">${taxDetails}</p>
+    </div>
+    <div class="heading">
+      <h1>${title}</h1>
+      ${renderFacts(facts)}
+    </div>
+    ${qrCode}
+  </header>`;
+}
+
+/** Lays `content` out on A4 pages under the shop's letterhead. */
+export function createA4Document(source: A4Document): PrintableDocument {
+  const name = `${source.title} ${source.reference}`;
+  const page = html`<!doctype html>
+    <html lang="${getLanguage()}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${name}</title>
+        ${A4_STYLES}
+      </head>
+      <body>
+        ${renderLetterhead(source)}${source.content}
+      </body>
+    </html>`;
+  return { fileName: `${name}.pdf`, html: toMarkup(page), pageSize: A4_SIZE };
+}

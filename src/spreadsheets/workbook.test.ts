@@ -1,0 +1,39 @@
+import { readSheet } from 'read-excel-file/universal';
+import { createSheet, defineColumn, writeWorkbook, type Column } from './workbook';
+
+async function writeAndReadCell(column: Column<null>) {
+  const { bytes } = await writeWorkbook('Test', [createSheet('Sayfa', [null], [column])]);
+  const rows = await readSheet(bytes.slice().buffer);
+  return rows[1]?.[0];
+}
+
+describe('writeWorkbook', () => {
+  it('writes kuruş as a number of lira', async () => {
+    expect(await writeAndReadCell(defineColumn('Tutar', 'money', () => -125_050))).toBe(-1250.5);
+  });
+
+  it('writes thousandths as a number of units', async () => {
+    expect(await writeAndReadCell(defineColumn('Miktar', 'quantity', () => 1500))).toBe(1.5);
+  });
+
+  it('writes a day as a date', async () => {
+    const cell = await writeAndReadCell(defineColumn('Gün', 'day', () => '2026-03-10'));
+
+    expect(cell).toEqual(new Date('2026-03-10T00:00:00Z'));
+  });
+
+  it('writes an instant as its time in Istanbul', async () => {
+    const cell = await writeAndReadCell(
+      defineColumn('Tarih', 'instant', () => '2026-03-09T22:30:00.000Z'),
+    );
+
+    expect(cell).toEqual(new Date('2026-03-10T01:30:00Z'));
+  });
+
+  it.each(['=1+1', '012345678905', '<b>Ali & Veli</b>', 'A_x000D_B'])(
+    'keeps %s as text',
+    async (text) => {
+      expect(await writeAndReadCell(defineColumn('Ad', 'text', () => text))).toBe(text);
+    },
+  );
+});
