@@ -222,6 +222,8 @@ CREATE TABLE `sales` (
 --> statement-breakpoint
 CREATE INDEX `sales_by_time` ON `sales` (`at`);--> statement-breakpoint
 CREATE INDEX `sales_by_customer` ON `sales` (`customer_id`);--> statement-breakpoint
+CREATE INDEX `sales_on_account` ON `sales` (`at`) WHERE paid < total;--> statement-breakpoint
+CREATE INDEX `sales_with_returns` ON `sales` (`at`) WHERE returned_total > 0;--> statement-breakpoint
 CREATE TABLE `search_tokens` (
 	`table_name` text NOT NULL,
 	`token` text NOT NULL,

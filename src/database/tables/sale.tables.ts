@@ -1,4 +1,5 @@
 import { PAY_METHODS } from '@tezgah/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { authoredColumns } from './columns';
 
@@ -13,7 +14,16 @@ export const sales = sqliteTable(
     paid: integer().notNull(),
     returnedTotal: integer().notNull(),
   },
-  (table) => [index('sales_by_time').on(table.at), index('sales_by_customer').on(table.customerId)],
+  (table) => [
+    index('sales_by_time').on(table.at),
+    index('sales_by_customer').on(table.customerId),
+    index('sales_on_account')
+      .on(table.at)
+      .where(sql`paid < total`),
+    index('sales_with_returns')
+      .on(table.at)
+      .where(sql`returned_total > 0`),
+  ],
 );
 
 export const saleReturns = sqliteTable(

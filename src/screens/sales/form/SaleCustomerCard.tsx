@@ -1,0 +1,51 @@
+import type { Customer } from '@tezgah/domain';
+import User from 'lucide-react-native/icons/user';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Card, Column, IconButton, Row } from '../../../components/common';
+import { ListRow } from '../../../components/list';
+import { t } from '../../../i18n';
+import { formatPhone } from '../../../i18n/format';
+import { getBalanceBadge } from '../../customers/customer.view';
+
+interface SaleCustomerCardProps {
+  customer: Customer | null;
+  onChoose: () => void;
+  onRemove: () => void;
+}
+
+export function SaleCustomerCard({
+  customer,
+  onChoose,
+  onRemove,
+}: SaleCustomerCardProps): ReactNode {
+  if (!customer) {
+    return (
+      <Card isFlush>
+        <ListRow icon={UserPlus} title={t('sales.form.chooseCustomer')} onPress={onChoose} />
+      </Card>
+    );
+  }
+  return (
+    <Card isFlush>
+      <Row>
+        <Column isFlexible>
+          <ListRow
+            icon={User}
+            title={customer.name}
+            subtitle={getBalanceBadge(customer.balance)?.label ?? formatPhone(customer.phone)}
+            trailing={null}
+            onPress={onChoose}
+          />
+        </Column>
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('sales.form.removeCustomer')}
+          onPress={onRemove}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
+import { usePlatform } from '../../../platform/adapters';
+import { createId } from '../../../platform/createId';
+import { useSaveMutations } from '../../../store/hooks';
+import { useNegativeStockWarning } from '../../stock/useNegativeStockWarning';
+import {
+  saleFormSchema,
+  toSaleFormValues,
+  type SaleDraft,
+  type SaleFormValues,
+} from './saleForm.model';
+
+export interface SaleFormOptions {
+  draft: SaleDraft;
+  /** `change` is the cash to hand back, which no record holds. */
+  onSaved: (saleId: string, change: number) => void;
+}
+
+export function useSaleForm({ draft, onSaved }: SaleFormOptions): ValidatedForm<SaleFormValues> {
+  const { playHaptic } = usePlatform();
+  const saveMutations = useSaveMutations();
+  const confirmDeductions = useNegativeStockWarning();
+  const [defaultValues] = useState(() => toSaleFormValues(draft));
+  return useValidatedForm({
+    schema: saleFormSchema,
+    defaultValues,
+    onSubmit: async ({ sale, tender }) => {
+      if (!(await confirmDeductions(sale.lines))) return false;
+      const id = createId();
+      const payments = tender.payments.map((payment) => ({ ...payment, id: createId() }));
+      await saveMutations({ name: 'createSale', input: { ...sale, id, payments } });
+      playHaptic('success');
+      return onSaved(id, tender.change);
+    },
+  });
+}
