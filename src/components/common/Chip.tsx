@@ -1,9 +1,18 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import { GUTTER, RADII, SIZES, SPACING, toTint, useTheme } from '../../theme';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { Touchable, type ActionProps } from './Touchable';
+
+/** Scrolls the enclosing `ChipRow` to the chip with this layout. */
+const ScrollToChipContext = createContext<((layout: LayoutRectangle) => void) | null>(null);
 
 interface ChipProps extends ActionProps {
   label: string;
@@ -23,6 +32,7 @@ export function Chip({
   ...actionProps
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
+  const scrollToChip = use(ScrollToChipContext);
   const contentColor = isSelected ? 'accent' : 'textSecondary';
   const surface = isSelected
     ? { backgroundColor: toTint(colors.accent), borderColor: colors.primary }
@@ -33,6 +43,7 @@ export function Chip({
       aria-label={count === undefined ? label : `${label} ${count}`}
       aria-checked={role === 'button' ? undefined : isSelected}
       style={styles.touchTarget}
+      onLayout={({ nativeEvent }) => isSelected && scrollToChip?.(nativeEvent.layout)}
       {...actionProps}
     >
       <View style={[styles.chip, surface]}>
@@ -58,16 +69,25 @@ export function ChipRow({
   isWrapping?: boolean;
   children: ReactNode;
 }): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: rowWidth } = useWindowDimensions();
+
+  function scrollToChip({ x, width }: LayoutRectangle): void {
+    const offset = x + width + SIZES.touchTarget - rowWidth;
+    if (offset > 0) scrollViewRef.current?.scrollTo({ x: offset, animated: false });
+  }
+
   if (isWrapping) return <View style={styles.wrappingRow}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollingRow}
     >
-      {children}
+      <ScrollToChipContext value={scrollToChip}>{children}</ScrollToChipContext>
     </ScrollView>
   );
 }

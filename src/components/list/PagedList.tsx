@@ -13,7 +13,8 @@ import {
   type QueryResult,
 } from '../feedback';
 import { useBottomInset } from '../layout/useBottomInset';
-import { getListState, toListItems } from './pagedList.view';
+import { CardSegment } from './CardSegment';
+import { getListState, toListItems, type ListItem } from './pagedList.view';
 import { useRefreshControl } from './useRefreshControl';
 
 /** The part of an RTK Query infinite query's result that lists read. */
@@ -32,6 +33,10 @@ interface PagedListProps<Row> {
   onClearFilter?: () => void;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** Joins the rows of each section, which are `ListRow`s, into one card. */
+  isJoined?: boolean;
+  /** The `CardHeader` of joined rows. */
+  cardHeader?: ReactNode;
   onRefresh?: () => Promise<void>;
 }
 
@@ -46,6 +51,8 @@ export function PagedList<Row extends { id: string }>({
   emptyState,
   onClearFilter,
   header,
+  isJoined,
+  cardHeader,
   onRefresh,
 }: PagedListProps<Row>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
@@ -56,6 +63,21 @@ export function PagedList<Row extends { id: string }>({
     hasError: Boolean(query.error),
     isFiltered: Boolean(onClearFilter),
   });
+  const items = state === 'rows' ? toListItems(rows ?? [], getSection) : [];
+
+  function renderItem({ item, index }: { item: ListItem<Row>; index: number }): ReactElement {
+    const content = item.type === 'row' ? renderRow(item.row) : <SectionTitle {...item.section} />;
+    if (!isJoined || item.type !== 'row') return <View style={styles[item.type]}>{content}</View>;
+    return (
+      <CardSegment
+        isFirst={items[index - 1]?.type !== 'row'}
+        isLast={items[index + 1]?.type !== 'row'}
+        header={cardHeader}
+      >
+        {content}
+      </CardSegment>
+    );
+  }
 
   function renderPlaceholder(): ReactElement {
     if (state === 'loading') return <Skeleton />;
@@ -80,14 +102,10 @@ export function PagedList<Row extends { id: string }>({
 
   return (
     <FlashList
-      data={state === 'rows' ? toListItems(rows ?? [], getSection) : []}
+      data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      renderItem={({ item }) => (
-        <View style={styles[item.type]}>
-          {item.type === 'row' ? renderRow(item.row) : <SectionTitle {...item.section} />}
-        </View>
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={
         header ? (
           <Column gap="md" style={styles.header}>
