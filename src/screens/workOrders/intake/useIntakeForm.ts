@@ -1,0 +1,30 @@
+import { useToast } from '../../../components/feedback';
+import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
+import { t } from '../../../i18n';
+import { createId } from '../../../platform/createId';
+import { useSaveMutations } from '../../../store/hooks';
+import {
+  intakeSchema,
+  toIntakeFormValues,
+  toIntakeMutations,
+  type IntakeDraft,
+  type IntakeFormValues,
+} from './intake.model';
+
+export function useIntakeForm(
+  draft: IntakeDraft,
+  onSaved: (workOrderId: string) => void,
+): ValidatedForm<IntakeFormValues> {
+  const saveMutations = useSaveMutations();
+  const showToast = useToast();
+  return useValidatedForm({
+    schema: intakeSchema,
+    defaultValues: toIntakeFormValues(draft),
+    onSubmit: async (intake) => {
+      const workOrderId = createId();
+      await saveMutations(...toIntakeMutations(intake, workOrderId, createId));
+      showToast(t('intake.saved'));
+      onSaved(workOrderId);
+    },
+  });
+}
