@@ -7,6 +7,9 @@ export type NumberParseResult =
 
 const IGNORED_TEXT = /\s|₺|try|tl|lira/gi;
 
+/** `12 lira 50` or `12 50`: without the ignored text, the two numbers would join into 1250. */
+const SEPARATE_NUMBERS = /\d\s*(?:₺|try|tl|lira)\s*\d|\d\s+\d{1,2}(?!\d)/i;
+
 /** `2.500` or `2,500`: the separator could mark either thousands or decimals. */
 const SINGLE_GROUP = /^[-−+]?[1-9]\d{0,2}([.,])\d{3}$/;
 
@@ -40,6 +43,7 @@ export function parseAmount(
   text: string,
   decimalSeparator: DecimalSeparator = ',',
 ): NumberParseResult {
+  if (SEPARATE_NUMBERS.test(text)) return { error: 'invalid' };
   const numberText = text.replace(IGNORED_TEXT, '');
   const separator = SINGLE_GROUP.exec(numberText)?.[1];
   if (separator === ',' && decimalSeparator === ',') return { error: 'ambiguous' };

@@ -3,7 +3,7 @@ import { raiseFlag } from '../flags/raiseFlag.ts';
 import { postLedgerEntry } from '../ledger/ledgerPosting.ts';
 import { listDocumentLines, moveLineStock } from '../lines/documentLines.ts';
 import type { Line } from '../lines/line.records.ts';
-import { negateValue } from '../money/arithmetic.ts';
+import { negateValue, sumBy } from '../money/arithmetic.ts';
 import { sumLineAmounts } from '../money/lineAmounts.ts';
 import type { MutationContext } from '../mutations/mutationContext.ts';
 import type { PaymentInput } from '../payments/payment.records.ts';
@@ -29,13 +29,14 @@ async function listReturnLines(store: RecordReader, saleId: string): Promise<Lin
 
 async function requireSaleLine(
   store: RecordReader,
-  saleId: string,
-  { saleLineId, qty }: SaleReturnInput['lines'][number],
+  { saleId, lines }: SaleReturnInput,
+  saleLineId: string,
 ): Promise<Line> {
   const saleLine = await requireRecord(store, 'lines', saleLineId);
   if (saleLine.refId !== saleId) {
     throw new DomainError('invalid_input', `saleLineId ${saleLineId} is not in sale ${saleId}`);
   }
+  const qty = sumBy(lines, (line) => (line.saleLineId === saleLineId ? line.qty : 0));
   if (qty > saleLine.qty) {
     throw new DomainError('return_exceeds_sale', `qty ${qty} exceeds the ${saleLine.qty} sold`);
   }
@@ -49,7 +50,7 @@ async function postReturnLines(context: MutationContext, input: SaleReturnInput)
   const lines: Line[] = [];
 
   for (const requestedLine of input.lines) {
-    const saleLine = await requireSaleLine(store, input.saleId, requestedLine);
+    const saleLine = await requireSaleLine(store, input, requestedLine.saleLineId);
     const returnedQty = getReturnedQuantity(saleLine.id, [...earlierLines, ...lines]);
     const qty = Math.min(requestedLine.qty, saleLine.qty - returnedQty);
     if (qty < requestedLine.qty) await raiseFlag(context, 'excess_return', input.saleId);
@@ -84,14 +85,14 @@ async function createSaleReturn(context: MutationContext, input: SaleReturnInput
   const { id, saleId, refund } = input;
   const sale = await requireRecord(store, 'sales', saleId);
   const { customerId } = sale;
-  if (!customerId && !refund) {
+  const total = negateValue(sumLineAmounts(await postReturnLines(context, input)).gross);
+  if (!customerId && !refund && total > 0) {
     throw new DomainError(
       'customer_required',
       `refund is required: sale ${saleId} has no customer`,
     );
   }
 
-  const total = negateValue(sumLineAmounts(await postReturnLines(context, input)).gross);
   await insertRecord(store, 'saleReturns', {
     id,
     saleId,

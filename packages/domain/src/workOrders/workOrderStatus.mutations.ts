@@ -33,12 +33,14 @@ function changeStatus(
   putWorkOrderWithEvent(context, changedWorkOrder, 'status_changed');
 }
 
+/** An offline phone's change that a later one has overtaken succeeds and changes nothing. */
 async function setWorkOrderStatus(
   context: MutationContext,
   { id, status }: { id: string; status: OpenStatus },
 ): Promise<void> {
   const workOrder = await requireRecord(context.store, 'workOrders', id);
-  if (workOrder.status !== status) changeStatus(context, workOrder, status);
+  if (workOrder.status === status || context.occurredAt < workOrder.statusChangedAt) return;
+  changeStatus(context, workOrder, status);
 }
 
 async function deliverWorkOrder(context: MutationContext, input: DeliveryInput): Promise<void> {
