@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CashDirection, DayRange, WorkOrderStatus } from '@tezgah/domain';
 
-export type WorkOrderFilter = WorkOrderStatus | 'open' | 'overdue' | 'all';
+export type WorkOrderFilter = WorkOrderStatus | 'open' | 'overdue' | 'uncollected' | 'all';
 export type CustomerFilter = 'all' | 'debtors';
 export type StockFilter = 'all' | 'low' | 'out';
 

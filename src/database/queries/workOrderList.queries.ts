@@ -1,5 +1,8 @@
 import {
+  addShopDays,
+  getDayStart,
   OPEN_STATUSES,
+  UNCOLLECTED_DAY_THRESHOLD,
   type Device,
   type ShopDay,
   type WorkOrder,
@@ -28,7 +31,7 @@ export interface WorkOrderListParams {
   deviceId?: string;
 }
 
-export type OpenWorkOrderCounts = Record<OpenStatus | 'open' | 'overdue', number>;
+export type OpenWorkOrderCounts = Record<OpenStatus | 'open' | 'overdue' | 'uncollected', number>;
 
 const isOpen = inArray(workOrders.status, OPEN_STATUSES);
 
@@ -37,6 +40,10 @@ function matchesFilter(filter: WorkOrderFilter, today: ShopDay): SQL | undefined
   if (filter === 'open') return isOpen;
   if (filter === 'overdue')
     return and(isOpen, ne(workOrders.status, 'ready'), lt(workOrders.dueDate, today));
+  if (filter === 'uncollected') {
+    const readyBefore = getDayStart(addShopDays(today, 1 - UNCOLLECTED_DAY_THRESHOLD));
+    return and(eq(workOrders.status, 'ready'), lt(workOrders.statusChangedAt, readyBefore));
+  }
   return eq(workOrders.status, filter);
 }
 
@@ -111,5 +118,6 @@ export async function countOpenWorkOrders(
     ready: getCount('ready'),
     open: rows.reduce((sum, row) => sum + row.orderCount, 0),
     overdue: await countWorkOrders(executor, { filter: 'overdue', today }),
+    uncollected: await countWorkOrders(executor, { filter: 'uncollected', today }),
   };
 }

@@ -5,7 +5,7 @@ export const workOrders = {
   searchPlaceholder: 'Customer, phone, serial, number',
   add: 'Open a work order',
   overdueDays: '{{dayCount, plural(noun: day)}} late',
-  filters: { open: 'Open', overdue: 'Overdue' },
+  filters: { open: 'Open', overdue: 'Overdue', uncollected: 'Uncollected' },
   empty: { title: 'No work orders yet', message: 'Open the first one when a device comes in.' },
   noOpenOrders: {
     title: 'The bench is clear',

@@ -4,4 +4,5 @@ export * from './devices';
 export * from './ledger';
 export * from './numbers';
 export * from './phone';
+export * from './ranges';
 export * from './text';

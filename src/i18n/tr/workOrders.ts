@@ -5,7 +5,7 @@ export const workOrders = {
   searchPlaceholder: 'Müşteri, telefon, seri no, iş no',
   add: 'İş emri aç',
   overdueDays: '{{dayCount}} gün gecikti',
-  filters: { open: 'Açık', overdue: 'Geciken' },
+  filters: { open: 'Açık', overdue: 'Geciken', uncollected: 'Teslim alınmayan' },
   empty: { title: 'Henüz iş emri yok', message: 'Bir cihaz geldiğinde ilk iş emrini açın.' },
   noOpenOrders: {
     title: 'Tezgah boş',

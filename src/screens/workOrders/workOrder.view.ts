@@ -75,6 +75,11 @@ export function getFilterOptions(
       count: counts?.[status],
     })),
     { value: 'overdue', label: t('workOrders.filters.overdue'), count: counts?.overdue },
+    {
+      value: 'uncollected',
+      label: t('workOrders.filters.uncollected'),
+      count: counts?.uncollected,
+    },
     { value: 'delivered', label: t('workOrders.statuses.delivered') },
     { value: 'cancelled', label: t('workOrders.statuses.cancelled') },
     { value: 'all', label: t('common.all') },
