@@ -9,9 +9,18 @@ export interface EmptyStateProps {
   message: string;
   tone?: Tone;
   action?: ButtonProps;
+  /** Shown under `action`. */
+  secondaryAction?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
       <IconTile icon={icon} tone={tone} size="xl" />
@@ -24,8 +33,9 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         </Text>
       </Column>
       {action && (
-        <Column style={styles.action}>
+        <Column gap="sm" style={styles.action}>
           <Button {...action} />
+          {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
         </Column>
       )}
     </Column>
