@@ -36,3 +36,50 @@ test('the first customer', async ({ app }) => {
   await app.pressControl(t('common.close'));
   await app.captureScreen('discard-dialog');
 });
+
+test('a customer account', async ({ app }) => {
+  await app.open((await createServerShop({ hasDemoData: true })).owner);
+  await app.pressControl(t('navigation.Customers'), 'tab');
+  await app.pressText('Deniz Eczanesi');
+  await expect(app.getText(t('accounts.ledger.title'))).toBeVisible();
+  await app.captureScreen('account-ledger');
+
+  await app.pressControl(t('accounts.collection.action'));
+  await app.captureScreen('account-collection');
+  await app.enterText(t('payments.receivedAmount'), '20000');
+  await app.captureScreen('account-collection-change');
+  await app.pressControl(t('accounts.collection.keepChange'), 'checkbox');
+  await app.pressControl(t('accounts.collection.submit'));
+  await app.pressControl(t('accounts.refund.action'));
+  await app.captureScreen('account-refund');
+  await app.pressControl(t('accounts.refund.submit'));
+
+  await app.pressControl(new RegExp(t('customers.tabs.payments')), 'radio');
+  await app.captureScreen('account-payments');
+  await app.pressText(t('accounts.entries.refund.cash'));
+  await app.captureScreen('account-payment-sheet');
+});
+
+test('an account with a long name and a large debt', async ({ app }) => {
+  await app.open((await createServerShop()).owner);
+  await app.pressControl(t('navigation.Customers'), 'tab');
+  await app.pressControl(t('customers.add'));
+  await app.enterText(t('customers.form.name'), 'Karamürselli Soğutma Sistemleri Ltd. Şti');
+  await app.enterText(t('customers.form.phone'), '0216 330 42 42');
+  await app.enterText(t('common.note'), 'Ay sonunda havaleyle öder.');
+  await app.enterText(t('customers.form.taxId'), '1234567890');
+  await app.enterText(t('customers.form.address'), 'Söğütlüçeşme Caddesi, Kalem Sokak No: 42/A');
+  await app.pressControl(t('common.save'));
+  await expect(app.getText(t('accounts.ledger.emptyTitle'))).toBeVisible();
+  await app.captureScreen('account-empty');
+
+  await app.pressControl(t('accounts.ledger.addOpeningBalance'));
+  await app.enterText(t('accounts.amount'), '1234567.89');
+  await app.captureScreen('account-opening-balance');
+  await app.pressControl(t('common.save'));
+  await expect(app.getText(t('accounts.ledger.title'))).toBeVisible();
+  await expect(app.getText(t('accounts.manualEntry.saved'))).toBeHidden();
+  await app.captureScreen('account-large-debt');
+  await app.pressControl(t('customers.tabs.profile'), 'radio');
+  await app.captureScreen('account-profile');
+});

@@ -9,7 +9,7 @@ import {
   recordPayment,
 } from '../../../packages/domain/test/builders';
 import { openOfflineClient } from '../../../test/support/testClient';
-import { listLedgerEntries } from './ledger.queries';
+import { getAccountSummary, listLedgerEntries } from './ledger.queries';
 
 const FIRST_PAGE = { limit: 40, offset: 0 };
 
@@ -66,5 +66,28 @@ describe('listLedgerEntries', () => {
       { amount: 30_000, balance: 0, isVoided: false },
       { amount: -30_000, balance: -30_000, isVoided: true },
     ]);
+  });
+});
+
+describe('getAccountSummary', () => {
+  it('sums the deposits of open orders only', async () => {
+    const client = await openOfflineClient();
+    const openOrder = await createWorkOrder(client);
+    const { customerId } = openOrder;
+    const cancelledOrder = await createWorkOrder(client, { customerId });
+    await payWorkOrder(client, openOrder, 50_000);
+    await payWorkOrder(client, cancelledOrder, 20_000);
+    await client.saveMutation('cancelWorkOrder', { id: cancelledOrder.id });
+
+    expect((await client.runQuery(getAccountSummary, customerId)).openDepositTotal).toBe(50_000);
+  });
+
+  it('does not take a voided payment for the last payment', async () => {
+    const client = await openOfflineClient();
+    const { id: customerId } = await createCustomer(client);
+    const { id } = await recordPayment(client, { customerId, amount: 30_000 });
+    await client.saveMutation('voidPayment', { id });
+
+    expect((await client.runQuery(getAccountSummary, customerId)).lastPaymentAt).toBeNull();
   });
 });

@@ -1,5 +1,16 @@
-import type { LedgerEntry, Payment } from '@tezgah/domain';
-import { desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { OPEN_STATUSES, type Instant, type LedgerEntry, type Payment } from '@tezgah/domain';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  max,
+  sql,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Executor } from '../database';
 import type { Page } from '../page';
@@ -17,6 +28,12 @@ export interface LedgerRow extends LedgerEntry, DocumentFields {
   isVoided: boolean;
   /** The customer's balance after the entry. */
   balance: number;
+}
+
+export interface AccountSummary {
+  lastPaymentAt: Instant | null;
+  /** The deposits of the customer's open work orders, which the balance already credits. */
+  openDepositTotal: number;
 }
 
 const NEWEST_FIRST = [desc(ledgerEntries.at), desc(ledgerEntries.id)];
@@ -67,4 +84,34 @@ export async function listLedgerEntries(
     .offset(page.offset);
   const latestBalance = await getEarlierBalance(executor, customerId, page.offset);
   return addRunningBalances(entries, latestBalance, (entry) => entry.amount);
+}
+
+export async function getAccountSummary(
+  executor: Executor,
+  customerId: string,
+): Promise<AccountSummary> {
+  const [lastPayment] = await executor
+    .select({ at: max(payments.at) })
+    .from(payments)
+    .where(
+      and(
+        eq(payments.customerId, customerId),
+        eq(payments.kind, 'payment'),
+        isNull(payments.voidedAt),
+      ),
+    );
+  const [openDeposits] = await executor
+    .select({ total: sql<number | null>`sum(${workOrders.paid})` })
+    .from(workOrders)
+    .where(
+      and(
+        eq(workOrders.customerId, customerId),
+        inArray(workOrders.status, OPEN_STATUSES),
+        gt(workOrders.paid, 0),
+      ),
+    );
+  return {
+    lastPaymentAt: lastPayment?.at ?? null,
+    openDepositTotal: openDeposits?.total ?? 0,
+  };
 }

@@ -1,4 +1,7 @@
-import { sql } from 'drizzle-orm';
+import type { Payment } from '@tezgah/domain';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Executor } from '../database';
+import type { Page } from '../page';
 import { payments } from '../tables/cash.tables';
 import { sales } from '../tables/sale.tables';
 import { workOrders } from '../tables/workOrder.tables';
@@ -10,6 +13,8 @@ export interface DocumentFields {
   isDeposit: boolean;
 }
 
+export type PaymentRow = Payment & DocumentFields;
+
 /** Selects `DocumentFields` in a query that joins `payments`, `sales` and `workOrders`. */
 export const documentFields = {
   documentNumber: sql<number | null>`coalesce(${sales.number}, ${workOrders.number})`,
@@ -19,3 +24,27 @@ export const documentFields = {
     false
   )`.mapWith(Boolean),
 };
+
+/** Lists a customer's payments and refunds, voided ones too, newest first. */
+export function listCustomerPayments(
+  executor: Executor,
+  customerId: string,
+  page: Page,
+): Promise<PaymentRow[]> {
+  return executor
+    .select({ ...getTableColumns(payments), ...documentFields })
+    .from(payments)
+    .leftJoin(sales, eq(sales.id, payments.saleId))
+    .leftJoin(workOrders, eq(workOrders.id, payments.workOrderId))
+    .where(eq(payments.customerId, customerId))
+    .orderBy(desc(payments.at), desc(payments.id))
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+export async function countCustomerPayments(
+  executor: Executor,
+  customerId: string,
+): Promise<number> {
+  return executor.$count(payments, eq(payments.customerId, customerId));
+}

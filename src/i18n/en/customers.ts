@@ -28,7 +28,22 @@ export const customers = {
     city: 'Province',
     saved: 'Customer saved',
   },
-  tabs: { orders: 'Jobs', devices: 'Devices' },
+  newSale: 'Make a sale',
+  tabs: {
+    ledger: 'Account',
+    orders: 'Jobs',
+    devices: 'Devices',
+    sales: 'Sales',
+    payments: 'Payments',
+    invoices: 'Invoices',
+    profile: 'Details',
+  },
+  profile: {
+    name: 'Name',
+    createdAt: 'Customer since',
+    billing: 'Invoice details',
+    noBilling: 'No tax number, email or address has been entered.',
+  },
   deletion: {
     action: 'Delete customer',
     title: 'Delete {{name}}?',

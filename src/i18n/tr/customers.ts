@@ -28,7 +28,22 @@ export const customers = {
     city: 'İl',
     saved: 'Müşteri kaydedildi',
   },
-  tabs: { orders: 'İşler', devices: 'Cihazlar' },
+  newSale: 'Satış yap',
+  tabs: {
+    ledger: 'Hesap',
+    orders: 'İşler',
+    devices: 'Cihazlar',
+    sales: 'Satışlar',
+    payments: 'Ödemeler',
+    invoices: 'Faturalar',
+    profile: 'Bilgiler',
+  },
+  profile: {
+    name: 'Ad',
+    createdAt: 'Kayıt tarihi',
+    billing: 'Fatura bilgileri',
+    noBilling: 'Vergi no, e-posta ve adres girilmemiş.',
+  },
   deletion: {
     action: 'Müşteriyi sil',
     title: '{{name}} silinsin mi?',

@@ -1,7 +1,7 @@
-import { listLedgerEntries } from '../../database/queries/ledger.queries';
-import { dataApi, definePagedQuery } from '../dataApi';
+import { getAccountSummary, listLedgerEntries } from '../../database/queries/ledger.queries';
+import { dataApi, definePagedQuery, defineQuery } from '../dataApi';
 
-export const { useLedgerEntriesInfiniteQuery } = dataApi.injectEndpoints({
+export const { useLedgerEntriesInfiniteQuery, useAccountSummaryQuery } = dataApi.injectEndpoints({
   endpoints: (build) => ({
     ledgerEntries: build.infiniteQuery(
       definePagedQuery(listLedgerEntries, [
@@ -11,6 +11,9 @@ export const { useLedgerEntriesInfiniteQuery } = dataApi.injectEndpoints({
         'sales',
         'workOrders',
       ]),
+    ),
+    accountSummary: build.query(
+      defineQuery(getAccountSummary, ['ledgerEntries', 'payments', 'workOrders']),
     ),
   }),
 });

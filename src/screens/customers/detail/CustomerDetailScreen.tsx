@@ -1,70 +1,94 @@
 import type { Customer } from '@tezgah/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../../../components/common';
 import { Banner } from '../../../components/feedback';
-import { ChipSelector } from '../../../components/forms';
 import { QueryScreen, Screen } from '../../../components/layout';
 import { t } from '../../../i18n';
 import { formatPhone } from '../../../i18n/format';
 import type { ScreenProps } from '../../../routes';
-import {
-  useCustomerDevicesQuery,
-  useCustomerQuery,
-} from '../../../store/endpoints/customer.endpoints';
-import { useWorkOrderCountQuery } from '../../../store/endpoints/workOrderList.endpoints';
-import { useShop } from '../../../store/shopContext';
+import { useCustomerQuery } from '../../../store/endpoints/customer.endpoints';
+import { truncateNote } from '../../accounts/account.view';
+import { BalanceCard } from '../../accounts/components/BalanceCard';
+import { CustomerPaymentList } from '../../accounts/components/CustomerPaymentList';
+import { LedgerList } from '../../accounts/components/LedgerList';
+import { LedgerEntryFormSheet } from '../../accounts/ledgerEntry/LedgerEntryFormSheet';
 import { DeviceList } from '../../devices/components/DeviceList';
+import { FlagNotices } from '../../flags/FlagNotices';
+import { CustomerInvoiceList } from '../../invoices/components/CustomerInvoiceList';
+import { CustomerSaleList } from '../../sales/components/CustomerSaleList';
 import { WorkOrderHistory } from '../../workOrders/components/WorkOrderHistory';
 import { CallButton } from '../components/CallButton';
 import { CustomerMenu } from './CustomerMenu';
+import { CustomerProfile } from './CustomerProfile';
+import { CustomerTabs, type CustomerTab } from './CustomerTabs';
+
+const MAX_BANNER_NOTE_LENGTH = 100;
 
 function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
-  const { today } = useShop();
-  const [tab, setTab] = useState<'orders' | 'devices'>('orders');
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { data: orderCount } = useWorkOrderCountQuery({
-    customerId: customer.id,
-    filter: 'all',
-    today,
-  });
-  const { data: devices } = useCustomerDevicesQuery(customer.id);
+  const { id, name, phone, note } = customer;
+  const [tab, setTab] = useState<CustomerTab>('ledger');
+  const [sheet, setSheet] = useState<'menu' | 'manualEntry' | 'openingBalance' | null>(null);
+  const closeSheet = (): void => setSheet(null);
 
   const header = (
     <>
       {customer.deleted && (
         <Banner tone="neutral" icon={Trash} message={t('customers.deletion.notice')} />
       )}
-      <ChipSelector
-        options={[
-          { value: 'orders', label: t('customers.tabs.orders'), count: orderCount },
-          { value: 'devices', label: t('customers.tabs.devices'), count: devices?.length },
-        ]}
-        value={tab}
-        onChange={setTab}
-      />
+      <FlagNotices refId={id} />
+      {note ? (
+        <Banner
+          tone="info"
+          icon={StickyNote}
+          message={truncateNote(note, MAX_BANNER_NOTE_LENGTH)}
+        />
+      ) : null}
+      <BalanceCard customer={customer} />
+      <CustomerTabs customerId={id} value={tab} onChange={setTab} />
     </>
   );
 
   return (
     <Screen
-      title={customer.name}
-      subtitle={formatPhone(customer.phone)}
+      title={name}
+      subtitle={formatPhone(phone)}
       actions={
         <>
-          <CallButton phone={customer.phone} />
+          <CallButton phone={phone} />
           <IconButton
             icon={Ellipsis}
             label={t('common.moreActions')}
-            onPress={() => setIsMenuOpen(true)}
+            onPress={() => setSheet('menu')}
           />
         </>
       }
     >
-      {tab === 'orders' && <WorkOrderHistory customerId={customer.id} header={header} />}
-      {tab === 'devices' && <DeviceList customerId={customer.id} header={header} />}
-      {isMenuOpen && <CustomerMenu customer={customer} onClose={() => setIsMenuOpen(false)} />}
+      {tab === 'ledger' && (
+        <LedgerList customerId={id} header={header} onAddEntry={() => setSheet('openingBalance')} />
+      )}
+      {tab === 'orders' && <WorkOrderHistory customerId={id} header={header} />}
+      {tab === 'devices' && <DeviceList customerId={id} header={header} />}
+      {tab === 'sales' && <CustomerSaleList customerId={id} header={header} />}
+      {tab === 'payments' && <CustomerPaymentList customerId={id} header={header} />}
+      {tab === 'invoices' && <CustomerInvoiceList customerId={id} header={header} />}
+      {tab === 'profile' && <CustomerProfile customer={customer} header={header} />}
+      {sheet === 'menu' && (
+        <CustomerMenu
+          customer={customer}
+          onAddLedgerEntry={() => setSheet('manualEntry')}
+          onClose={closeSheet}
+        />
+      )}
+      {(sheet === 'manualEntry' || sheet === 'openingBalance') && (
+        <LedgerEntryFormSheet
+          customer={customer}
+          isOpeningBalance={sheet === 'openingBalance'}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

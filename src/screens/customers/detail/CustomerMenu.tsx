@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Customer } from '@tezgah/domain';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Trash from 'lucide-react-native/icons/trash';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -11,13 +13,17 @@ import { useCustomerDeletionBlockerQuery } from '../../../store/endpoints/custom
 import { useShop } from '../../../store/shopContext';
 import { useConfirmedSave } from '../../useConfirmedSave';
 
+interface CustomerMenuProps {
+  customer: Customer;
+  onAddLedgerEntry: () => void;
+  onClose: () => void;
+}
+
 export function CustomerMenu({
   customer,
+  onAddLedgerEntry,
   onClose,
-}: {
-  customer: Customer;
-  onClose: () => void;
-}): ReactNode {
+}: CustomerMenuProps): ReactNode {
   const { id, name } = customer;
   const navigation = useNavigation();
   const confirmAndSave = useConfirmedSave();
@@ -45,6 +51,18 @@ export function CustomerMenu({
           title: t('workOrders.add'),
           isWriteAction: true,
           onPress: () => navigation.navigate('WorkOrderIntake', { customerId: id }),
+        },
+        {
+          icon: ShoppingBag,
+          title: t('customers.newSale'),
+          isWriteAction: true,
+          onPress: () => navigation.navigate('NewSale', { customerId: id }),
+        },
+        {
+          icon: NotebookPen,
+          title: t('accounts.manualEntry.title'),
+          isWriteAction: true,
+          onPress: onAddLedgerEntry,
         },
         {
           icon: Pencil,

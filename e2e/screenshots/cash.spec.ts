@@ -1,0 +1,52 @@
+import { t } from '../../src/i18n';
+import { createServerShop, expect, test } from '../support/fixtures';
+
+async function openCashBox(app, session) {
+  await app.open(session);
+  await app.pressControl(t('navigation.Menu'), 'tab');
+  await app.pressText(t('navigation.descriptions.CashBox'));
+  await expect(app.getText(t('cash.balance'))).toBeVisible();
+}
+
+test('the cash box', async ({ app }) => {
+  await openCashBox(app, (await createServerShop({ hasDemoData: true })).owner);
+  await app.captureScreen('cash-box');
+
+  await app.pressControl(t('cash.dayClose.title'));
+  await app.enterText(t('cash.dayClose.countedCash'), '5000');
+  await app.captureScreen('cash-day-close');
+  await app.pressControl(t('cash.dayClose.submit'));
+  await app.pressControl(t('cash.tabs.dayCloses'), 'radio');
+  await app.captureScreen('cash-day-closes');
+  await app.pressControl(new RegExp(`^${t('common.today')} \\d`));
+  await app.captureScreen('cash-day-close-sheet');
+});
+
+test('cash categories', async ({ app }) => {
+  await openCashBox(app, (await createServerShop()).owner);
+  await app.captureScreen('cash-box-empty');
+
+  await app.pressControl(t('cash.categoryList.title'));
+  await app.captureScreen('cash-categories');
+  await app.pressControl(t('common.new'));
+  await app.enterText(t('cash.categoryForm.name'), t('cash.categories.rent'));
+  await app.pressControl(t('common.save'));
+  await app.captureScreen('cash-category-form');
+});
+
+test("a technician's entries", async ({ app }) => {
+  await openCashBox(app, (await createServerShop()).technician);
+  await app.pressControl(t('cash.entry.add.out'));
+  await app.enterText(t('accounts.amount'), '1234567.89');
+  await app.pressControl(t('common.save'));
+  await app.captureScreen('cash-entry-limit');
+
+  await app.pressControl(t('cash.directions.in'), 'radio');
+  await app.enterText(t('common.note'), 'Hurda anakartların ve eski ekranların toplu satışı');
+  await app.captureScreen('cash-entry-income');
+  await app.pressControl(t('common.save'));
+  await expect(app.getText(t('cash.balance'))).toBeVisible();
+  await app.captureScreen('cash-box-large-amount');
+  await app.pressText(t('cash.categories.other_income'));
+  await app.captureScreen('cash-move-sheet');
+});

@@ -1,0 +1,77 @@
+import {
+  formatAccountCaption,
+  toBalanceView,
+  toLedgerRowView,
+  toPaymentRowView,
+  truncateNote,
+} from './account.view';
+
+const TODAY = '2027-01-08';
+const PAYMENT = {
+  kind: 'payment',
+  method: 'cash',
+  amount: 100_000,
+  at: '2027-01-08T07:24:00.000Z',
+  note: null,
+  voidedAt: null,
+  isDeposit: false,
+};
+const ENTRY = {
+  ...PAYMENT,
+  payment: PAYMENT,
+  amount: -100_000,
+  balance: -70_000,
+  reversalOfId: null,
+};
+
+describe('toBalanceView', () => {
+  it.each([
+    [150_000, 'Borcu', '₺1.500,00'],
+    [-70_000, 'Avansı', '₺700,00'],
+    [0, 'Borcu yok', '₺0,00'],
+  ])('words a balance of %i as "%s"', (balance, label, amount) => {
+    expect(toBalanceView(balance)).toMatchObject({ label, amount });
+  });
+});
+
+describe('formatAccountCaption', () => {
+  it('says that the balance counts the deposits of open orders', () => {
+    const summary = { lastPaymentAt: '2027-01-07T09:00:00.000Z', openDepositTotal: 50_000 };
+
+    expect(formatAccountCaption(summary, TODAY)).toBe(
+      'Son ödeme: Dün · ₺500,00 kapora hesaba katıldı',
+    );
+  });
+});
+
+describe('toLedgerRowView', () => {
+  it('words the running balance under the signed amount', () => {
+    expect(toLedgerRowView(ENTRY, TODAY)).toMatchObject({
+      value: '−₺1.000,00',
+      valueCaption: '₺700,00 avans',
+    });
+  });
+
+  it('says in words that an entry is voided', () => {
+    expect(toLedgerRowView({ ...ENTRY, isVoided: true }, TODAY).subtitle).toBe(
+      'İptal edildi · Bugün 10:24',
+    );
+  });
+});
+
+describe('toPaymentRowView', () => {
+  it('shows a refund as a negative amount of its sale', () => {
+    const refund = { ...PAYMENT, kind: 'refund', saleId: 'sale', documentNumber: 312 };
+
+    expect(toPaymentRowView(refund, TODAY)).toMatchObject({
+      value: '−₺1.000,00',
+      valueCaption: 'Satış #312',
+    });
+  });
+});
+
+describe('truncateNote', () => {
+  it('does not split a surrogate pair', () => {
+    expect(truncateNote('ab👍cd', 3)).toBe('ab👍…');
+  });
+});

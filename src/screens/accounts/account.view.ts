@@ -1,0 +1,112 @@
+import { getReceivedAmount, toShopDay, type ShopDay } from '@tezgah/domain';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Undo from 'lucide-react-native/icons/undo-2';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ListRowProps } from '../../components/list';
+import type { AccountSummary, LedgerRow } from '../../database/queries/ledger.queries';
+import type { PaymentRow } from '../../database/queries/payment.queries';
+import { t } from '../../i18n';
+import {
+  formatAmount,
+  formatDocumentTitle,
+  formatLedgerEntry,
+  formatPaymentTitle,
+  formatRelativeDateTime,
+  formatRelativeDay,
+  formatSignedAmount,
+  joinParts,
+} from '../../i18n/format';
+import type { ColorName } from '../../theme';
+import { getBalanceBadge } from '../customers/customer.view';
+import { ICON_BY_PAY_METHOD } from '../payments/payment.view';
+
+const MAX_ROW_NOTE_LENGTH = 40;
+
+interface BalanceView {
+  label: string;
+  amount: string;
+  color: ColorName;
+}
+
+export function toBalanceView(balance: number): BalanceView {
+  const amount = formatAmount(Math.abs(balance));
+  if (balance > 0) return { label: t('accounts.balance.debt'), amount, color: 'accent' };
+  if (balance < 0) return { label: t('accounts.balance.advance'), amount, color: 'success' };
+  return { label: t('accounts.balance.settled'), amount, color: 'textPrimary' };
+}
+
+export function formatAccountCaption(
+  { lastPaymentAt, openDepositTotal }: AccountSummary,
+  today: ShopDay,
+): string {
+  return joinParts(
+    lastPaymentAt
+      ? t('accounts.balance.lastPayment', {
+          day: formatRelativeDay(toShopDay(lastPaymentAt), today),
+        })
+      : t('accounts.balance.noPayment'),
+    openDepositTotal > 0 &&
+      t('accounts.balance.openDeposits', { amount: formatAmount(openDepositTotal) }),
+  );
+}
+
+/** Cuts `note` after `maxLength` code points. */
+export function truncateNote(note: string | null, maxLength = MAX_ROW_NOTE_LENGTH): string | null {
+  const characters = Array.from(note ?? '');
+  if (characters.length <= maxLength) return note;
+  return `${characters.slice(0, maxLength).join('')}…`;
+}
+
+function getLedgerIcon(entry: LedgerRow): Pick<ListRowProps, 'icon' | 'tone'> {
+  const { payment, refType } = entry;
+  if (entry.reversalOfId) return { icon: Undo, tone: 'neutral' };
+  if (payment) {
+    const tone = payment.kind === 'payment' ? 'success' : 'danger';
+    return { icon: ICON_BY_PAY_METHOD[payment.method], tone };
+  }
+  if (refType === 'manual') return { icon: NotebookPen, tone: 'info' };
+  return { icon: refType === 'sale' ? ShoppingBag : Wrench, tone: 'accent' };
+}
+
+/** Greys out the row of a voided entry, and says in its subtitle that it is voided. */
+export function toVoidedRowView(row: ListRowProps): ListRowProps {
+  return {
+    ...row,
+    subtitle: joinParts(t('accounts.voided'), row.subtitle),
+    tone: 'neutral',
+    valueColor: 'textMuted',
+  };
+}
+
+export function toLedgerRowView(entry: LedgerRow, today: ShopDay): ListRowProps {
+  const row: ListRowProps = {
+    ...getLedgerIcon(entry),
+    title: formatLedgerEntry(entry),
+    subtitle: joinParts(formatRelativeDateTime(entry.at, today), truncateNote(entry.note)),
+    value: formatSignedAmount(entry.amount),
+    valueColor: entry.amount < 0 ? 'success' : 'textPrimary',
+    valueCaption: getBalanceBadge(entry.balance)?.label ?? formatAmount(0),
+  };
+  return entry.isVoided ? toVoidedRowView(row) : row;
+}
+
+/** Names the sale or work order that `payment` belongs to; null for one on the account alone. */
+export function formatPaymentDocument(payment: PaymentRow): string | null {
+  if (payment.saleId) return formatDocumentTitle('sale', payment.documentNumber);
+  return payment.workOrderId ? formatDocumentTitle('work_order', payment.documentNumber) : null;
+}
+
+export function toPaymentRowView(payment: PaymentRow, today: ShopDay): ListRowProps {
+  const tone = payment.kind === 'payment' ? 'success' : 'danger';
+  const row: ListRowProps = {
+    icon: ICON_BY_PAY_METHOD[payment.method],
+    tone,
+    title: formatPaymentTitle(payment),
+    subtitle: joinParts(formatRelativeDateTime(payment.at, today), truncateNote(payment.note)),
+    value: formatAmount(getReceivedAmount(payment)),
+    valueColor: tone,
+    valueCaption: formatPaymentDocument(payment) ?? undefined,
+  };
+  return payment.voidedAt ? toVoidedRowView(row) : row;
+}

@@ -1,0 +1,56 @@
+import type { Customer } from '@tezgah/domain';
+import { useState, type ReactNode } from 'react';
+import { Button, Card, Column, Row, Text } from '../../../components/common';
+import { t } from '../../../i18n';
+import { useAccountSummaryQuery } from '../../../store/endpoints/ledger.endpoints';
+import { useShop } from '../../../store/shopContext';
+import { formatAccountCaption, toBalanceView } from '../account.view';
+import { CollectionSheet } from '../collection/CollectionSheet';
+import { getRefundableAdvance } from '../refund/advanceRefund.model';
+import { AdvanceRefundSheet } from '../refund/AdvanceRefundSheet';
+import { BalanceFigure } from './BalanceFigure';
+
+export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
+  const { today } = useShop();
+  const [sheet, setSheet] = useState<'collection' | 'refund' | null>(null);
+  const { data: summary } = useAccountSummaryQuery(customer.id);
+  const refundableAdvance = summary
+    ? getRefundableAdvance(customer.balance, summary.openDepositTotal)
+    : 0;
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <Card>
+      <Column>
+        <BalanceFigure {...toBalanceView(customer.balance)} />
+        {summary && <Text variant="metadata">{formatAccountCaption(summary, today)}</Text>}
+      </Column>
+      <Row align="stretch">
+        <Button
+          label={t('accounts.collection.action')}
+          variant={customer.balance > 0 ? 'primary' : 'secondary'}
+          onPress={() => setSheet('collection')}
+          isWriteAction
+          isFlexible
+        />
+        {refundableAdvance > 0 && (
+          <Button
+            label={t('accounts.refund.action')}
+            variant="secondary"
+            onPress={() => setSheet('refund')}
+            isWriteAction
+            isFlexible
+          />
+        )}
+      </Row>
+      {sheet === 'collection' && <CollectionSheet customer={customer} onClose={closeSheet} />}
+      {sheet === 'refund' && (
+        <AdvanceRefundSheet
+          customer={customer}
+          refundableAdvance={refundableAdvance}
+          onClose={closeSheet}
+        />
+      )}
+    </Card>
+  );
+}
