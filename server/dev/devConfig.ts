@@ -7,6 +7,9 @@ const DEV_DEFAULTS = {
   SMTP_URL: 'smtp://127.0.0.1:2525',
   MAIL_FROM: 'Tezgah <no-reply@tezgah.test>',
   PUBLIC_URL: 'http://localhost:3000',
+  SUBSCRIPTION_PLANS: '1:49900,12:499000',
+  BANK_ACCOUNT_HOLDER: 'Örnek Yazılım A.Ş.',
+  BANK_IBAN: `TR${'0'.repeat(24)}`,
   LOG_LEVEL: 'warn',
   SIGN_IN_LIMIT_PER_ADDRESS: '100000',
 };

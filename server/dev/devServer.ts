@@ -3,6 +3,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { AppModule } from '../src/app.module.js';
 import { createApplication } from '../src/createApplication.js';
 import { loadDevConfig } from './devConfig.js';
+import { DevEntitlementController } from './entitlement.controller.js';
 import { startIntegratorStandIn } from './integrator/integratorStandIn.js';
 import { startMailStandIn } from './mail/mailStandIn.js';
 import { DevShopController } from './shop/shop.controller.js';
@@ -18,7 +19,7 @@ export interface DevServer {
 
 const STAND_IN_STARTERS = [startMailStandIn, startIntegratorStandIn, startSpeechStandIn];
 
-@Module({ controllers: [DevShopController], providers: [ShopSeeder] })
+@Module({ controllers: [DevEntitlementController, DevShopController], providers: [ShopSeeder] })
 class DevModule {}
 
 /**

@@ -30,6 +30,7 @@ export const accountSchema = z
     userId: z.string(),
     email: z.string(),
     hasPassword: z.boolean(),
+    isDeactivated: z.boolean(),
     membership: z
       .object({ businessId: z.string(), memberId: z.string() })
       .nullable()

@@ -19,6 +19,7 @@ export function toAccount({ id, email, passwordHash, membership }: User): Accoun
     userId: id,
     email,
     hasPassword: passwordHash !== null,
+    isDeactivated: membership?.active === false,
     membership: membership?.active
       ? { businessId: membership.businessId, memberId: membership.id }
       : null,

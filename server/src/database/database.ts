@@ -15,7 +15,7 @@ export class Database implements OnApplicationShutdown {
   private readonly pool: Pool;
   private readonly logger = new Logger(Database.name);
 
-  constructor(@Inject(CONFIG) config: Config) {
+  constructor(@Inject(CONFIG) config: Pick<Config, 'DATABASE_URL'>) {
     this.pool = new Pool({
       connectionString: config.DATABASE_URL,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

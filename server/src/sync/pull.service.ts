@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
+import type { Membership } from '../auth/user.repository.js';
 import { Database } from '../database/database.js';
 import { readCounters } from '../records/counter.repository.js';
 import { RecordRepository } from '../records/record.repository.js';
+import { recordMemberSync } from './memberSync.repository.js';
 import type { PullQueryDto, PullResponseDto } from './sync.dto.js';
 
 /** Each row has a version of its own, so a range of versions bounds the rows of a page. */
@@ -11,8 +13,14 @@ const VERSIONS_PER_PAGE = 5000;
 export class PullService {
   constructor(private readonly database: Database) {}
 
+  async pullChanges({ id, businessId }: Membership, query: PullQueryDto): Promise<PullResponseDto> {
+    const page = await this.readPage(businessId, query);
+    if (!page.hasMore) await recordMemberSync(this.database.orm, businessId, id);
+    return page;
+  }
+
   /** One snapshot serves the counter and the rows, so the last page misses no committed write. */
-  pullChanges(businessId: string, { since }: PullQueryDto): Promise<PullResponseDto> {
+  private readPage(businessId: string, { since }: PullQueryDto): Promise<PullResponseDto> {
     return this.database.orm.transaction(
       async (transaction) => {
         const { lastVersion } = await readCounters(transaction, businessId);

@@ -41,6 +41,6 @@ export class SyncController {
     @CurrentMembership() membership: Membership,
     @Query({ schema: pullQuerySchema }) query: PullQueryDto,
   ): Promise<PullResponseDto> {
-    return this.pullService.pullChanges(membership.businessId, query);
+    return this.pullService.pullChanges(membership, query);
   }
 }

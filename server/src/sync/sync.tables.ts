@@ -1,4 +1,5 @@
 import { integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../database/columns.js';
 import type { ErrorDto } from '../http/error.dto.js';
 import { recordColumns } from '../records/tables/recordColumns.js';
 
@@ -12,4 +13,11 @@ export const mutationResults = pgTable(
     error: jsonb().$type<ErrorDto>(),
   },
   (table) => [primaryKey({ columns: [table.businessId, table.id] })],
+);
+
+/** When each member last completed a pull. It is not a synced field, or every pull would cause one. */
+export const memberSyncs = pgTable(
+  'member_syncs',
+  { businessId: recordColumns.businessId, memberId: uuid().notNull(), syncedAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.businessId, table.memberId] })],
 );
