@@ -17,6 +17,13 @@ export async function createServerShop(options = {}) {
   return response.json();
 }
 
+export async function readMailedCode(recipient) {
+  const response = await fetch(
+    `${process.env.TEST_SERVER_URL}/dev/mail?recipient=${encodeURIComponent(recipient)}`,
+  );
+  return (await response.json()).text.match(/\d{6}/)[0];
+}
+
 /** Waits until two screenshots in a row are equal, so that no transition is half done. */
 async function waitUntilStable(page) {
   let previousImage = await page.screenshot();

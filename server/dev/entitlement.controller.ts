@@ -20,7 +20,9 @@ export class DevEntitlementController {
 
   @Put()
   @Access('public')
-  setEntitlement(@Body({ schema: entitlementRequestSchema }) body: z.infer<typeof entitlementRequestSchema>): Promise<void> {
+  setEntitlement(
+    @Body({ schema: entitlementRequestSchema }) body: z.infer<typeof entitlementRequestSchema>,
+  ): Promise<void> {
     const { businessId, status, monthCount } = body;
     const now = new Date();
     const dates = {
@@ -29,7 +31,10 @@ export class DevEntitlementController {
     };
     return this.database.orm.transaction((transaction) =>
       writeRecords(transaction, businessId, async (store) => {
-        store.put('businesses', { ...(await requireRecord(store, 'businesses', businessId)), ...dates });
+        store.put('businesses', {
+          ...(await requireRecord(store, 'businesses', businessId)),
+          ...dates,
+        });
       }),
     );
   }

@@ -20,10 +20,9 @@ function describePushBody(schema: unknown): StandardSchemaConversionResult | und
   return { schema: body, components: definitions as Record<string, object> };
 }
 
-/** Describes the production routes. Preview mode creates no provider, so it needs no database. */
+/** Describes the production routes. The application is never initialised, so it needs no database. */
 export async function createOpenApiDocument(): Promise<OpenAPIObject> {
   const application = await NestFactory.create(AppModule.register(loadDevConfig({})), {
-    preview: true,
     logger: ['error'],
   });
   const metadata = new DocumentBuilder()

@@ -358,6 +358,33 @@ CREATE TABLE "work_orders" (
 	CONSTRAINT "work_orders_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscription_orders" (
+	"business_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"month_count" integer NOT NULL,
+	"price" bigint NOT NULL,
+	"ordered_at" timestamp (3) with time zone NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	CONSTRAINT "subscription_orders_business_id_reference_pk" PRIMARY KEY("business_id","reference"),
+	CONSTRAINT "subscription_orders_reference_unique" UNIQUE("reference")
+);
+--> statement-breakpoint
+CREATE TABLE "member_syncs" (
+	"business_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"synced_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "member_syncs_business_id_member_id_pk" PRIMARY KEY("business_id","member_id")
+);
+--> statement-breakpoint
 CREATE TABLE "mutation_results" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -402,6 +429,9 @@ ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_work_order_id_fk
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_customer_id_fk" FOREIGN KEY ("business_id","customer_id") REFERENCES "public"."customers"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_device_id_fk" FOREIGN KEY ("business_id","device_id") REFERENCES "public"."devices"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_orders" ADD CONSTRAINT "subscription_orders_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_syncs" ADD CONSTRAINT "member_syncs_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_user_id_session_id_index" ON "refresh_tokens" USING btree ("user_id","session_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_expires_at_index" ON "rate_limits" USING btree ("expires_at");--> statement-breakpoint
@@ -453,4 +483,6 @@ CREATE INDEX "work_order_notes_business_id_work_order_id_index" ON "work_order_n
 CREATE INDEX "work_orders_business_id_version_index" ON "work_orders" USING btree ("business_id","version");--> statement-breakpoint
 CREATE INDEX "work_orders_business_id_customer_id_index" ON "work_orders" USING btree ("business_id","customer_id");--> statement-breakpoint
 CREATE INDEX "work_orders_business_id_device_id_index" ON "work_orders" USING btree ("business_id","device_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "work_orders_business_id_number_index" ON "work_orders" USING btree ("business_id","number");
+CREATE UNIQUE INDEX "work_orders_business_id_number_index" ON "work_orders" USING btree ("business_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_business_id_email_index" ON "invitations" USING btree ("business_id","email");--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");

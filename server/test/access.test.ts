@@ -9,14 +9,20 @@ import { setUpServer } from './support/testServer.js';
 const server = setUpServer();
 
 const routes = Object.entries((await createOpenApiDocument()).paths).flatMap(([path, operations]) =>
-  Object.entries(operations).map(([method, operation]) => ({ method, path, rule: operation['x-access'] })),
+  Object.entries(operations).map(([method, operation]) => ({
+    method,
+    path,
+    rule: operation['x-access'],
+  })),
 );
 const signedInRoutes = routes.filter(({ rule }) => rule && rule !== 'public');
 const memberRoutes = signedInRoutes.filter(({ rule }) => rule !== 'user');
 const ownerRoutes = memberRoutes.filter(({ rule }) => !hasPermission({ role: 'technician' }, rule));
 
 const mutationNames = Object.keys(MUTATIONS);
-const ownerMutationNames = mutationNames.filter((name) => !hasPermission({ role: 'technician' }, MUTATIONS[name].permission));
+const ownerMutationNames = mutationNames.filter(
+  (name) => !hasPermission({ role: 'technician' }, MUTATIONS[name].permission),
+);
 
 async function getErrorCode(http, { method, path }) {
   return (await http[method](path.replace(/\{\w+\}/g, createId()))).body.code;
@@ -61,7 +67,9 @@ describe('a mutation', () => {
   });
 
   it('declares a permission that the owner has', () => {
-    expect(mutationNames.filter((name) => !hasPermission({ role: 'owner' }, MUTATIONS[name].permission))).toEqual([]);
+    expect(
+      mutationNames.filter((name) => !hasPermission({ role: 'owner' }, MUTATIONS[name].permission)),
+    ).toEqual([]);
   });
 
   it('is reserved for the owner if it deletes a customer or changes a setting', () => {
@@ -85,7 +93,11 @@ describe('a mutation', () => {
   it('is accepted after expiry when it was saved before', async () => {
     const occurredAt = new Date(Date.now() - 2 * DAY_MS).toISOString();
 
-    const result = await expiredShop.owner.pushMutation('createCustomer', createCustomerInput(), occurredAt);
+    const result = await expiredShop.owner.pushMutation(
+      'createCustomer',
+      createCustomerInput(),
+      occurredAt,
+    );
 
     expect(result.status).toBe(200);
   });

@@ -19,7 +19,9 @@ async function findTablesContaining(text) {
   const tableNames = [];
   for (const { schemaname, tablename } of tables) {
     const table = sql`${sql.identifier(schemaname)}.${sql.identifier(tablename)}`;
-    const rows = await server.executeSql(sql`select from ${table} as record where strpos(record::text, ${text}) > 0`);
+    const rows = await server.executeSql(
+      sql`select from ${table} as record where strpos(record::text, ${text}) > 0`,
+    );
     if (rows.length > 0) tableNames.push(tablename);
   }
   return tableNames;
@@ -28,7 +30,10 @@ async function findTablesContaining(text) {
 it('leaves no row of the business after its owner’s deletion', async () => {
   const { owner } = await createShop(server, { hasDemoData: true });
   await owner.pullPage();
-  await owner.http.post('/staff/invitations').send({ email: createEmail(), name: 'Deniz' }).expect(204);
+  await owner.http
+    .post('/staff/invitations')
+    .send({ email: createEmail(), name: 'Deniz' })
+    .expect(204);
   await owner.http.post('/subscription/orders').send({ planId: '1-month' }).expect(201);
 
   await deleteAccount(owner);
@@ -67,7 +72,9 @@ it('keeps a deleted technician’s name in the shop’s history', async () => {
 
   await deleteAccount(technician);
 
-  expect((await owner.pullChanges()).members).toContainEqual(expect.objectContaining({ name: 'Can Aydın', userId: null, active: false }));
+  expect((await owner.pullChanges()).members).toContainEqual(
+    expect.objectContaining({ name: 'Can Aydın', userId: null, active: false }),
+  );
 });
 
 it('deletes nothing without the emailed code', async () => {

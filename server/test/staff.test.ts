@@ -53,7 +53,9 @@ describe('an invitation', () => {
     await acceptInvitation(session, id);
 
     const { members } = await createMemberClient(server, session).pullChanges();
-    expect(members).toContainEqual(expect.objectContaining({ name: 'Deniz Er', role: 'technician' }));
+    expect(members).toContainEqual(
+      expect.objectContaining({ name: 'Deniz Er', role: 'technician' }),
+    );
   });
 
   it('stays one invitation when it is sent again', async () => {
@@ -67,7 +69,9 @@ describe('an invitation', () => {
   it('cannot be accepted under another email', async () => {
     const { id } = await createInvitation();
 
-    expect((await acceptInvitation(await signIn(server), id)).body.code).toBe('invitation_not_found');
+    expect((await acceptInvitation(await signIn(server), id)).body.code).toBe(
+      'invitation_not_found',
+    );
   });
 
   it('cannot be accepted after it is revoked', async () => {
@@ -79,7 +83,9 @@ describe('an invitation', () => {
 
   it('cannot be accepted after 14 days', async () => {
     const { email, id } = await createInvitation();
-    await server.executeSql(sql`update invitations set expires_at = expires_at - interval '14 days 1 hour'`);
+    await server.executeSql(
+      sql`update invitations set expires_at = expires_at - interval '14 days 1 hour'`,
+    );
 
     expect((await acceptInvitation(await signIn(server, email), id)).status).toBe(404);
   });
@@ -124,7 +130,9 @@ describe('a member', () => {
 
     await setActive(owner, technician, false);
 
-    expect((await owner.pullChanges()).members).toContainEqual(expect.objectContaining({ name: 'Can Aydın', active: false }));
+    expect((await owner.pullChanges()).members).toContainEqual(
+      expect.objectContaining({ name: 'Can Aydın', active: false }),
+    );
   });
 
   it('can pull again when reactivated', async () => {

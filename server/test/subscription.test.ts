@@ -10,7 +10,8 @@ async function getEntitlement(member) {
 }
 
 async function openOrder(owner, planId = '12-month') {
-  return (await owner.http.post('/subscription/orders').send({ planId }).expect(201)).body.pendingOrder;
+  return (await owner.http.post('/subscription/orders').send({ planId }).expect(201)).body
+    .pendingOrder;
 }
 
 describe('a server that sells plans', () => {
@@ -54,7 +55,9 @@ describe('a server that sells plans', () => {
 
     await confirmReference((await openOrder(owner)).reference);
 
-    expect((await technician.pushMutation('createCustomer', createCustomerInput())).status).toBe(200);
+    expect((await technician.pushMutation('createCustomer', createCustomerInput())).status).toBe(
+      200,
+    );
   });
 
   it('adds the paid months to the rest of the trial', async () => {
@@ -88,7 +91,10 @@ describe('a server that sells plans', () => {
     const trial = await getEntitlement(owner);
     const futureInstant = '2099-01-01T00:00:00.000Z';
 
-    await owner.pushMutation('updateBusiness', { trialStart: futureInstant, subscriptionEnd: futureInstant });
+    await owner.pushMutation('updateBusiness', {
+      trialStart: futureInstant,
+      subscriptionEnd: futureInstant,
+    });
 
     expect(await getEntitlement(owner)).toEqual(trial);
   });

@@ -1,10 +1,16 @@
 import type { MutationDraft } from '@tezgah/domain';
 import { useDispatch, useSelector } from 'react-redux';
+import type { Schemas } from '../api/types';
 import { requireWorkspace, type Services } from './services';
 import type { AppDispatch, RootState } from './store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** Returns the signed-in account, also before it has a business. */
+export function useAccount(): Schemas['Account'] | undefined {
+  return useAppSelector(({ session }) => ('account' in session ? session.account : undefined));
+}
 
 /** Returns the store's services, for a call whose result no screen caches. */
 export function useServices(): Services {

@@ -6,7 +6,7 @@ import { dataApi } from './dataApi';
 import { requireWorkspace } from './services';
 import { completeFirstSync, setSession, type SessionState } from './session.slice';
 import type { AppThunk } from './store';
-import { endSync, resetSync, setSyncProgress, startSync } from './sync.slice';
+import { endSync, resetSync, setSyncProgress } from './sync.slice';
 
 type Account = Schemas['Account'];
 
@@ -16,9 +16,10 @@ function handleSyncEnd(errorCode: AppErrorCode | null): AppThunk {
     if (errorCode === null) dispatch(completeFirstSync());
 
     const account = services.sessionStore.getSession()?.account;
-    const hasLostMembership = errorCode === 'member_inactive' || errorCode === 'setup_required';
-    if (account && hasLostMembership)
-      await dispatch(updateAccount({ ...account, membership: null }));
+    const isDeactivated = errorCode === 'member_inactive';
+    if (account && (isDeactivated || errorCode === 'setup_required')) {
+      await dispatch(updateAccount({ ...account, isDeactivated, membership: null }));
+    }
   };
 }
 
@@ -40,7 +41,6 @@ function openWorkspace(account: Account, membership: NonNullable<Account['member
       api: services.api,
       onTablesChanged: (tables) => dispatch(dataApi.util.invalidateTags(tables)),
       onProgress: (progress) => dispatch(setSyncProgress(progress)),
-      onSyncStarted: () => dispatch(startSync()),
       onSyncEnded: (errorCode) => void dispatch(handleSyncEnd(errorCode)),
     });
     const { syncedAt } = await workspace.database.read(getSyncState);
@@ -92,6 +92,12 @@ export function updateAccount(account: Account): AppThunk {
   return async (dispatch, _getState, { sessionStore }) => {
     const session = sessionStore.getSession();
     if (session) await dispatch(startSession({ ...session, account }));
+  };
+}
+
+export function reloadAccount(): AppThunk {
+  return async (dispatch, _getState, { api }) => {
+    await dispatch(updateAccount(await api.request('get', '/auth/account', {})));
   };
 }
 

@@ -7,9 +7,14 @@ import type { AppThunk } from './store';
 
 const STORAGE_KEY = 'settings';
 
+export const SETTING_VALUES = {
+  language: ['system', ...LANGUAGES],
+  theme: ['system', 'light', 'dark'],
+} as const;
+
 const settingsSchema = z.object({
-  language: z.enum(['system', ...LANGUAGES]).catch('system'),
-  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  language: z.enum(SETTING_VALUES.language).catch('system'),
+  theme: z.enum(SETTING_VALUES.theme).catch('system'),
 });
 
 /** The preferences of this phone, whoever is signed in. */

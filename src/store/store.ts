@@ -29,7 +29,13 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
     sessionStore,
     onSessionExpired: () => void store.dispatch(endSession({ hasExpired: true })),
   });
-  const services: Services = { ...dependencies, api, sessionStore, workspace: null };
+  const services: Services = {
+    ...dependencies,
+    api,
+    billing: dependencies.createBilling(api),
+    sessionStore,
+    workspace: null,
+  };
 
   const store = configureStore({
     reducer: rootReducer,

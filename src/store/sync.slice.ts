@@ -3,7 +3,6 @@ import type { Instant } from '@tezgah/domain';
 import type { AppErrorCode } from '../errors';
 
 export interface SyncStatus {
-  isSyncing: boolean;
   /** Why the last sync failed; null if it succeeded. */
   errorCode: AppErrorCode | null;
   syncedAt: Instant | null;
@@ -11,7 +10,7 @@ export interface SyncStatus {
   progress: number;
 }
 
-const initialState: SyncStatus = { isSyncing: false, errorCode: null, syncedAt: null, progress: 0 };
+const initialState: SyncStatus = { errorCode: null, syncedAt: null, progress: 0 };
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -21,9 +20,6 @@ export const syncSlice = createSlice({
       ...initialState,
       ...payload,
     }),
-    startSync: (state) => {
-      state.isSyncing = true;
-    },
     setSyncProgress: (state, { payload }: PayloadAction<number>) => {
       state.progress = payload;
     },
@@ -31,11 +27,10 @@ export const syncSlice = createSlice({
       state,
       { payload }: PayloadAction<{ errorCode: AppErrorCode | null; endedAt: Instant }>,
     ) => {
-      state.isSyncing = false;
       state.errorCode = payload.errorCode;
       if (payload.errorCode === null) state.syncedAt = payload.endedAt;
     },
   },
 });
 
-export const { resetSync, startSync, setSyncProgress, endSync } = syncSlice.actions;
+export const { resetSync, setSyncProgress, endSync } = syncSlice.actions;

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useAppSelector, useServices } from './hooks';
+import { useAccount, useServices } from './hooks';
 
 /** Polls while the app is in the foreground, and syncs when the connection returns. */
 export function useSyncTriggers(): void {
   const services = useServices();
-  const memberId = useAppSelector(({ session }) =>
-    'account' in session ? session.account.membership?.memberId : undefined,
-  );
+  const memberId = useAccount()?.membership?.memberId;
 
   useEffect(() => {
     if (!memberId || !services.workspace) return undefined;

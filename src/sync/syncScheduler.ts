@@ -5,7 +5,6 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 export interface SyncListener {
-  onSyncStarted: () => void;
   /** `errorCode` is null after a successful sync. */
   onSyncEnded: (errorCode: AppErrorCode | null) => void;
 }
@@ -59,7 +58,6 @@ export class SyncScheduler {
     clearTimeout(this.timer);
     while (this.isRequested) {
       this.isRequested = false;
-      this.listener.onSyncStarted();
       const errorCode = await this.runSync().then(() => null, toErrorCode);
       if (this.isStopped) return;
       this.failureCount = errorCode ? this.failureCount + 1 : 0;

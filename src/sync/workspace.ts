@@ -1,6 +1,6 @@
 import type { MutationDraft } from '@tezgah/domain';
 import { Database } from '../database/database';
-import { getSyncState } from '../database/queries/syncState.queries';
+import { getSyncState, putClockFloor } from '../database/queries/syncState.queries';
 import type { Sqlite } from '../platform/sqlite';
 import { Clock } from './clock';
 import { runSync } from './runSync';
@@ -30,7 +30,7 @@ export class Workspace {
     options: WorkspaceOptions,
   ) {
     this.context = { ...options, database, clock, signal: this.abortController.signal };
-    this.scheduler = new SyncScheduler(() => runSync(this.context), options);
+    this.scheduler = new SyncScheduler(() => this.runSyncOrKeepTime(), options);
   }
 
   static async open(options: WorkspaceOptions): Promise<Workspace> {
@@ -61,5 +61,15 @@ export class Workspace {
     this.abortController.abort();
     await schedulerStop;
     await this.database.close();
+  }
+
+  /** While the server is out of reach, the stored time is all that outlasts a restart. */
+  private async runSyncOrKeepTime(): Promise<void> {
+    try {
+      await runSync(this.context);
+    } catch (error) {
+      await this.database.write((executor) => putClockFloor(executor, this.clock.getNow()));
+      throw error;
+    }
   }
 }

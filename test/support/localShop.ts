@@ -61,6 +61,12 @@ export async function createLocalShop(sqlite, { role = 'owner', trialAgeDays = 0
   return {
     accessToken: 'unused',
     refreshToken: 'unused',
-    account: { userId, email: 'usta@example.test', hasPassword: false, membership },
+    account: {
+      userId,
+      email: 'usta@example.test',
+      hasPassword: false,
+      isDeactivated: false,
+      membership,
+    },
   };
 }

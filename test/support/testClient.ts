@@ -47,7 +47,6 @@ export async function openClient(
     onSessionExpired: jest.fn(),
     onTablesChanged: jest.fn(),
     onProgress: jest.fn(),
-    onSyncStarted: jest.fn(),
     onSyncEnded: jest.fn(),
   };
   const api = new ApiClient({

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { createBankTransferBilling } from '../../src/api/billing';
 import { SESSION_KEY } from '../../src/api/sessionStore';
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/AppNavigation';
@@ -36,6 +37,7 @@ async function startPhone(network, platform, dependencies) {
   const store = createAppStore({
     apiUrl: SERVER_URL,
     platform,
+    createBilling: createBankTransferBilling,
     httpAdapter: network.httpAdapter,
     ...dependencies,
   });

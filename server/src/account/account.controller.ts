@@ -16,7 +16,10 @@ export class AccountController {
   @Access('user')
   @HttpCode(HttpStatus.NO_CONTENT)
   @ApiNoContentResponse()
-  deleteAccount(@CurrentUser() user: User, @Body({ schema: deletionSchema }) body: z.infer<typeof deletionSchema>): Promise<void> {
+  deleteAccount(
+    @CurrentUser() user: User,
+    @Body({ schema: deletionSchema }) body: z.infer<typeof deletionSchema>,
+  ): Promise<void> {
     return this.accounts.deleteAccount(user, body.code);
   }
 }

@@ -6,7 +6,10 @@ import { members } from '../records/tables/business.tables.js';
 import { businessCounters } from '../records/tables/counter.tables.js';
 
 /** Lists the user's memberships, deactivated ones too. */
-export function listMemberships(executor: Executor, userId: string): Promise<{ id: string; businessId: string; role: Role }[]> {
+export function listMemberships(
+  executor: Executor,
+  userId: string,
+): Promise<{ id: string; businessId: string; role: Role }[]> {
   const { id, businessId, role } = members;
   return executor.select({ id, businessId, role }).from(members).where(eq(members.userId, userId));
 }

@@ -3,7 +3,9 @@ import { loadDatabaseUrl } from '../config/config.js';
 import { Database, type Executor } from '../database/database.js';
 
 /** Runs an operator's command at `DATABASE_URL`, and prints its result or why it was refused. */
-export async function runDatabaseCommand(runCommand: (executor: Executor) => Promise<string>): Promise<void> {
+export async function runDatabaseCommand(
+  runCommand: (executor: Executor) => Promise<string>,
+): Promise<void> {
   const database = new Database({ DATABASE_URL: loadDatabaseUrl(process.env) });
   try {
     console.log(await runCommand(database.orm));

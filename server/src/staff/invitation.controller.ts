@@ -23,7 +23,10 @@ export class InvitationController {
   @Access('user')
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({ standardSchema: accountSchema })
-  acceptInvitation(@CurrentUser() user: User, @Param('id', { schema: idSchema }) id: string): Promise<AccountDto> {
+  acceptInvitation(
+    @CurrentUser() user: User,
+    @Param('id', { schema: idSchema }) id: string,
+  ): Promise<AccountDto> {
     return this.invitations.acceptInvitation(user, id);
   }
 }

@@ -16,12 +16,22 @@ export async function upsertInvitation(executor: Executor, invitation: Invitatio
   await executor
     .insert(invitations)
     .values(invitation)
-    .onConflictDoUpdate({ target: [invitations.businessId, invitations.email], set: { name, expiresAt } });
+    .onConflictDoUpdate({
+      target: [invitations.businessId, invitations.email],
+      set: { name, expiresAt },
+    });
 }
 
-export function listSentInvitations(executor: Executor, businessId: string): Promise<StaffDto['invitations']> {
+export function listSentInvitations(
+  executor: Executor,
+  businessId: string,
+): Promise<StaffDto['invitations']> {
   const { id, name, email, expiresAt } = invitations;
-  return executor.select({ id, name, email, expiresAt }).from(invitations).where(eq(invitations.businessId, businessId)).orderBy(asc(id));
+  return executor
+    .select({ id, name, email, expiresAt })
+    .from(invitations)
+    .where(eq(invitations.businessId, businessId))
+    .orderBy(asc(id));
 }
 
 /** Lists the unexpired invitations to `email`. */
@@ -39,7 +49,11 @@ export function listReceivedInvitations(
 }
 
 /** Returns whether the invitation existed. */
-export async function deleteInvitation(executor: Executor, businessId: string, id: string): Promise<boolean> {
+export async function deleteInvitation(
+  executor: Executor,
+  businessId: string,
+  id: string,
+): Promise<boolean> {
   const { rowCount } = await executor.delete(invitations).where(isInvitation(businessId, id));
   return rowCount === 1;
 }

@@ -11,12 +11,20 @@ import { MailService } from '../mail/mail.service.js';
 import { RateLimiter, type RateLimit } from '../rateLimit/rateLimiter.js';
 import { RecordRepository } from '../records/record.repository.js';
 import { writeRecords } from '../records/writeRecords.js';
-import { deleteInvitation, listReceivedInvitations, upsertInvitation } from './invitation.repository.js';
+import {
+  deleteInvitation,
+  listReceivedInvitations,
+  upsertInvitation,
+} from './invitation.repository.js';
 import { createInvitationMail, INVITATION_LIFETIME_DAYS } from './invitationMail.js';
 import { listStaffMembers } from './member.repository.js';
 import type { InvitationRequestDto, ReceivedInvitationsDto } from './staff.dto.js';
 
-const INVITATIONS_PER_BUSINESS: RateLimit = { name: 'invitations per business', maxRequestCount: 20, windowSeconds: 3600 };
+const INVITATIONS_PER_BUSINESS: RateLimit = {
+  name: 'invitations per business',
+  maxRequestCount: 20,
+  windowSeconds: 3600,
+};
 
 @Injectable()
 export class InvitationService {
@@ -31,7 +39,11 @@ export class InvitationService {
     const { orm } = this.database;
     const { email, name } = request;
     const now = new Date();
-    const business = await requireRecord(new RecordRepository(orm, businessId), 'businesses', businessId);
+    const business = await requireRecord(
+      new RecordRepository(orm, businessId),
+      'businesses',
+      businessId,
+    );
     assertWritable(business, now.toISOString());
     const staffMembers = await listStaffMembers(orm, businessId);
     if (staffMembers.some((member) => member.email === email)) {
@@ -66,7 +78,14 @@ export class InvitationService {
 
       const { businessId, name } = invitation;
       const updatedAt = new Date().toISOString();
-      const member = { id: createId(), userId: user.id, role: 'technician', name, active: true, updatedAt } as const;
+      const member = {
+        id: createId(),
+        userId: user.id,
+        role: 'technician',
+        name,
+        active: true,
+        updatedAt,
+      } as const;
       await writeRecords(transaction, businessId, (store) => store.put('members', member));
       return toAccount({ ...user, membership: { ...member, businessId } });
     });

@@ -3,7 +3,10 @@ import type { InvitationRequestDto } from './staff.dto.js';
 
 export const INVITATION_LIFETIME_DAYS = 14;
 
-export function createInvitationMail({ name, email, language }: InvitationRequestDto, businessName: string): MailContent {
+export function createInvitationMail(
+  { name, email, language }: InvitationRequestDto,
+  businessName: string,
+): MailContent {
   const mailByLanguage = {
     tr: {
       subject: `${businessName} sizi Tezgah’a davet ediyor`,

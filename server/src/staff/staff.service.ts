@@ -28,7 +28,10 @@ export class StaffService {
         }
         if (member.active === active) return;
         if (active) {
-          assertWritable(await requireRecord(store, 'businesses', businessId), new Date().toISOString());
+          assertWritable(
+            await requireRecord(store, 'businesses', businessId),
+            new Date().toISOString(),
+          );
           await assertNoActiveMembership(transaction, member.userId);
         }
         store.put('members', { ...member, active });

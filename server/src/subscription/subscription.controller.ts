@@ -2,7 +2,14 @@ import { Body, Controller, Get, Post } from '@nestjs/common';
 import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
 import { Access, CurrentMembership } from '../auth/access.decorator.js';
 import type { Membership } from '../auth/user.repository.js';
-import { entitlementSchema, plansSchema, purchaseSchema, type EntitlementDto, type PlanDto, type PurchaseDto } from './subscription.dto.js';
+import {
+  entitlementSchema,
+  plansSchema,
+  purchaseSchema,
+  type EntitlementDto,
+  type PlanDto,
+  type PurchaseDto,
+} from './subscription.dto.js';
 import { SubscriptionService } from './subscription.service.js';
 
 @Controller('subscription')

@@ -21,14 +21,21 @@ export class SubscriptionService {
 
   listPlans(): PlanDto[] {
     if (!this.config.SUBSCRIPTION_PLANS || !this.findBankAccount()) {
-      throw new DomainError('billing_not_configured', 'SUBSCRIPTION_PLANS, BANK_ACCOUNT_HOLDER and BANK_IBAN must all be set');
+      throw new DomainError(
+        'billing_not_configured',
+        'SUBSCRIPTION_PLANS, BANK_ACCOUNT_HOLDER and BANK_IBAN must all be set',
+      );
     }
     return this.config.SUBSCRIPTION_PLANS;
   }
 
   async getEntitlement(businessId: string): Promise<EntitlementDto> {
     const { orm } = this.database;
-    const business = await requireRecord(new RecordRepository(orm, businessId), 'businesses', businessId);
+    const business = await requireRecord(
+      new RecordRepository(orm, businessId),
+      'businesses',
+      businessId,
+    );
     const { status, endsAt } = getEntitlement(business, new Date().toISOString());
     const [latestOrder] = await listOrders(orm, businessId);
     const bankAccount = this.findBankAccount();
@@ -45,7 +52,9 @@ export class SubscriptionService {
 
     const { monthCount, price } = plan;
     const orders = await listOrders(this.database.orm, businessId);
-    const pendingOrder = orders.find((order) => !order.confirmedAt && order.monthCount === monthCount && order.price === price);
+    const pendingOrder = orders.find(
+      (order) => !order.confirmedAt && order.monthCount === monthCount && order.price === price,
+    );
     await upsertOrder(this.database.orm, {
       businessId,
       reference: pendingOrder?.reference ?? createReference(),

@@ -14,7 +14,10 @@ export function listOrders(executor: Executor, businessId: string): Promise<Subs
     .orderBy(desc(subscriptionOrders.orderedAt));
 }
 
-export async function upsertOrder(executor: Executor, order: Omit<SubscriptionOrder, 'confirmedAt'>): Promise<void> {
+export async function upsertOrder(
+  executor: Executor,
+  order: Omit<SubscriptionOrder, 'confirmedAt'>,
+): Promise<void> {
   await executor
     .insert(subscriptionOrders)
     .values(order)

@@ -3,7 +3,11 @@ import type { Executor } from '../database/database.js';
 import { memberSyncs } from './sync.tables.js';
 
 /** Notes that a member is up to date. It writes at most once a minute, however often they pull. */
-export async function recordMemberSync(executor: Executor, businessId: string, memberId: string): Promise<void> {
+export async function recordMemberSync(
+  executor: Executor,
+  businessId: string,
+  memberId: string,
+): Promise<void> {
   await executor.execute(sql`
     insert into ${memberSyncs} (business_id, member_id, synced_at)
     select ${businessId}, ${memberId}, now()

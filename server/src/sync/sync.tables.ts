@@ -18,6 +18,10 @@ export const mutationResults = pgTable(
 /** When each member last completed a pull. It is not a synced field, or every pull would cause one. */
 export const memberSyncs = pgTable(
   'member_syncs',
-  { businessId: recordColumns.businessId, memberId: uuid().notNull(), syncedAt: instant().notNull() },
+  {
+    businessId: recordColumns.businessId,
+    memberId: uuid().notNull(),
+    syncedAt: instant().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.businessId, table.memberId] })],
 );

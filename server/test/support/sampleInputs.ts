@@ -2,7 +2,15 @@ import { v7 as createId } from 'uuid';
 import { createCustomerInput } from './shops.js';
 
 function createLine() {
-  return { id: createId(), kind: 'labour', description: 'İşçilik', qty: 1000, unitPrice: 10_000, unitCost: 0, vatRate: 20 };
+  return {
+    id: createId(),
+    kind: 'labour',
+    description: 'İşçilik',
+    qty: 1000,
+    unitPrice: 10_000,
+    unitCost: 0,
+    vatRate: 20,
+  };
 }
 
 /** Returns a valid input for every mutation, each after those that create its records. */
@@ -13,13 +21,28 @@ export function createSampleInputs() {
   const workOrder = { id: createId(), customerId, deviceId: device.id, fault: 'Ekran kırık' };
   const { id } = workOrder;
   const line = { ...createLine(), workOrderId: id };
-  const stockItem = { id: createId(), name: 'Ekran', buyPrice: 600, sellPrice: 1000, vatRate: 20, qty: 5000, minQty: 0 };
+  const stockItem = {
+    id: createId(),
+    name: 'Ekran',
+    buyPrice: 600,
+    sellPrice: 1000,
+    vatRate: 20,
+    qty: 5000,
+    minQty: 0,
+  };
   const purchase = { id: createId(), stockItemId: stockItem.id, qty: 1000 };
   const payment = { id: createId(), customerId, amount: 500, method: 'cash' };
   const ledgerEntry = { id: createId(), customerId, amount: 500 };
-  const cashEntry = { id: createId(), kind: 'expense', category: 'rent', amount: 500, method: 'cash' };
+  const cashEntry = {
+    id: createId(),
+    kind: 'expense',
+    category: 'rent',
+    amount: 500,
+    method: 'cash',
+  };
   const category = { id: createId(), name: 'Reklam', kind: 'expense' };
   const sale = { id: createId(), customerId, lines: [createLine()], payments: [] };
+  const invoice = { id: createId(), refType: 'sale', refId: sale.id, buyer: { city: 'İzmir' } };
 
   return {
     updateBusiness: { name: 'Usta Teknik Servis' },
@@ -49,7 +72,14 @@ export function createSampleInputs() {
     voidPurchase: purchase,
     deleteStockItem: stockItem,
     createSale: sale,
-    createSaleReturn: { id: createId(), saleId: sale.id, lines: [{ saleLineId: sale.lines[0].id, qty: 1000 }] },
+    createInvoice: invoice,
+    updateInvoiceBuyer: invoice,
+    discardInvoice: invoice,
+    createSaleReturn: {
+      id: createId(),
+      saleId: sale.id,
+      lines: [{ saleLineId: sale.lines[0].id, qty: 1000 }],
+    },
     recordPayment: payment,
     recordRefund: { ...payment, id: createId() },
     voidPayment: payment,

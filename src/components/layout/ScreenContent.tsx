@@ -9,7 +9,7 @@ import { useBottomInset } from './useBottomInset';
 const KEYBOARD_CLEARANCE = SIZES.button + 2 * SPACING.md + SIZES.input;
 
 interface ScreenContentProps {
-  onRefresh?: () => Promise<void>;
+  onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 

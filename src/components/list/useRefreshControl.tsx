@@ -5,7 +5,7 @@ import { useAction } from '../feedback';
 
 /** Returns the pull-to-refresh control for `onRefresh`, or nothing without it. */
 export function useRefreshControl(
-  onRefresh?: () => Promise<void>,
+  onRefresh?: () => Promise<unknown>,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [refreshContent, isRefreshing] = useAction(async () => onRefresh?.());

@@ -1,1 +1,32 @@
-export const staff = {};
+export const staff = {
+  title: 'Ekip',
+  count: '{{memberCount}} kişi',
+  name: 'Ad soyad',
+  lastSync: 'Eşitleme: {{time}}',
+  neverSynced: 'Henüz eşitlemedi',
+  inactive: 'Erişimi kapalı',
+  ownerRights: 'Her şeyi görür ve yönetir. Erişimi kapatılamaz.',
+  technicianLimits: 'Teknisyen iş açar, satış yapar ve ödeme alır. Raporları ve kârı görmez.',
+  empty: {
+    title: 'Ekibinizi ekleyin',
+    message: 'Davet ettiğiniz teknisyenler kendi telefonlarından aynı kayıtlarla çalışır.',
+  },
+  invite: 'Teknisyen davet et',
+  sendInvitation: 'Daveti gönder',
+  invited: 'Davet edildi',
+  invitationExpired: 'Süresi doldu',
+  validUntil: 'Son gün: {{day}}',
+  invitationSent: 'Davet gönderildi',
+  resend: 'Daveti yeniden gönder',
+  revoke: 'Daveti geri çek',
+  invitationRevoked: 'Davet geri çekildi',
+  deactivate: 'Erişimini kapat',
+  deactivated: 'Erişimi kapatıldı',
+  deactivation: {
+    title: '{{name}} için erişim kapatılsın mı?',
+    message:
+      'Artık kayıt alamaz ve gönderemez. Adı geçmiş işlerde kalır; erişimini sonra yeniden açabilirsiniz.',
+  },
+  reactivate: 'Erişimini aç',
+  reactivated: 'Erişimi açıldı',
+};

@@ -7,11 +7,9 @@ export const signInSchema = z
   .object({
     method: z.enum(['code', 'password']),
     email: emailSchema,
-    password: z
-      .string()
-      .max(MAX_NAME_LENGTH, {
-        error: () => t('validation.tooLong', { maxLength: MAX_NAME_LENGTH }),
-      }),
+    password: z.string().max(MAX_NAME_LENGTH, {
+      error: () => t('validation.tooLong', { maxLength: MAX_NAME_LENGTH }),
+    }),
   })
   .refine(({ method, password }) => method === 'code' || password !== '', {
     path: ['password'],
@@ -23,6 +21,11 @@ export type SignInValues = z.input<typeof signInSchema>;
 export const codeSchema = z
   .string()
   .length(SIGN_IN_CODE_LENGTH, { error: () => t('auth.code.incomplete') });
+
+export const codeFormSchema = z.object({ code: codeSchema });
+
+/** The server's errors that appear beside a form's `code`. */
+export const CODE_ERROR_FIELDS = { wrong_code: 'code', code_expired: 'code' } as const;
 
 /**
  * Returns `code` after a cell has changed to `cellText`. A typed digit ends that text, and a paste

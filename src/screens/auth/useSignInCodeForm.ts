@@ -1,18 +1,15 @@
-import { z } from 'zod';
 import { useValidatedForm, type ValidatedForm } from '../../components/forms';
 import { useAppDispatch, useServices } from '../../store/hooks';
 import { startSession } from '../../store/session.thunks';
-import { codeSchema } from './signIn.model';
-
-const schema = z.object({ code: codeSchema });
+import { CODE_ERROR_FIELDS, codeFormSchema } from './signIn.model';
 
 export function useSignInCodeForm(email: string): ValidatedForm<{ code: string }> {
   const dispatch = useAppDispatch();
   const { api } = useServices();
   return useValidatedForm({
-    schema,
+    schema: codeFormSchema,
     defaultValues: { code: '' },
-    fieldByErrorCode: { wrong_code: 'code', code_expired: 'code' },
+    fieldByErrorCode: CODE_ERROR_FIELDS,
     onSubmit: async ({ code }) => {
       await dispatch(
         startSession(await api.request('post', '/auth/code/verify', { body: { email, code } })),

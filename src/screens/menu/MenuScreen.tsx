@@ -1,7 +1,7 @@
-import { Fragment, type ReactNode } from 'react';
-import { Avatar, Card, DividedList, SectionTitle } from '../../components/common';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../components/common';
 import { Screen, ScreenContent } from '../../components/layout';
-import { ListRow, RecordCard } from '../../components/list';
+import { ListRow, ListSection, RecordCard } from '../../components/list';
 import { t } from '../../i18n';
 import { joinParts } from '../../i18n/format';
 import type { TabScreenProps } from '../../routes';
@@ -20,25 +20,20 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactNode {
           onPress={() => navigation.navigate('Settings')}
         />
         {MENU_SECTIONS.map(({ name, entries }) => (
-          <Fragment key={name}>
-            <SectionTitle title={t(`navigation.sections.${name}`)} />
-            <Card isFlush>
-              <DividedList>
-                {entries
-                  .filter(({ permission }) => !permission || hasPermission(permission))
-                  .map(({ route, icon, tone }) => (
-                    <ListRow
-                      key={route}
-                      icon={icon}
-                      tone={tone}
-                      title={t(`navigation.${route}`)}
-                      subtitle={t(`navigation.descriptions.${route}`)}
-                      onPress={() => navigation.navigate(route)}
-                    />
-                  ))}
-              </DividedList>
-            </Card>
-          </Fragment>
+          <ListSection key={name} title={t(`navigation.sections.${name}`)}>
+            {entries
+              .filter(({ permission }) => !permission || hasPermission(permission))
+              .map(({ route, icon, tone }) => (
+                <ListRow
+                  key={route}
+                  icon={icon}
+                  tone={tone}
+                  title={t(`navigation.${route}`)}
+                  subtitle={t(`navigation.descriptions.${route}`)}
+                  onPress={() => navigation.navigate(route)}
+                />
+              ))}
+          </ListSection>
         ))}
       </ScreenContent>
     </Screen>

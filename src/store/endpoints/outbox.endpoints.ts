@@ -1,9 +1,10 @@
-import { countOutbox, listOutbox } from '../../database/queries/outbox.queries';
+import { countOutbox } from '../../database/queries/outbox.queries';
+import { listQueuedChanges } from '../../database/queries/queuedChange.queries';
 import { dataApi, definePagedQuery, defineQuery } from '../dataApi';
 
-export const { useOutboxCountsQuery, useOutboxInfiniteQuery } = dataApi.injectEndpoints({
+export const { useOutboxCountsQuery, useQueuedChangesInfiniteQuery } = dataApi.injectEndpoints({
   endpoints: (build) => ({
     outboxCounts: build.query(defineQuery(countOutbox, ['outbox'])),
-    outbox: build.infiniteQuery(definePagedQuery(listOutbox, ['outbox'])),
+    queuedChanges: build.infiniteQuery(definePagedQuery(listQueuedChanges, ['outbox'])),
   }),
 });

@@ -7,17 +7,21 @@ import { Banner } from '../../../components/feedback';
 import { t } from '../../../i18n';
 import { useShop } from '../../../store/shopContext';
 
+const RENEWAL_NOTICE_DAY_COUNT = 7;
+
+/** Counts down the trial, and the last days of a subscription. */
 export function TrialBanner(): ReactNode {
   const navigation = useNavigation();
   const { status, remainingDayCount } = useShop().entitlement;
-  if (status !== 'trial') return null;
+  const isRenewalDue = status === 'active' && remainingDayCount <= RENEWAL_NOTICE_DAY_COUNT;
+  if (status !== 'trial' && !isRenewalDue) return null;
   return (
     <Banner
       tone="accent"
       icon={Clock}
       message={
         <Trans
-          i18nKey="subscription.trialRemaining"
+          i18nKey={isRenewalDue ? 'subscription.renewalRemaining' : 'subscription.trialRemaining'}
           values={{ dayCount: remainingDayCount }}
           components={{ bold: <Text weight="bold" /> }}
         />

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Store from 'lucide-react-native/icons/store';
+import Tags from 'lucide-react-native/icons/tags';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { Card } from '../../../components/common';
+import { useAction } from '../../../components/feedback';
+import { AmountField, FormSheet, SwitchRow } from '../../../components/forms';
+import { ListRow, ListSection } from '../../../components/list';
+import { t } from '../../../i18n';
+import { formatAmount } from '../../../i18n/format';
+import { useSaveMutations } from '../../../store/hooks';
+import { useShop } from '../../../store/shopContext';
+import { useExpenseLimitForm } from '../form/useExpenseLimitForm';
+
+function ExpenseLimitSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const form = useExpenseLimitForm(onClose);
+  return (
+    <FormSheet title={t('settings.expenseLimit.title')} form={form} onClose={onClose}>
+      <AmountField
+        control={form.control}
+        name="expenseLimit"
+        label={t('settings.expenseLimit.label')}
+        placeholder={t('settings.expenseLimit.none')}
+        hint={t('settings.expenseLimit.hint')}
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormSheet>
+  );
+}
+
+export function ShopSection(): ReactNode {
+  const navigation = useNavigation();
+  const { business, members, entitlement } = useShop();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [saveMutation] = useAction(useSaveMutations());
+  const { expenseLimit } = business;
+
+  return (
+    <>
+      <ListSection title={t('navigation.sections.shop')}>
+        <ListRow
+          icon={Store}
+          title={t('settings.business')}
+          subtitle={business.name}
+          onPress={() => navigation.navigate('BusinessSettings')}
+        />
+        <ListRow
+          icon={FileText}
+          title={t('settings.invoices')}
+          subtitle={t('settings.invoicesHint')}
+          onPress={() => navigation.navigate('InvoiceSettings')}
+        />
+        <ListRow
+          icon={Users}
+          title={t('staff.title')}
+          subtitle={t('staff.count', {
+            memberCount: members.filter(({ active }) => active).length,
+          })}
+          onPress={() => navigation.navigate('Staff')}
+        />
+        <ListRow
+          icon={HandCoins}
+          title={t('settings.expenseLimit.title')}
+          subtitle={
+            expenseLimit === null ? t('settings.expenseLimit.none') : formatAmount(expenseLimit)
+          }
+          isWriteAction
+          onPress={() => setIsSheetOpen(true)}
+        />
+        <ListRow
+          icon={Tags}
+          title={t('settings.categories')}
+          onPress={() => navigation.navigate('CashCategories')}
+        />
+      </ListSection>
+      <Card>
+        <SwitchRow
+          label={t('settings.pricesIncludeVat')}
+          hint={t('settings.pricesIncludeVatHint')}
+          value={business.pricesIncludeVat}
+          isDisabled={entitlement.status === 'expired'}
+          onChange={(pricesIncludeVat) =>
+            saveMutation({ name: 'updateBusiness', input: { pricesIncludeVat } })
+          }
+        />
+      </Card>
+      {isSheetOpen && <ExpenseLimitSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
