@@ -124,3 +124,40 @@ export function addCashEntry(client, overrides = {}) {
     ...overrides,
   });
 }
+
+export function refundWorkOrder(client, { id, customerId }, amount) {
+  return saveRecord(client, 'recordRefund', 'payments', {
+    customerId,
+    workOrderId: id,
+    amount,
+    method: 'cash',
+  });
+}
+
+/** Returns `qty` of the sale's first line: against cash with a `refundAmount`, else to the account. */
+export async function returnFirstSaleLine(client, sale, { qty = 1000, refundAmount } = {}) {
+  const saleLine = (await client.listRecords('lines')).find(({ refId }) => refId === sale.id);
+  return saveRecord(client, 'createSaleReturn', 'saleReturns', {
+    saleId: sale.id,
+    lines: [{ saleLineId: saleLine.id, qty }],
+    refund: refundAmount && { id: createTestId(), amount: refundAmount, method: 'cash' },
+  });
+}
+
+/** By default: 10 units that the cash box does not pay. */
+export function recordPurchase(client, stockItem, overrides = {}) {
+  return saveRecord(client, 'recordPurchase', 'stockMoves', {
+    stockItemId: stockItem.id,
+    qty: 10_000,
+    ...overrides,
+  });
+}
+
+/** By default: a debt of 500 lira. */
+export function addLedgerEntry(client, customer, overrides = {}) {
+  return saveRecord(client, 'addLedgerEntry', 'ledgerEntries', {
+    customerId: customer.id,
+    amount: 50_000,
+    ...overrides,
+  });
+}
