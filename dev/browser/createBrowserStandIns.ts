@@ -6,6 +6,7 @@ import { browserFiles, browserPrinter } from './browserFiles';
 
 /** Replaces the device features that a browser lacks. */
 export function createBrowserStandIns(): Partial<PlatformAdapters> {
+  preventSheetContainerScrolling();
   return {
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),
@@ -37,4 +38,11 @@ function subscribeToBackButton(listener: () => void): () => void {
   backListeners.push(listener);
   onkeyup = ({ key }) => key === 'Escape' && backListeners.at(-1)?.();
   return () => void backListeners.splice(backListeners.indexOf(listener), 1);
+}
+
+/** A browser scrolls even hidden overflow to reveal a focused input, which displaces a sheet. */
+function preventSheetContainerScrolling(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.insertRule('[role="dialog"] > div { overflow: clip !important }');
+  document.adoptedStyleSheets.push(styleSheet);
 }
