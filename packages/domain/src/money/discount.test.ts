@@ -4,6 +4,7 @@ import {
   allocateAmount,
   getDiscountAmount,
   priceLines,
+  resolveTotalDiscount,
   sumGrossBeforeDiscount,
 } from './discount.ts';
 import { sumLineAmounts } from './lineAmounts.ts';
@@ -25,6 +26,17 @@ describe('getDiscountAmount', () => {
     ['total', 20_000, 0],
   ])('turns the %s %d on a total of 10004 into %d', (kind, value, expected) => {
     expect(getDiscountAmount({ kind, value }, 10_004)).toBe(expected);
+  });
+});
+
+describe('resolveTotalDiscount', () => {
+  it('does not give away a line that the phone had not seen', () => {
+    const seenLine = { qty: 1000, unitPrice: 110_000, vatRate: 20 };
+    const unseenLine = { qty: 1000, unitPrice: 50_000, vatRate: 20 };
+
+    const discount = resolveTotalDiscount({ kind: 'total', value: 120_000 }, [seenLine]);
+
+    expect(sumLineAmounts(priceLines([seenLine, unseenLine], discount)).gross).toBe(180_000);
   });
 });
 

@@ -43,6 +43,18 @@ export function sumGrossBeforeDiscount(lines: readonly LinePricing[]): number {
   return sumBy(lines, (line) => calculateLineAmounts(line).gross);
 }
 
+/**
+ * Turns "make the total X" into the amount that it deducts from `lines`, so that a line added later,
+ * or meanwhile on another phone, still raises the total.
+ */
+export function resolveTotalDiscount(
+  discount: Discount | null,
+  lines: readonly LinePricing[],
+): Discount | null {
+  if (discount?.kind !== 'total') return discount;
+  return { kind: 'amount', value: getDiscountAmount(discount, sumGrossBeforeDiscount(lines)) };
+}
+
 /** Returns `lines` with their amounts, after allocating the document's `discount` to them. */
 export function priceLines<Line extends LinePricing>(
   lines: readonly Line[],

@@ -7,7 +7,7 @@ import {
   type UnpricedLine,
 } from '../lines/documentLines.ts';
 import type { LineInput } from '../lines/line.records.ts';
-import { getDiscountAmount, sumGrossBeforeDiscount, type Discount } from '../money/discount.ts';
+import { resolveTotalDiscount, type Discount } from '../money/discount.ts';
 import { sumLineAmounts } from '../money/lineAmounts.ts';
 import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
 import { mergeEdit } from '../mutations/mergeEdit.ts';
@@ -74,17 +74,13 @@ async function removeWorkOrderLine(context: MutationContext, { id }: IdInput): P
   await moveOrderStock(context, line, line.qty);
 }
 
-/** "Make the total X" is stored as an amount, so that a part added later still raises the total. */
 async function setWorkOrderDiscount(
   { store }: MutationContext,
   input: { id: string; discount: Discount | null },
 ): Promise<void> {
   const workOrder = await requireUnlockedWorkOrder(store, input.id);
   const lines = await listDocumentLines(store, input.id);
-  const discount: Discount | null =
-    input.discount?.kind === 'total'
-      ? { kind: 'amount', value: getDiscountAmount(input.discount, sumGrossBeforeDiscount(lines)) }
-      : input.discount;
+  const discount = resolveTotalDiscount(input.discount, lines);
   putPricedLines(store, { ...workOrder, discount }, lines);
 }
 

@@ -1,5 +1,6 @@
 import {
   isOpenStatus,
+  resolveTotalDiscount,
   toPartLine,
   toQuantity,
   type Discount,
@@ -40,7 +41,8 @@ function ActiveSheet({ order, sheet, onChange }: ActiveSheetProps): ReactNode {
   const enterLine = (draft: LineDraft): void => onChange({ name: 'line', draft });
   const enterStockPart = (item: StockItem): void => enterLine(toPartLine(item, toQuantity(1)));
 
-  async function saveDiscount(discount: Discount | null): Promise<void> {
+  async function saveDiscount(enteredDiscount: Discount | null): Promise<void> {
+    const discount = resolveTotalDiscount(enteredDiscount, order.lines);
     await saveMutations({ name: 'setWorkOrderDiscount', input: { id: order.id, discount } });
     showToast(t('common.saved'));
   }
