@@ -29,9 +29,10 @@ it('shows a rejected change with its subject and the reason', async () => {
 });
 
 it('gets a rejected change accepted when it is sent again after its cause is gone', async () => {
-  const { otherClient, workOrder } = await showRejectedDeletion();
+  const { phone, otherClient, workOrder } = await showRejectedDeletion();
   await otherClient.saveMutation('cancelWorkOrder', { id: workOrder.id });
   await otherClient.syncNow();
+  await phone.syncNow();
 
   await pressControl('Yeniden gönder');
 

@@ -132,7 +132,7 @@ describe('a pull', () => {
     await otherClient.syncNow();
     client.network.disconnect();
     await client.saveMutation('updateCustomer', { id, phone, name: 'Önceki' });
-    otherClient.setTime('2099-01-01T00:00:00.000Z');
+    otherClient.setTime(new Date(Date.now() + 60_000).toISOString());
     await otherClient.saveMutation('updateCustomer', { id, phone, name: 'Sonraki' });
     await otherClient.syncNow();
 
