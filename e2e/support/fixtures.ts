@@ -5,8 +5,12 @@ import { setLanguage } from '../../src/i18n';
 
 export { expect };
 
-/** Chromium logs each refused or failed request, which offline flows cause on purpose. */
-const FAILED_REQUEST_MESSAGE = /^Failed to load resource/;
+const EXPECTED_CONSOLE_ERRORS = [
+  // Chromium logs each refused or failed request, which offline flows cause on purpose.
+  /^Failed to load resource/,
+  // victory-native gives every shape this React Native prop, which the DOM lacks.
+  /^React does not recognize .* accessibilityHint /,
+];
 
 export async function createServerShop(options = {}) {
   const response = await fetch(`${process.env.TEST_SERVER_URL}/dev/shops`, {
@@ -96,8 +100,8 @@ export const test = baseTest.extend({
       pages.push(page);
       page.on('pageerror', (error) => errorMessages.push(error.message));
       page.on('console', (message) => {
-        if (message.type() === 'error' && !FAILED_REQUEST_MESSAGE.test(message.text()))
-          errorMessages.push(message.text());
+        const isExpected = EXPECTED_CONSOLE_ERRORS.some((pattern) => pattern.test(message.text()));
+        if (message.type() === 'error' && !isExpected) errorMessages.push(message.text());
       });
       return createApp(page, testInfo.project.name);
     });
