@@ -79,7 +79,8 @@ function createApp(page, projectName) {
         violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
       ).toEqual([]);
     },
-    captureScreen: async (name) => {
+    captureScreen: async (name, { hasToast = false } = {}) => {
+      if (!hasToast) await expect(page.getByRole('status')).toBeHidden();
       await waitUntilStable(page);
       await page.screenshot({
         path: `screenshots/${projectName.replace('screenshots-', '')}/${name}.png`,

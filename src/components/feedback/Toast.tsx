@@ -29,6 +29,7 @@ function Toast({ message, kind }: ToastProps): ReactNode {
   const { icon, tone } = APPEARANCE_BY_KIND[kind];
   return (
     <Animated.View
+      role="status"
       entering={FadeInUp.duration(TRANSITION_MS)}
       exiting={FadeOut.duration(TRANSITION_MS)}
       style={[

@@ -17,9 +17,8 @@ export function CodeField({ onComplete }: { onComplete?: () => void }): ReactNod
 
   // The form holds the code, because the library's own cells take neither a paste nor an autofill.
   useEffect(() => {
-    const cells = cellsRef.current;
-    if (field.value === '') cells?.clear();
-    else cells?.setValue(field.value);
+    // `setValue` focuses the last cell that it fills, which the space makes the first empty one.
+    cellsRef.current?.setValue(`${field.value} `.slice(0, SIGN_IN_CODE_LENGTH));
   }, [field.value]);
 
   function handleCellText(cellText: string): void {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button } from '../../../components/common';
+import { Button, Text } from '../../../components/common';
 import { useAction, useToast } from '../../../components/feedback';
 import { t } from '../../../i18n';
 import { useRequestCode } from '../useRequestCode';
@@ -32,13 +32,6 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
     showToast(t('auth.code.resent'));
   });
 
-  return (
-    <Button
-      variant="text"
-      label={isWaiting ? t('auth.code.resendIn', { seconds }) : t('auth.code.resend')}
-      isDisabled={isWaiting}
-      isLoading={isSending}
-      onPress={resendCode}
-    />
-  );
+  if (isWaiting) return <Text color="textMuted" align="center" isNumeric>{t('auth.code.resendIn', { seconds })}</Text>;
+  return <Button variant="text" label={t('auth.code.resend')} isLoading={isSending} onPress={resendCode} />;
 }
