@@ -32,6 +32,18 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
     showToast(t('auth.code.resent'));
   });
 
-  if (isWaiting) return <Text color="textMuted" align="center" isNumeric>{t('auth.code.resendIn', { seconds })}</Text>;
-  return <Button variant="text" label={t('auth.code.resend')} isLoading={isSending} onPress={resendCode} />;
+  if (isWaiting)
+    return (
+      <Text color="textMuted" align="center" isNumeric>
+        {t('auth.code.resendIn', { seconds })}
+      </Text>
+    );
+  return (
+    <Button
+      variant="text"
+      label={t('auth.code.resend')}
+      isLoading={isSending}
+      onPress={resendCode}
+    />
+  );
 }
