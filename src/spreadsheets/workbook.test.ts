@@ -16,6 +16,10 @@ describe('writeWorkbook', () => {
     expect(await writeAndReadCell(defineColumn('Miktar', 'quantity', () => 1500))).toBe(1.5);
   });
 
+  it('writes no cell for empty text', async () => {
+    expect(await writeAndReadCell(defineColumn('Not', 'text', () => ''))).toBeUndefined();
+  });
+
   it('writes a day as a date', async () => {
     const cell = await writeAndReadCell(defineColumn('Gün', 'day', () => '2026-03-10'));
 

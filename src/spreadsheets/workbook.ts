@@ -1,5 +1,6 @@
 import { KURUS_PER_LIRA, QUANTITY_SCALE, toShopDateTime } from '@tezgah/domain';
 import type * as XlsxWriter from 'write-excel-file/universal-single-thread';
+import { t } from '../i18n';
 import type { SharedFile } from '../platform/files';
 
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -10,6 +11,7 @@ const FILTER_BUTTON_WIDTH = 4;
 /** What a column of each type takes: kuruş, thousandths, a `ShopDay` or an `Instant`. */
 interface ValueByColumnType {
   text: string;
+  yesNo: boolean;
   number: number;
   money: number;
   quantity: number;
@@ -37,6 +39,10 @@ interface CellFormat<Value> {
 const CELL_FORMATS: { [Type in ColumnType]: CellFormat<ValueByColumnType[Type]> } = {
   // `@` keeps `=1+1` and `0532…` text even after the user edits the cell.
   text: { toCell: (value) => ({ value, format: '@' }), getWidth: (value) => value.length + 2 },
+  yesNo: {
+    toCell: (value) => t(value ? 'spreadsheets.yes' : 'spreadsheets.no'),
+    getWidth: () => 8,
+  },
   number: { toCell: (value) => ({ value }), getWidth: () => 10 },
   money: {
     toCell: (kurus) => ({ value: kurus / KURUS_PER_LIRA, format: '#,##0.00' }),
@@ -57,7 +63,7 @@ const CELL_FORMATS: { [Type in ColumnType]: CellFormat<ValueByColumnType[Type]> 
   },
 };
 
-/** Defines a column. A row for which `getValue` returns null or undefined has an empty cell. */
+/** Defines a column. A row for which `getValue` returns no value has an empty cell. */
 export function defineColumn<Row, Type extends ColumnType>(
   header: string,
   type: Type,
@@ -69,7 +75,7 @@ export function defineColumn<Row, Type extends ColumnType>(
     convert: (value: ValueByColumnType[Type]) => Result,
   ): Result | null {
     const value = getValue(row);
-    return value === null || value === undefined ? null : convert(value);
+    return value === null || value === undefined || value === '' ? null : convert(value);
   }
   return {
     header,
@@ -97,7 +103,7 @@ export function createSheet<Row>(
   const headerCells = columns.map(({ header, type }): Cell => ({
     value: header,
     fontWeight: 'bold',
-    align: type === 'text' ? 'left' : 'right',
+    align: type === 'text' || type === 'yesNo' ? 'left' : 'right',
   }));
   return {
     sheet: name,
