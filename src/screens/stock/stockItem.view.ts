@@ -1,4 +1,10 @@
-import { isLowStock, QUANTITY_SCALE, type StockItem } from '@tezgah/domain';
+import {
+  calculateLineAmounts,
+  isLowStock,
+  QUANTITY_SCALE,
+  type LineAmounts,
+  type StockItem,
+} from '@tezgah/domain';
 import type { BadgeProps } from '../../components/common';
 import type { RecordCardView } from '../../components/list';
 import { t } from '../../i18n';
@@ -10,7 +16,27 @@ type StockLevel = Pick<StockItem, 'qty' | 'minQty'>;
 const FULL_LEVEL_FACTOR = 4;
 
 export function formatUnits(qty: number): string {
-  return t('stock.units', { quantity: formatQuantity(qty) });
+  const messageKey = Math.abs(qty) === QUANTITY_SCALE ? 'stock.unit' : 'stock.units';
+  return t(messageKey, { quantity: formatQuantity(qty) });
+}
+
+/** `+3 adet`, or `−1 adet`. */
+export function formatSignedUnits(delta: number): string {
+  return `${delta > 0 ? '+' : ''}${formatUnits(delta)}`;
+}
+
+/** Returns the amounts of selling one unit. */
+export function getUnitAmounts({
+  sellPrice,
+  vatRate,
+  priceIncludesVat,
+}: Pick<StockItem, 'sellPrice' | 'vatRate' | 'priceIncludesVat'>): LineAmounts {
+  return calculateLineAmounts({
+    qty: QUANTITY_SCALE,
+    unitPrice: sellPrice,
+    vatRate,
+    priceIncludesVat,
+  });
 }
 
 /** An item above its minimum level has no badge. */
@@ -34,4 +60,9 @@ export function toStockItemCardView(item: StockItem): RecordCardView {
     ),
     badge: getLevelBadge(item),
   };
+}
+
+/** `iPhone 13 ekran · Stokta 5 adet`. */
+export function formatItemStock({ name, qty }: StockItem): string {
+  return joinParts(name, t('stock.unitsInStock', { units: formatUnits(qty) }));
 }

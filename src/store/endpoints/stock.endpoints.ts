@@ -5,6 +5,7 @@ import {
   listStockItems,
   listStockShortages,
 } from '../../database/queries/stock.queries';
+import { listStockMoves } from '../../database/queries/stockMove.queries';
 import { dataApi, definePagedQuery, defineQuery } from '../dataApi';
 
 export const {
@@ -13,6 +14,7 @@ export const {
   useStockItemQuery,
   useLazyStockItemByBarcodeQuery,
   useLazyStockShortagesQuery,
+  useStockMovesInfiniteQuery,
 } = dataApi.injectEndpoints({
   endpoints: (build) => ({
     stockItems: build.infiniteQuery(definePagedQuery(listStockItems, ['stockItems'])),
@@ -20,5 +22,14 @@ export const {
     stockItem: build.query(defineQuery(findStockItem, ['stockItems'])),
     stockItemByBarcode: build.query(defineQuery(findStockItemByBarcode, ['stockItems'])),
     stockShortages: build.query(defineQuery(listStockShortages, ['stockItems'])),
+    stockMoves: build.infiniteQuery(
+      definePagedQuery(listStockMoves, [
+        'stockMoves',
+        'stockItems',
+        'sales',
+        'workOrders',
+        'cashMoves',
+      ]),
+    ),
   }),
 });

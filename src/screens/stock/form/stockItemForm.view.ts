@@ -1,0 +1,22 @@
+import { removeVat } from '@tezgah/domain';
+import { amountSchema } from '../../../components/forms/schemas';
+import { t } from '../../../i18n';
+import { formatAmount } from '../../../i18n/format';
+import { getUnitAmounts } from '../stockItem.view';
+import type { StockItemFormValues } from './stockItemForm.model';
+
+export function getSellPriceHint(values: StockItemFormValues): string {
+  const sellPrice = amountSchema.safeParse(values.sellPrice).data ?? 0;
+  const { gross } = getUnitAmounts({ ...values, sellPrice });
+  return t('stock.form.sellPriceHint', { amount: formatAmount(gross) });
+}
+
+export function getBuyPriceHint({
+  buyPrice,
+  buyPriceIncludesVat,
+  vatRate,
+}: StockItemFormValues): string {
+  const price = amountSchema.safeParse(buyPrice).data ?? 0;
+  const net = buyPriceIncludesVat ? removeVat(price, vatRate) : price;
+  return t('stock.form.buyPriceHint', { amount: formatAmount(net) });
+}
