@@ -27,6 +27,7 @@ test('a returning customer, from intake to delivery', async ({ app }) => {
   await expect(app.getText(t('intake.returningCustomer'))).toBeVisible();
   await app.captureScreen('intake-name-lookup');
   await app.enterText(t('intake.phone'), '0532 111 22 33');
+  await app.pressControl('iPhone 13', 'radio');
   await app.enterText(t('workOrders.fields.fault'), 'Ekran kırık');
   await app.page.getByRole('checkbox').first().click();
   await app.enterText(t('workOrders.fields.estimate'), '4200');

@@ -32,12 +32,16 @@ it('includes a deleted customer who is asked for by id', async () => {
   const { id } = await createCustomer(client);
   await client.saveMutation('deleteCustomer', { id });
 
-  expect(await lookUpCustomers(client, { search: '532111', customerId: id })).toMatchObject([{ id }]);
+  expect(await lookUpCustomers(client, { search: '532111', customerId: id })).toMatchObject([
+    { id },
+  ]);
 });
 
 it('lists recent faults with the type of their device', async () => {
   const client = await openOfflineClient();
   await createWorkOrder(client, { fault: 'Şebeke yok' });
 
-  expect(await client.runQuery(listRecentFaults)).toEqual([{ fault: 'Şebeke yok', deviceType: 'phone' }]);
+  expect(await client.runQuery(listRecentFaults)).toEqual([
+    { fault: 'Şebeke yok', deviceType: 'phone' },
+  ]);
 });

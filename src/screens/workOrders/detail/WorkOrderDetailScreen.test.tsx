@@ -58,6 +58,28 @@ describe('the order', () => {
   });
 });
 
+describe('after the trial', () => {
+  it('disables every control that would change the order', async () => {
+    const phone = await createOfflinePhone();
+    const { id } = await createWorkOrder(phone);
+    phone.setTime('2099-01-01T09:00:00.000Z');
+
+    await renderApp(phone, 'WorkOrderDetail', { id });
+
+    for (const name of [
+      'Durum: Alındı',
+      'Parça veya işçilik ekle',
+      'Ödeme al',
+      'Düzenle',
+      'Teknisyen: Atanmadı',
+      'Not ekle',
+      'Durumu ilerlet',
+    ]) {
+      expect(await screen.findByRole('button', { name })).toBeDisabled();
+    }
+  });
+});
+
 describe('the lines', () => {
   it('warns before a scanned part takes the stock below zero', async () => {
     const phone = await renderOrder({ lines: [] });

@@ -30,7 +30,9 @@ it('lists payments between the intake and the delivery that they were saved with
 it('lists a void at its own time, under the member who made it', () => {
   const payment = { kind: 'payment', amount: 30_000, at: MONDAY, memberId: 'can' };
 
-  expect(createTimeline({ payments: [{ ...payment, voidedAt: TUESDAY, voidedBy: 'hakan' }] })).toMatchObject([
+  expect(
+    createTimeline({ payments: [{ ...payment, voidedAt: TUESDAY, voidedBy: 'hakan' }] }),
+  ).toMatchObject([
     { text: '₺300,00 ödeme iptal edildi', at: TUESDAY, memberId: 'hakan' },
     { text: '₺300,00 ödeme alındı', at: MONDAY, memberId: 'can' },
   ]);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   addWorkOrderLine,
   createCustomer,
@@ -108,7 +108,7 @@ it('fills in the number of a customer who is found by name', async () => {
   expect(await screen.findByDisplayValue('0532 111 22 33')).toBeOnTheScreen();
 });
 
-it('asks which of several devices came in', async () => {
+it('asks which of several devices came in, beside the chips and in a toast', async () => {
   const phone = await createOfflinePhone();
   const { customerId } = await createDevice(phone);
   await createDevice(phone, { customerId, model: 'iPad Air' });
@@ -116,7 +116,7 @@ it('asks which of several devices came in', async () => {
 
   await pressControl('İş emrini aç');
 
-  expect(await screen.findByText('Gelen cihazı seçin.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getAllByText('Gelen cihazı seçin.')).toHaveLength(2));
 });
 
 it('closes without a question when a prefilled intake is untouched', async () => {

@@ -27,7 +27,10 @@ it('creates only the order for a stored customer and device', () => {
 });
 
 it('records a deposit after the order', () => {
-  const mutations = createMutations({ customerId: 'ayla' }, { deposit: '500', depositMethod: 'card' });
+  const mutations = createMutations(
+    { customerId: 'ayla' },
+    { deposit: '500', depositMethod: 'card' },
+  );
 
   expect(mutations.at(-1)).toMatchObject({
     name: 'recordPayment',

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useToast } from '../../../components/feedback';
 import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
 import { t } from '../../../i18n';
@@ -17,7 +18,7 @@ export function useIntakeForm(
 ): ValidatedForm<IntakeFormValues> {
   const saveMutations = useSaveMutations();
   const showToast = useToast();
-  return useValidatedForm({
+  const form = useValidatedForm({
     schema: intakeSchema,
     defaultValues: toIntakeFormValues(draft),
     onSubmit: async (intake) => {
@@ -27,4 +28,13 @@ export function useIntakeForm(
       onSaved(workOrderId);
     },
   });
+
+  // An input with an error takes the focus; a missing choice cannot, and may be scrolled out of view.
+  const { errors, submitCount } = form.formState;
+  const choiceError = errors.customer?.selection?.message ?? errors.deviceSelection?.message;
+  useEffect(() => {
+    if (submitCount > 0 && choiceError) showToast(choiceError, 'error');
+  }, [choiceError, submitCount, showToast]);
+
+  return form;
 }

@@ -10,22 +10,28 @@ it('records each part of a split payment before the delivery', () => {
     { method: 'card', amount: 70_000 },
   ];
 
-  expect(toTenderMutations(ORDER, { payments, shouldPostRemainder: true }, createId)).toMatchObject([
-    { name: 'recordPayment', input: { workOrderId: 'order', method: 'cash', amount: 20_000 } },
-    { name: 'recordPayment', input: { workOrderId: 'order', method: 'card', amount: 70_000 } },
-    { name: 'deliverWorkOrder', input: { expectedTotal: 120_000, shouldPostRemainder: true } },
-  ]);
+  expect(toTenderMutations(ORDER, { payments, shouldPostRemainder: true }, createId)).toMatchObject(
+    [
+      { name: 'recordPayment', input: { workOrderId: 'order', method: 'cash', amount: 20_000 } },
+      { name: 'recordPayment', input: { workOrderId: 'order', method: 'card', amount: 70_000 } },
+      { name: 'deliverWorkOrder', input: { expectedTotal: 120_000, shouldPostRemainder: true } },
+    ],
+  );
 });
 
 it('refunds only the overpaid amount at delivery', () => {
-  expect(toClosingMutations({ ...ORDER, paid: 150_000 }, 'delivery', REFUND, createId)).toMatchObject([
+  expect(
+    toClosingMutations({ ...ORDER, paid: 150_000 }, 'delivery', REFUND, createId),
+  ).toMatchObject([
     { name: 'deliverWorkOrder' },
     { name: 'recordRefund', input: { amount: 30_000, method: 'card' } },
   ]);
 });
 
 it('refunds the whole deposit at cancellation', () => {
-  expect(toClosingMutations({ ...ORDER, paid: 50_000 }, 'cancellation', REFUND, createId)).toMatchObject([
+  expect(
+    toClosingMutations({ ...ORDER, paid: 50_000 }, 'cancellation', REFUND, createId),
+  ).toMatchObject([
     { name: 'cancelWorkOrder' },
     { name: 'recordRefund', input: { amount: 50_000 } },
   ]);
@@ -34,9 +40,9 @@ it('refunds the whole deposit at cancellation', () => {
 it('records no refund for a deposit that is kept as an advance', () => {
   const advance = { disposition: 'advance', method: 'cash' };
 
-  expect(toClosingMutations({ ...ORDER, paid: 50_000 }, 'cancellation', advance, createId)).toEqual([
-    { name: 'cancelWorkOrder', input: { id: 'order' } },
-  ]);
+  expect(toClosingMutations({ ...ORDER, paid: 50_000 }, 'cancellation', advance, createId)).toEqual(
+    [{ name: 'cancelWorkOrder', input: { id: 'order' } }],
+  );
 });
 
 it('records no refund when nothing was paid', () => {
