@@ -196,8 +196,8 @@ CREATE TABLE `lines` (
 	`deleted` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `lines_by_ref` ON `lines` (`ref_id`);--> statement-breakpoint
-CREATE INDEX `lines_by_posting` ON `lines` (`posted_at`);--> statement-breakpoint
+CREATE INDEX `lines_by_ref` ON `lines` (`ref_id`,`deleted`,`net`);--> statement-breakpoint
+CREATE INDEX `lines_by_posting` ON `lines` (`posted_at`,`net`,`cost`,`vat`,`vat_rate`,`kind`,`qty`,`stock_item_id`,`description`) WHERE posted_at is not null;--> statement-breakpoint
 CREATE TABLE `sale_returns` (
 	`id` text PRIMARY KEY NOT NULL,
 	`at` text NOT NULL,

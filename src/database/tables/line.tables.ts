@@ -1,4 +1,5 @@
 import { LINE_KINDS, LINE_REF_TYPES, type VatRate } from '@tezgah/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { deletedColumn, idColumn } from './columns';
 
@@ -27,5 +28,21 @@ export const lines = sqliteTable(
     updatedAt: text().notNull(),
     ...deletedColumn,
   },
-  (table) => [index('lines_by_ref').on(table.refId), index('lines_by_posting').on(table.postedAt)],
+  (table) => [
+    // The trailing columns of both indexes cover the report queries, which then read no row.
+    index('lines_by_ref').on(table.refId, table.deleted, table.net),
+    index('lines_by_posting')
+      .on(
+        table.postedAt,
+        table.net,
+        table.cost,
+        table.vat,
+        table.vatRate,
+        table.kind,
+        table.qty,
+        table.stockItemId,
+        table.description,
+      )
+      .where(sql`posted_at is not null`),
+  ],
 );

@@ -1,0 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import type { WorkOrderFilter } from '../../routes';
+
+/** Returns the function that opens the work orders tab with a filter. */
+export function useOpenOrderList(): (filter: WorkOrderFilter) => void {
+  const navigation = useNavigation();
+  return (filter) => navigation.navigate('Tabs', { screen: 'WorkOrders', params: { filter } });
+}

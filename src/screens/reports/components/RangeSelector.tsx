@@ -1,0 +1,56 @@
+import type { DayRange } from '@tezgah/domain';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactNode } from 'react';
+import { Chip, ChipRow } from '../../../components/common';
+import { t } from '../../../i18n';
+import { useShop } from '../../../store/shopContext';
+import { findPresetName, getPresetRange, type PresetName } from '../reportRange.model';
+import { RangeSheet } from './RangeSheet';
+
+/** The other presets are in the sheet. */
+const CHIP_PRESETS: PresetName[] = ['today', 'thisWeek', 'thisMonth'];
+
+interface RangeSelectorProps {
+  range: DayRange;
+  onChange: (range: DayRange) => void;
+}
+
+export function RangeSelector({ range, onChange }: RangeSelectorProps): ReactNode {
+  const { today } = useShop();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const presetName = findPresetName(range, today);
+
+  function selectRange(selectedRange: DayRange): void {
+    setIsSheetOpen(false);
+    onChange(selectedRange);
+  }
+
+  return (
+    <>
+      <ChipRow>
+        {CHIP_PRESETS.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`reports.presets.${name}`)}
+            isSelected={name === presetName}
+            onPress={() => onChange(getPresetRange(name, today))}
+          />
+        ))}
+        <Chip
+          icon={Calendar}
+          label={t('common.pickDate')}
+          isSelected={!CHIP_PRESETS.some((name) => name === presetName)}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ChipRow>
+      {isSheetOpen && (
+        <RangeSheet
+          initialRange={range}
+          onSelect={selectRange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
