@@ -79,3 +79,9 @@ export type TextRequestDto = z.infer<typeof textRequestSchema>;
 export type AudioRequestDto = z.infer<typeof audioRequestSchema>;
 export type VoiceRequestDto = TextRequestDto | AudioRequestDto;
 export type ParsedCommandDto = z.infer<typeof parsedCommandSchema>;
+export type Intent = ParsedCommandDto['intent'];
+export type IntentFields<Name extends Intent> = Extract<
+  ParsedCommandDto,
+  { intent: Name }
+>['fields'];
+export type ReportMetric = (typeof REPORT_METRICS)[number];

@@ -10,7 +10,7 @@ const WAV_BYTE_RATE_OFFSET = 28;
 const MOVIE_HEADER_OFFSETS = { version: 4, timescale: 16, duration: 20, end: 24 };
 
 function readWavSeconds(audio: Buffer): number | undefined {
-  if (audio.length < WAV_HEADER_BYTES || audio.toString('ascii', 8, 12) !== 'WAVE')
+  if (audio.length < WAV_HEADER_BYTES || audio.toString('ascii', 8, 16) !== 'WAVEfmt ')
     return undefined;
   return (audio.length - WAV_HEADER_BYTES) / audio.readUInt32LE(WAV_BYTE_RATE_OFFSET);
 }

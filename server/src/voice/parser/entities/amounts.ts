@@ -1,0 +1,63 @@
+import { MAX_AMOUNT } from '@tezgah/domain';
+import type { Match, Utterance } from '../text/utterance.js';
+import { CORRECTIONS } from '../vocabulary/grammar.js';
+import { CODE_LABELS, KURUS, LIRA, NON_MONEY_UNITS } from '../vocabulary/numbers.js';
+import { readNumber, type NumberMatch } from './numbers.js';
+
+/** `value` is in kuruş. */
+export interface AmountMatch extends Match<number> {
+  hasCurrency: boolean;
+}
+
+/** A smaller number without a currency is likelier a count than a price. */
+const MIN_BARE_LIRA = 20;
+
+function readKurus(utterance: Utterance, start: number): Match<number> | undefined {
+  const number = utterance.isBoundary(start) ? undefined : readNumber(utterance, start);
+  if (!number || number.value >= 100 || number.hasSuffix) return undefined;
+  const unit = utterance.matchAt(KURUS, number.end);
+  if (unit) return { ...number, end: unit.end };
+  return number.end === utterance.tokens.length ? number : undefined;
+}
+
+/** A price may be in the dative (`bin beş yüze anlaştık`) or the ablative (`tanesi dört yüzden`). */
+function canBeLira(utterance: Utterance, { start, end, value, hasSuffix }: NumberMatch): boolean {
+  if (value < MIN_BARE_LIRA || utterance.matchBefore(CODE_LABELS, start)) return false;
+  if (utterance.getToken(start)?.word.startsWith('0')) return false;
+  if (!utterance.isBoundary(end) && utterance.matchAt(NON_MONEY_UNITS, end)) return false;
+  return (
+    !hasSuffix ||
+    utterance.hasCase(end - 1, 'dative') ||
+    (value !== 100 && utterance.hasCase(end - 1, 'ablative'))
+  );
+}
+
+export function readAmount(utterance: Utterance, start: number): AmountMatch | undefined {
+  const number = readNumber(utterance, start);
+  if (!number) return undefined;
+
+  const kurusUnit = utterance.matchAt(KURUS, number.end);
+  if (kurusUnit)
+    return { start, end: kurusUnit.end, value: Math.round(number.value), hasCurrency: true };
+
+  const liraUnit = utterance.matchAt(LIRA, number.end);
+  const kurus = liraUnit && readKurus(utterance, liraUnit.end);
+  const value = Math.round(number.value * 100 + (kurus?.value ?? 0));
+  if (liraUnit) return { start, end: (kurus ?? liraUnit).end, value, hasCurrency: true };
+
+  return canBeLira(utterance, number)
+    ? { start, end: number.end, value, hasCurrency: false }
+    : undefined;
+}
+
+/** Returns the amount that the speaker meant: not a corrected one, and with a currency if any has. */
+export function chooseAmount(
+  utterance: Utterance,
+  amounts: readonly AmountMatch[],
+): AmountMatch | undefined {
+  const candidates = amounts.filter(({ end, value }, index) => {
+    const isCorrected = index < amounts.length - 1 && utterance.matchAt(CORRECTIONS, end);
+    return !isCorrected && value > 0 && value <= MAX_AMOUNT;
+  });
+  return candidates.find(({ hasCurrency }) => hasCurrency) ?? candidates.at(-1);
+}
