@@ -44,7 +44,6 @@ const STATUS_BY_ERROR_CODE = {
   invoice_locked: 409,
   invoice_rejected: 422,
   invoice_prefix_in_use: 409,
-  cancellation_refused: 409,
   integrator_not_configured: 503,
   integrator_key_missing: 409,
   integrator_key_invalid: 422,

@@ -1,4 +1,4 @@
-import type { DeviceType } from '@tezgah/domain';
+import type { BuyerDetails, DeviceType } from '@tezgah/domain';
 import type { BusinessSetupDto } from '../../src/business/business.dto.js';
 
 export const DEMO_BUSINESS: BusinessSetupDto = {
@@ -11,6 +11,15 @@ export const DEMO_BUSINESS: BusinessSetupDto = {
   city: 'İstanbul',
   phone: '+902163304242',
   invoicePrefix: 'UST',
+};
+
+/** The fake integrator knows this tax number, so its invoices are e-invoices. */
+export const DEMO_COMPANY_BUYER: BuyerDetails = {
+  taxId: '9876543217',
+  taxOffice: 'Kadıköy',
+  address: 'Caferağa Mah. Moda Cad. No: 12',
+  district: 'Kadıköy',
+  city: 'İstanbul',
 };
 
 /** Prices are net lira, and quantities whole units. */

@@ -8,7 +8,7 @@ import {
   type Role,
 } from '@tezgah/domain';
 import { v7 as createId } from 'uuid';
-import { DEMO_ACCESSORIES } from './demoCatalog.js';
+import { DEMO_ACCESSORIES, DEMO_COMPANY_BUYER } from './demoCatalog.js';
 import { DemoScript, getCyclicItem, getGrossTotal, type DemoStep } from './demoScript.js';
 import { addDemoWorkOrder, type DemoWorkOrder } from './demoWorkOrders.js';
 
@@ -18,8 +18,14 @@ const RECENT_WORK_ORDERS: DemoWorkOrder[] = [
   { customerIndex: 2, daysAgo: 9, status: 'ready' },
   { customerIndex: 10, daysAgo: 6, status: 'cancelled', note: 'Müşteri fiyatı yüksek buldu.' },
   { customerIndex: 1, daysAgo: 4, status: 'repairing' },
-  { customerIndex: 11, daysAgo: 3, status: 'delivered', unpaidAmount: 600 },
-  { customerIndex: 8, daysAgo: 2, status: 'delivered' },
+  {
+    customerIndex: 11,
+    daysAgo: 3,
+    status: 'delivered',
+    unpaidAmount: 600,
+    invoiceBuyer: DEMO_COMPANY_BUYER,
+  },
+  { customerIndex: 8, daysAgo: 2, status: 'delivered', invoiceBuyer: {} },
   { customerIndex: 9, daysAgo: 1, status: 'delivered', deposit: 1500 },
   { customerIndex: 4, daysAgo: 1, status: 'repairing', deposit: 2000 },
   { customerIndex: 5, daysAgo: 1, status: 'waiting_parts', note: 'Kapak contası sipariş edildi.' },
@@ -123,6 +129,7 @@ export function createDemoHistory(now: Instant, memberIds: Record<Role, string>)
       daysAgo,
       status: 'delivered',
       unpaidAmount,
+      invoiceBuyer: daysAgo <= 5 ? {} : undefined,
     });
   }
   for (const workOrder of RECENT_WORK_ORDERS) addDemoWorkOrder(script, workOrder);

@@ -2,6 +2,7 @@ import {
   PAYMENT_METHODS,
   toKurus,
   toQuantity,
+  type BuyerDetails,
   type LineInput,
   type MutationDraft,
   type WorkOrderStatus,
@@ -18,6 +19,8 @@ export interface DemoWorkOrder {
   /** What the delivery leaves on the customer's account. */
   unpaidAmount?: number;
   note?: string;
+  /** Invoices the delivered order this morning, to the customer with these further details. */
+  invoiceBuyer?: BuyerDetails;
 }
 
 function createRepairLines(script: DemoScript, { partName, labour }: DemoCustomer): LineInput[] {
@@ -103,5 +106,11 @@ export function addDemoWorkOrder(script: DemoScript, order: DemoWorkOrder): void
   script.addStep('owner', daysAgo - 1, hour + 3, createPayment(total - deposit - unpaidAmount), {
     name: 'deliverWorkOrder',
     input: { id, expectedTotal: total, shouldPostRemainder: unpaidAmount > 0 },
+  });
+  if (!order.invoiceBuyer) return;
+
+  script.addStep('owner', 0, hour, {
+    name: 'createInvoice',
+    input: { id: createId(), refType: 'work_order', refId: id, buyer: order.invoiceBuyer },
   });
 }

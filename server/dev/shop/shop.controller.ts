@@ -6,6 +6,7 @@ import { ShopSeeder, type SeededShop } from './shopSeeder.js';
 
 const shopRequestSchema = z.object({
   hasDemoData: z.boolean().default(false),
+  hasIntegratorKey: z.boolean().default(true),
   trialAgeDays: z.number().optional(),
 });
 

@@ -14,6 +14,7 @@ import { writeRecords } from '../../src/records/writeRecords.js';
 import { PushService } from '../../src/sync/push.service.js';
 import { DEMO_BUSINESS } from './demoCatalog.js';
 import { createDemoHistory, DEMO_DAY_COUNT } from './demoHistory.js';
+import { completeInvoice, seedIntegratorKey } from './invoiceSeeder.js';
 
 export const DEMO_PASSWORD = 'tezgah123';
 
@@ -21,6 +22,7 @@ interface ShopOptions {
   ownerEmail: string;
   technicianEmail: string;
   hasDemoData?: boolean;
+  hasIntegratorKey?: boolean;
   /** How long ago the trial started. */
   trialAgeDays?: number;
 }
@@ -44,7 +46,7 @@ export class ShopSeeder {
 
   async seedDemoShopOnce(options: ShopOptions): Promise<void> {
     if (await this.getProvider(UserRepository).findByEmail(options.ownerEmail)) return;
-    await this.seedShop({ ...options, hasDemoData: true });
+    await this.seedShop({ ...options, hasDemoData: true, hasIntegratorKey: true });
   }
 
   async seedShop(options: ShopOptions): Promise<SeededShop> {
@@ -55,6 +57,9 @@ export class ShopSeeder {
       await this.createUser(options.technicianEmail, trialStart),
       owner.membership.businessId,
     );
+    if (options.hasIntegratorKey) {
+      await seedIntegratorKey(this.moduleRef, owner.membership.businessId);
+    }
     if (options.hasDemoData) await this.pushDemoHistory({ owner, technician });
 
     const sessions = this.getProvider(SessionService);
@@ -110,6 +115,12 @@ export class ShopSeeder {
       });
       const error = results.find((result) => result.error)?.error;
       if (error) throw new Error(`a demo mutation was rejected: ${error.message}`);
+
+      for (const { name, input } of drafts) {
+        if (name !== 'createInvoice') continue;
+        const key = { businessId: membership.businessId, invoiceId: input.id };
+        await completeInvoice(this.moduleRef, key);
+      }
     }
   }
 

@@ -1,4 +1,4 @@
-import { DISCOUNT_KINDS, VAT_RATES, type TableName } from '@tezgah/domain';
+import { DISCOUNT_KINDS, LINE_KINDS, VAT_RATES, type TableName } from '@tezgah/domain';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { getRecordFields, TABLE_NAMES } from './recordTables.js';
@@ -28,6 +28,8 @@ const invoicePartySchema = z
 
 const invoiceLineSchema = z
   .object({
+    id: z.string(),
+    kind: z.enum(LINE_KINDS),
     description: z.string(),
     qty: z.int(),
     unitPrice: z.int(),

@@ -1,4 +1,4 @@
-import { BufferedRecordStore, type RecordStore, type TableChanges } from '@tezgah/domain';
+import { BufferedRecordStore, type TableChanges } from '@tezgah/domain';
 import type { Executor } from '../database/database.js';
 import { CachedRecordReader } from './cachedRecordReader.js';
 import { lockCounters, updateCounters, type Counters } from './counter.repository.js';
@@ -27,7 +27,7 @@ function assignCounters(
 export async function writeRecords<Result>(
   transaction: Executor,
   businessId: string,
-  changeRecords: (store: RecordStore) => Promise<Result> | Result,
+  changeRecords: (store: BufferedRecordStore) => Promise<Result> | Result,
 ): Promise<Result> {
   const counters = await lockCounters(transaction, businessId);
   const repository = new RecordRepository(transaction, businessId);

@@ -17,6 +17,7 @@ export const invoices = sqliteTable(
     number: text(),
     uuid: text(),
     issuedAt: text(),
+    totalInWords: text(),
     refType: text({ enum: INVOICE_REF_TYPES }).notNull(),
     refId: text().notNull(),
     customerId: text(),

@@ -50,7 +50,6 @@ export const errors = {
   invoice_locked: 'A sent invoice cannot be changed.',
   invoice_rejected: 'The integrator refused the invoice. Correct the details and send it again.',
   invoice_prefix_in_use: 'e-Invoices and e-Archive invoices cannot share a series. Enter another.',
-  cancellation_refused: 'The integrator refused the cancellation.',
   integrator_not_configured: 'This server has no integrator, so it cannot send invoices.',
   integrator_key_missing: 'No integrator key has been entered in the invoice settings.',
   integrator_key_invalid: 'The integrator refused the key. Check it.',

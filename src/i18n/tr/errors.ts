@@ -51,7 +51,6 @@ export const errors: Record<AppErrorCode, string> = {
   invoice_locked: 'Gönderilmiş fatura değiştirilemez.',
   invoice_rejected: 'Entegratör faturayı kabul etmedi. Bilgileri düzeltip tekrar gönderin.',
   invoice_prefix_in_use: 'e-Fatura ve e-Arşiv aynı seriyi kullanamaz. Başka bir seri yazın.',
-  cancellation_refused: 'Entegratör iptali kabul etmedi.',
   integrator_not_configured: 'Bu sunucu bir entegratöre bağlı değil, fatura gönderilemiyor.',
   integrator_key_missing: 'Fatura ayarlarına entegratör anahtarı girilmemiş.',
   integrator_key_invalid: 'Entegratör bu anahtarı kabul etmedi. Anahtarı kontrol edin.',

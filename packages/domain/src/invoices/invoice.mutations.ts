@@ -42,6 +42,7 @@ async function createInvoice(context: MutationContext, input: InvoiceInput): Pro
     number: null,
     uuid: null,
     issuedAt: null,
+    totalInWords: null,
     refType,
     refId,
     customerId: customer?.id ?? null,

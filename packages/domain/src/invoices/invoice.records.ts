@@ -1,5 +1,6 @@
 import type { Instant } from '../calendar/shopDay.ts';
 import type { ErrorCode } from '../errors.ts';
+import type { Line } from '../lines/line.records.ts';
 import type { LineAmounts, LinePricing } from '../money/lineAmounts.ts';
 
 export const INVOICE_KINDS = ['e_invoice', 'e_archive'] as const;
@@ -49,9 +50,9 @@ export interface InvoiceParty {
   email: string | null;
 }
 
-export interface InvoiceLine extends Required<LinePricing>, LineAmounts {
-  description: string;
-}
+/** A copy of a sale's or order's line, without its cost. */
+export type InvoiceLine = Pick<Line, 'id' | 'kind' | 'description' | keyof LinePricing> &
+  LineAmounts;
 
 /** What the server assigns when it issues a draft. */
 export interface InvoiceIdentity {
@@ -60,6 +61,8 @@ export interface InvoiceIdentity {
   /** The ETTN. */
   uuid: string;
   issuedAt: Instant;
+  /** In Turkish, as the XML and the printed invoice state it. */
+  totalInWords: string;
 }
 
 type PendingIdentity = { [Field in keyof InvoiceIdentity]: InvoiceIdentity[Field] | null };

@@ -16,9 +16,19 @@ export interface InvoiceSource {
 }
 
 function toInvoiceLine(line: Line): InvoiceLine {
-  const { description, qty, unitPrice, vatRate, priceIncludesVat } = line;
-  const { discount, net, vat, gross } = line;
-  return { description, qty, unitPrice, vatRate, priceIncludesVat, discount, net, vat, gross };
+  return {
+    id: line.id,
+    kind: line.kind,
+    description: line.description,
+    qty: line.qty,
+    unitPrice: line.unitPrice,
+    vatRate: line.vatRate,
+    priceIncludesVat: line.priceIncludesVat,
+    discount: line.discount,
+    net: line.net,
+    vat: line.vat,
+    gross: line.gross,
+  };
 }
 
 export async function findInvoiceSource(

@@ -20,3 +20,8 @@ export function canEditInvoiceBuyer({ status, deleted }: Invoice): boolean {
 export function canCancelInvoice(invoice: Invoice): invoice is IssuedInvoice {
   return isIssuedInvoice(invoice) && ['draft', 'accepted', 'rejected'].includes(invoice.status);
 }
+
+/** Whether the invoice is on its way to the integrator, or awaits its result. */
+export function isPendingInvoice({ status }: Invoice): boolean {
+  return status === 'queued' || status === 'sent';
+}

@@ -19,6 +19,7 @@ export const invoices = pgTable(
     number: text(),
     uuid: uuid(),
     issuedAt: instant(),
+    totalInWords: text(),
     refType: text({ enum: INVOICE_REF_TYPES }).notNull(),
     refId: uuid().notNull(),
     customerId: uuid(),
