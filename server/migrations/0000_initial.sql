@@ -21,6 +21,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "integrator_keys" (
+	"business_id" uuid NOT NULL,
+	"encrypted_key" text NOT NULL,
+	CONSTRAINT "integrator_keys_business_id_pk" PRIMARY KEY("business_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_series" (
+	"business_id" uuid NOT NULL,
+	"prefix" text NOT NULL,
+	"year" integer NOT NULL,
+	"kind" text NOT NULL,
+	"last_sequence_number" integer NOT NULL,
+	"last_issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invoice_series_business_id_prefix_year_pk" PRIMARY KEY("business_id","prefix","year")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
@@ -206,6 +222,7 @@ CREATE TABLE "invoices" (
 	"number" text,
 	"uuid" uuid,
 	"issued_at" timestamp (3) with time zone,
+	"total_in_words" text,
 	"ref_type" text NOT NULL,
 	"ref_id" uuid NOT NULL,
 	"customer_id" uuid,
@@ -394,6 +411,8 @@ CREATE TABLE "mutation_results" (
 );
 --> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrator_keys" ADD CONSTRAINT "integrator_keys_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_series" ADD CONSTRAINT "invoice_series_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "businesses" ADD CONSTRAINT "businesses_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

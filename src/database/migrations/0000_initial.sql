@@ -151,6 +151,7 @@ CREATE TABLE `invoices` (
 	`number` text,
 	`uuid` text,
 	`issued_at` text,
+	`total_in_words` text,
 	`ref_type` text NOT NULL,
 	`ref_id` text NOT NULL,
 	`customer_id` text,

@@ -1,6 +1,8 @@
 import type { Invoice, InvoiceStatus } from '@tezgah/domain';
 import type { BadgeProps } from '../../components/common';
+import type { Option } from '../../components/forms';
 import type { RecordCardView } from '../../components/list';
+import type { InvoiceFilter, OpenInvoiceCounts } from '../../database/queries/invoice.queries';
 import { t } from '../../i18n';
 import { formatAmount, joinParts } from '../../i18n/format';
 import type { Tone } from '../../theme/tokens';
@@ -37,4 +39,24 @@ export function toInvoiceCardView(invoice: Invoice, timeText: string): RecordCar
     metadata: joinParts(getInvoiceKindText(invoice), timeText),
     badge: getInvoiceBadge(invoice.status),
   };
+}
+
+/** Finished invoices have no count: it only grows, and counting it would slow an old shop's list. */
+export function getInvoiceFilterOptions(counts?: OpenInvoiceCounts): Option<InvoiceFilter>[] {
+  return [
+    { value: 'all', label: t('common.all') },
+    { value: 'rejected', label: t('invoices.statuses.rejected'), count: counts?.rejected },
+    { value: 'draft', label: t('invoices.statuses.draft'), count: counts?.draft },
+    { value: 'pending', label: t('invoices.list.pending'), count: counts?.pending },
+    { value: 'accepted', label: t('invoices.statuses.accepted') },
+    { value: 'cancelled', label: t('invoices.statuses.cancelled') },
+  ];
+}
+
+export function getInvoiceListSubtitle({ rejected, draft, pending }: OpenInvoiceCounts): string {
+  const openParts = joinParts(
+    rejected > 0 && t('invoices.list.rejectedCount', { invoiceCount: rejected }),
+    draft + pending > 0 && t('invoices.list.waitingCount', { invoiceCount: draft + pending }),
+  );
+  return openParts || t('invoices.list.noneWaiting');
 }

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useToast } from '../../../components/feedback';
+import { FormSheet, TextField, useValidatedForm, type InputProps } from '../../../components/forms';
+import { t } from '../../../i18n';
+import { useSaveMutations } from '../../../store/hooks';
+import { useShop } from '../../../store/shopContext';
+import { seriesFormSchema } from './invoiceSettings.model';
+
+const PREFIX_INPUT_PROPS = {
+  maxLength: 3,
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+} satisfies InputProps;
+
+export function SeriesFormSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { invoicePrefix, eInvoicePrefix } = useShop().business;
+  const saveMutations = useSaveMutations();
+  const showToast = useToast();
+  const form = useValidatedForm({
+    schema: seriesFormSchema,
+    defaultValues: { invoicePrefix, eInvoicePrefix },
+    fieldByErrorCode: { invoice_prefix_in_use: 'eInvoicePrefix' },
+    onSubmit: async (input) => {
+      await saveMutations({ name: 'updateBusiness', input });
+      showToast(t('common.saved'));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet title={t('invoices.settings.series')} form={form} onClose={onClose}>
+      <TextField
+        control={form.control}
+        name="invoicePrefix"
+        label={t('invoices.settings.eArchivePrefix')}
+        {...PREFIX_INPUT_PROPS}
+      />
+      <TextField
+        control={form.control}
+        name="eInvoicePrefix"
+        label={t('invoices.settings.eInvoicePrefix')}
+        hint={t('invoices.settings.prefixHint')}
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+        {...PREFIX_INPUT_PROPS}
+      />
+    </FormSheet>
+  );
+}
