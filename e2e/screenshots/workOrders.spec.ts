@@ -1,4 +1,5 @@
 import { t } from '../../src/i18n';
+import { formatAmount } from '../../src/i18n/format/numbers';
 import { createServerShop, expect, test } from '../support/fixtures';
 
 async function openWorkOrders(app, shopOptions?) {
@@ -93,6 +94,14 @@ test('a new customer with long values, from intake to cancellation', async ({ ap
   await app.enterText(t('intake.deposit'), '1234567.89');
   await app.pressControl(t('intake.submit'));
   await captureAfterToast(app, 'work-order-long-values');
+
+  await app.pressControl(t('workOrders.payments.add'));
+  await app.enterText(t('payments.receivedAmount'), '300');
+  await app.captureScreen('work-order-deposit');
+  await app.pressControl(t('common.save'));
+  await app.pressControl(`${t('payments.void.payment.action')}: ${formatAmount(30_000)}`);
+  await app.pressControl(t('payments.void.payment.action'));
+  await captureAfterToast(app, 'work-order-voided-payment');
 
   await openDelivery(app);
   await app.captureScreen('work-order-delivery-unpriced');

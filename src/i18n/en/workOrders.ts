@@ -86,6 +86,7 @@ export const workOrders = {
     deposit: 'Deposit taken',
     overpaid: 'Overpaid',
     refund: 'Refund',
+    void: 'Void',
     voided: 'Voided',
     postedToAccount: 'Posted to the account',
     keptAsAdvance: 'Kept as an advance',

@@ -86,6 +86,7 @@ export const workOrders = {
     deposit: 'Alınan kapora',
     overpaid: 'Fazla ödenen',
     refund: 'İade',
+    void: 'İptal et',
     voided: 'İptal edildi',
     postedToAccount: 'Veresiye yazıldı',
     keptAsAdvance: 'Avans olarak kaldı',

@@ -1,12 +1,10 @@
 import { isOpenStatus, type Payment } from '@tezgah/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import Undo from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
-import { Card, CardHeader, Column, IconButton, Text, ValueRow } from '../../../components/common';
+import { Button, Card, CardHeader, Column, Text, ValueRow } from '../../../components/common';
 import { ListRow } from '../../../components/list';
 import { t } from '../../../i18n';
-import { formatAmount } from '../../../i18n/format';
 import { useShop } from '../../../store/shopContext';
 import { useVoidPayment } from '../../payments/useVoidPayment';
 import type { OrderProps } from '../orderProps';
@@ -16,18 +14,25 @@ import { toAccountPostingView, toPaymentRow } from './settlement.view';
 function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   const { today } = useShop();
   const { canVoidPayment, voidPayment } = useVoidPayment();
-  const voidButton = (
-    <IconButton
-      icon={Undo}
-      variant="plain"
-      label={`${t(`payments.void.${payment.kind}.action`)}: ${formatAmount(payment.amount)}`}
-      onPress={() => voidPayment(payment)}
-      isWriteAction
-    />
+  const { value, color, ...texts } = toPaymentRow(payment, today);
+  const amountColumn = (
+    <Column align="flex-end">
+      <Text variant="rowTitle" color={color} isStruckThrough={payment.voidedAt !== null} isNumeric>
+        {value}
+      </Text>
+      {canVoidPayment(payment) && (
+        <Button
+          variant="text"
+          size="inline"
+          label={t('workOrders.payments.void')}
+          accessibleLabel={`${t(`payments.void.${payment.kind}.action`)}: ${value}`}
+          onPress={() => voidPayment(payment)}
+          isWriteAction
+        />
+      )}
+    </Column>
   );
-  return (
-    <ListRow {...toPaymentRow(payment, today)} trailing={canVoidPayment(payment) && voidButton} />
-  );
+  return <ListRow {...texts} trailing={amountColumn} />;
 }
 
 export function PaymentsCard({ order }: OrderProps): ReactNode {

@@ -30,8 +30,8 @@ describe('toPaymentRow', () => {
   });
 
   it('marks a voided payment in words', () => {
-    expect(toPaymentRow({ ...payment, voidedAt: at }, '2027-01-08').valueCaption).toBe(
-      'İptal edildi',
+    expect(toPaymentRow({ ...payment, voidedAt: at }, '2027-01-08').subtitle).toBe(
+      'Bugün 09:05 · İptal edildi',
     );
   });
 });

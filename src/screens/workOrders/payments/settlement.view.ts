@@ -6,26 +6,30 @@ import {
   type ShopDay,
   type WorkOrder,
 } from '@tezgah/domain';
-import type { ListRowProps } from '../../../components/list';
 import { t } from '../../../i18n';
 import { formatAmount, formatRelativeDateTime, joinParts } from '../../../i18n/format';
 import type { ColorName } from '../../../theme/tokens';
 import type { SettledTender } from '../../payments/tender.model';
 import { getSurplus, type ClosingKind } from './settlement.model';
 
-export function toPaymentRow(payment: Payment, today: ShopDay): ListRowProps {
+export function toPaymentRow(
+  payment: Payment,
+  today: ShopDay,
+): { title: string; subtitle: string; value: string; color: ColorName } {
   const isRefund = payment.kind === 'refund';
-  const row: ListRowProps = {
+  const color = isRefund ? 'textPrimary' : 'success';
+  return {
     title: joinParts(
       isRefund && t('workOrders.payments.refund'),
       t(`common.payMethods.${payment.method}`),
     ),
-    subtitle: formatRelativeDateTime(payment.at, today),
+    subtitle: joinParts(
+      formatRelativeDateTime(payment.at, today),
+      payment.voidedAt && t('workOrders.payments.voided'),
+    ),
     value: formatAmount(getReceivedAmount(payment)),
-    valueColor: isRefund ? 'textPrimary' : 'success',
+    color: payment.voidedAt ? 'textMuted' : color,
   };
-  if (!payment.voidedAt) return row;
-  return { ...row, valueColor: 'textMuted', valueCaption: t('workOrders.payments.voided') };
 }
 
 /** Returns what a closed order left on the customer's account, or null for nothing. */
