@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createSale,
   createStockItem,
+  createWorkOrder,
   recordPurchase,
 } from '../../../packages/domain/test/builders';
 import { getCashTotal, getStockQuantity } from '../../../packages/domain/test/readers';
@@ -68,6 +69,15 @@ describe('the stock list', () => {
     expect(await phone.listRecords('stockItems')).toMatchObject([{ barcode: '8690000000012' }]);
   });
 
+  it('offers no new item for an unknown barcode after the trial', async () => {
+    await renderApp(await createOfflinePhone({ trialAgeDays: 91 }), 'Tabs', { screen: 'Stock' });
+
+    await scanBarcode('8690000000012');
+
+    await screen.findByText('Stokta 8690000000012 barkodlu bir ürün yok.');
+    expect(screen.queryByText('Yeni ürün olarak ekle')).toBeNull();
+  });
+
   it('links to the settings when the camera is refused', async () => {
     const phone = await createOfflinePhone();
     phone.platform.camera.requestPermission.mockResolvedValue(false);
@@ -91,6 +101,19 @@ describe('the item form', () => {
 
     expect(await screen.findByText(/^Bu barkod şu üründe kayıtlı: Batarya/)).toBeOnTheScreen();
     expect(await phone.listRecords('stockItems')).toHaveLength(1);
+  });
+
+  it('returns to the picker that opened it, which lists the new item', async () => {
+    const phone = await createOfflinePhone();
+    await renderApp(phone, 'WorkOrderDetail', { id: (await createWorkOrder(phone)).id });
+    await pressControl('Parça veya işçilik ekle');
+    await pressControl(/^Stoktan parça/);
+    await pressControl('Ürün ekle');
+    await enterRequiredFields();
+
+    await pressControl('Kaydet');
+
+    expect(await screen.findByRole('button', { name: /^Kırılmaz cam/ })).toBeEnabled();
   });
 
   it('saves an edit of an item that keeps its own barcode', async () => {

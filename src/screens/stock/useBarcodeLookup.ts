@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StockItem } from '@tezgah/domain';
-import { useAction, useConfirmation } from '../../components/feedback';
+import { useAction, useConfirmation, useToast } from '../../components/feedback';
 import { t } from '../../i18n';
 import { useLazyStockItemByBarcodeQuery } from '../../store/endpoints/stock.endpoints';
+import { useShop } from '../../store/shopContext';
 
 /**
  * Returns the function that passes the item with a barcode to `onFound`. An unknown barcode offers
@@ -12,6 +13,8 @@ import { useLazyStockItemByBarcodeQuery } from '../../store/endpoints/stock.endp
 export function useBarcodeLookup(onFound: (item: StockItem) => void): (barcode: string) => void {
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
+  const showToast = useToast();
+  const { entitlement } = useShop();
   const [findItem] = useLazyStockItemByBarcodeQuery();
 
   function waitForFocus(): Promise<void> {
@@ -24,9 +27,15 @@ export function useBarcodeLookup(onFound: (item: StockItem) => void): (barcode: 
   }
 
   async function offerNewItem(barcode: string): Promise<StockItem | null> {
+    const message = t('stock.unknownBarcode.message', { barcode });
+    if (entitlement.status === 'expired') {
+      showToast(message, 'error');
+      return null;
+    }
+
     const isAccepted = await askConfirmation({
       title: t('stock.unknownBarcode.title'),
-      message: t('stock.unknownBarcode.message', { barcode }),
+      message,
       confirmLabel: t('stock.unknownBarcode.confirm'),
     });
     if (!isAccepted) return null;

@@ -51,6 +51,7 @@ export function AdjustmentSheet({ item, onClose }: AdjustmentSheetProps): ReactN
         name="qty"
         label={t(`stock.adjustment.quantities.${mode}`)}
         hint={getAdjustmentHint({ mode, qty }, displayedItem.qty)}
+        autoFocus
       />
       <TextField
         control={control}

@@ -15,7 +15,13 @@ function StockItemForm(options: StockItemFormOptions): ReactNode {
   const isNew = options.draft.id === undefined;
   return (
     <FormScreen title={t(isNew ? 'stock.form.createTitle' : 'stock.form.editTitle')} form={form}>
-      <TextField control={control} name="name" label={t('stock.form.name')} autoComplete="off" />
+      <TextField
+        control={control}
+        name="name"
+        label={t('stock.form.name')}
+        autoComplete="off"
+        autoFocus={isNew}
+      />
       <BarcodeField form={form} />
       <Row gap="md" align="flex-start">
         {isNew && (

@@ -32,7 +32,13 @@ export function PurchaseSheet({ item, onClose }: PurchaseSheetProps): ReactNode 
       onClose={onClose}
     >
       <Row gap="md" align="flex-start">
-        <QuantityField control={control} name="qty" label={t('stock.purchase.qty')} isFlexible />
+        <QuantityField
+          control={control}
+          name="qty"
+          label={t('stock.purchase.qty')}
+          autoFocus
+          isFlexible
+        />
         <AmountField
           control={control}
           name="unitPrice"
