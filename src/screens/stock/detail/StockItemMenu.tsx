@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { MenuSheet } from '../../../components/layout';
 import { t } from '../../../i18n';
-import { useConfirmedSave } from '../../useConfirmedSave';
+import { useRecordDeletion } from '../../useRecordDeletion';
 
 interface StockItemMenuProps {
   item: StockItem;
@@ -14,18 +14,7 @@ interface StockItemMenuProps {
 
 export function StockItemMenu({ item: { id, name }, onClose }: StockItemMenuProps): ReactNode {
   const navigation = useNavigation();
-  const confirmAndSave = useConfirmedSave();
-
-  function deleteItem(): void {
-    confirmAndSave({
-      title: t('stock.deletion.title', { name }),
-      message: t('stock.deletion.message'),
-      confirmLabel: t('stock.deletion.action'),
-      draft: { name: 'deleteStockItem', input: { id } },
-      successMessage: t('stock.deletion.done'),
-      onSaved: () => navigation.goBack(),
-    });
-  }
+  const deleteItem = useRecordDeletion('stock', { id, name });
 
   return (
     <MenuSheet
