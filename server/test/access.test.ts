@@ -2,11 +2,12 @@ import { DAY_MS, hasPermission, MUTATIONS } from '@tezgah/domain';
 import { v7 as createId } from 'uuid';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createOpenApiDocument } from '../dev/openApi.js';
+import { IDLE_WORKERS } from './support/invoices.js';
 import { createSampleInputs } from './support/sampleInputs.js';
 import { createCustomerInput, createShop } from './support/shops.js';
 import { setUpServer } from './support/testServer.js';
 
-const server = setUpServer();
+const server = setUpServer(IDLE_WORKERS);
 
 const routes = Object.entries((await createOpenApiDocument()).paths).flatMap(([path, operations]) =>
   Object.entries(operations).map(([method, operation]) => ({

@@ -3,6 +3,7 @@ import { applyMutation, DomainError, type Instant, type MutationEnvironment } fr
 import { v7 as createId } from 'uuid';
 import type { Membership } from '../auth/user.repository.js';
 import { Database } from '../database/database.js';
+import { InvoiceQueue } from '../invoices/invoiceQueue.js';
 import { writeRecords } from '../records/writeRecords.js';
 import { parseMutation } from './mutation.dto.js';
 import { findMutationResults, insertMutationResults } from './mutationResult.repository.js';
@@ -27,7 +28,10 @@ async function processMutation(
 
 @Injectable()
 export class PushService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly invoiceQueue: InvoiceQueue,
+  ) {}
 
   /** Applies each mutation once: its result commits with its effects, and answers any resend. */
   pushMutations(
@@ -49,6 +53,7 @@ export class PushService {
           newResults.push(result);
         }
         await insertMutationResults(transaction, businessId, newResults);
+        await this.invoiceQueue.addJobsForDrafts(transaction, businessId, store.getChanges());
         return { results: mutationIds.flatMap((id) => resultsById.get(id) ?? []) };
       }),
     );

@@ -3,8 +3,17 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import type { PrintableDocument, Printer } from '../printer';
 import { expoFiles } from './expoFiles';
 
+/** iOS rejects when the preview is closed without printing, which is how a user ends viewing. */
+function isPreviewClosed(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+}
+
 async function printDocument({ html, pageSize }: PrintableDocument): Promise<void> {
-  await printAsync({ html, ...pageSize });
+  try {
+    await printAsync({ html, ...pageSize });
+  } catch (error) {
+    if (!isPreviewClosed(error)) throw error;
+  }
 }
 
 async function sharePdf({ fileName, html, pageSize }: PrintableDocument): Promise<void> {
