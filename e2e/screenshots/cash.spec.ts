@@ -17,6 +17,7 @@ test('the cash box', async ({ app }) => {
   await app.captureScreen('cash-day-close');
   await app.pressControl(t('cash.dayClose.submit'));
   await app.pressControl(t('cash.tabs.dayCloses'), 'radio');
+  await expect(app.page.getByRole('button', { name: /Hakan Usta/ })).toBeVisible();
   await app.captureScreen('cash-day-closes');
   await app.pressControl(new RegExp(`^${t('common.today')} \\d`));
   await app.captureScreen('cash-day-close-sheet');

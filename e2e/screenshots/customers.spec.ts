@@ -55,6 +55,7 @@ test('a customer account', async ({ app }) => {
   await app.pressControl(t('accounts.refund.submit'));
 
   await app.pressControl(new RegExp(t('customers.tabs.payments')), 'radio');
+  await expect(app.getText(t('accounts.entries.refund.cash'))).toBeVisible();
   await app.captureScreen('account-payments');
   await app.pressText(t('accounts.entries.refund.cash'));
   await app.captureScreen('account-payment-sheet');

@@ -55,6 +55,25 @@ describe('listLedgerEntries', () => {
     ]);
   });
 
+  it('debits a delivery before the payment that is saved with it', async () => {
+    const client = await openOfflineClient();
+    const order = await createWorkOrder(client);
+    const { id, customerId } = order;
+    await addWorkOrderLine(client, order);
+    const payment = { id: createTestId(), amount: 50_000, method: 'cash' };
+
+    await client.workspace.saveMutations([
+      { name: 'recordPayment', input: { ...payment, customerId, workOrderId: id } },
+      {
+        name: 'deliverWorkOrder',
+        input: { id, expectedTotal: 120_000, shouldPostRemainder: true },
+      },
+    ]);
+
+    const rows = await client.runQuery(listLedgerEntries, customerId, FIRST_PAGE);
+    expect(rows.map((row) => row.balance)).toEqual([70_000, 120_000]);
+  });
+
   it('lists a voided payment beside its reversal', async () => {
     const client = await openOfflineClient();
     const { id: customerId } = await createCustomer(client);

@@ -9,6 +9,7 @@ import {
   isNotNull,
   isNull,
   max,
+  ne,
   sql,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
@@ -36,7 +37,15 @@ export interface AccountSummary {
   openDepositTotal: number;
 }
 
-const NEWEST_FIRST = [desc(ledgerEntries.at), desc(ledgerEntries.id)];
+/**
+ * A delivery is saved after its payments, at the same instant. Its debit counts as the oldest entry
+ * of that instant, so that the running balance shows no advance that never existed.
+ */
+const NEWEST_FIRST = [
+  desc(ledgerEntries.at),
+  desc(ne(ledgerEntries.refType, 'work_order')),
+  desc(ledgerEntries.id),
+];
 const reversals = alias(ledgerEntries, 'reversals');
 
 /** Returns the customer's balance before their newest `entryCount` entries. */

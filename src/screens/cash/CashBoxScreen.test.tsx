@@ -111,6 +111,18 @@ describe('the cash entry form', () => {
     );
     expect(await phone.listRecords('cashMoves')).toEqual([]);
   });
+
+  it('clears the error of the expense limit when the entry becomes an income', async () => {
+    const phone = await createOfflinePhone({ role: 'technician' });
+    await renderApp(phone, 'CashEntryForm', { direction: 'out' });
+    await enterText('Tutar', '2.000');
+    await pressControl('Kaydet');
+    await screen.findByRole('alert');
+
+    await pressControl('Gelir', 'radio');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
 describe('the day close', () => {

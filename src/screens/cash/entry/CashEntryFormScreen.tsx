@@ -1,7 +1,12 @@
-import { CASH_DIRECTIONS, getExpenseLimit, type CashCategory } from '@tezgah/domain';
+import {
+  CASH_DIRECTIONS,
+  getExpenseLimit,
+  type CashCategory,
+  type CashDirection,
+} from '@tezgah/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { AmountField, ChipField, FormScreen, TileField } from '../../../components/forms';
+import { AmountField, ChipField, FormScreen, TileSelector } from '../../../components/forms';
 import { QueryScreen } from '../../../components/layout';
 import { t } from '../../../i18n';
 import { formatCashCategory } from '../../../i18n/format';
@@ -34,12 +39,18 @@ function LoadedCashEntryForm({
   const direction = useWatch({ control, name: 'direction' });
   const isLimited = direction === 'out' && expenseLimit !== null;
 
+  // The expense limit applies to one direction only, so its error must not outlast a change.
+  function selectDirection(value: CashDirection): void {
+    form.setValue('direction', value);
+    form.clearErrors('amount');
+  }
+
   return (
     <FormScreen title={t(`cash.entry.add.${direction}`)} form={form}>
       {header}
-      <TileField
-        control={control}
-        name="direction"
+      <TileSelector
+        value={direction}
+        onChange={selectDirection}
         options={CASH_DIRECTIONS.map((value) => ({ value, label: t(`cash.directions.${value}`) }))}
       />
       <AmountField

@@ -35,7 +35,7 @@ export function CustomerTabs({ customerId, value, onChange }: CustomerTabsProps)
   const options = CUSTOMER_TABS.map((tab) => ({
     value: tab,
     label: t(`customers.tabs.${tab}`),
-    count: countByTab[tab],
+    count: countByTab[tab] || undefined,
   }));
   return <ChipSelector options={options} value={value} onChange={onChange} />;
 }
