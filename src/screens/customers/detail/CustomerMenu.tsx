@@ -11,7 +11,7 @@ import { t } from '../../../i18n';
 import { formatError } from '../../../i18n/format';
 import { useCustomerDeletionBlockerQuery } from '../../../store/endpoints/customer.endpoints';
 import { useShop } from '../../../store/shopContext';
-import { useConfirmedSave } from '../../useConfirmedSave';
+import { useRecordDeletion } from '../../useRecordDeletion';
 
 interface CustomerMenuProps {
   customer: Customer;
@@ -26,20 +26,9 @@ export function CustomerMenu({
 }: CustomerMenuProps): ReactNode {
   const { id, name } = customer;
   const navigation = useNavigation();
-  const confirmAndSave = useConfirmedSave();
+  const deleteCustomer = useRecordDeletion('customers', { id, name });
   const isDeletionOffered = useShop().hasPermission('deleteCustomer') && !customer.deleted;
   const { data: deletionBlocker } = useCustomerDeletionBlockerQuery(id);
-
-  function deleteCustomer(): void {
-    confirmAndSave({
-      title: t('customers.deletion.title', { name }),
-      message: t('customers.deletion.message'),
-      confirmLabel: t('customers.deletion.action'),
-      draft: { name: 'deleteCustomer', input: { id } },
-      successMessage: t('customers.deletion.done'),
-      onSaved: () => navigation.goBack(),
-    });
-  }
 
   return (
     <MenuSheet

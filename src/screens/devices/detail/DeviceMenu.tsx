@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { MenuSheet } from '../../../components/layout';
 import { t } from '../../../i18n';
 import { formatDeviceName } from '../../../i18n/format';
-import { useConfirmedSave } from '../../useConfirmedSave';
+import { useRecordDeletion } from '../../useRecordDeletion';
 
 interface DeviceMenuProps {
   device: Device;
@@ -19,18 +19,7 @@ export function DeviceMenu({ device, onEdit, onClose }: DeviceMenuProps): ReactN
   const { id, customerId } = device;
   const name = formatDeviceName(device);
   const navigation = useNavigation();
-  const confirmAndSave = useConfirmedSave();
-
-  function deleteDevice(): void {
-    confirmAndSave({
-      title: t('devices.deletion.title', { name }),
-      message: t('devices.deletion.message'),
-      confirmLabel: t('devices.deletion.action'),
-      draft: { name: 'deleteDevice', input: { id } },
-      successMessage: t('devices.deletion.done'),
-      onSaved: () => navigation.goBack(),
-    });
-  }
+  const deleteDevice = useRecordDeletion('devices', { id, name });
 
   return (
     <MenuSheet
