@@ -11,7 +11,7 @@ export const lines = {
     description: 'Description',
     qty: 'Quantity',
     unitPrice: 'Unit price',
-    gross: 'The customer pays {{amount}}',
+    gross: '{{amount}} with VAT',
     unitCost: 'Unit cost (excl. VAT)',
     unitCostHint: 'Optional. The customer never sees it.',
     remove: 'Remove line',

@@ -1,6 +1,7 @@
 export const payments = {
   receivedAmount: 'Amount received',
   wholeAmount: 'In full',
+  takeRemainder: 'The rest',
   split: 'Split the payment',
   unsplit: 'Use one method',
   amountByMethod: { cash: 'Paid in cash', card: 'Paid by card', transfer: 'Paid by transfer' },

@@ -29,7 +29,7 @@ export const sales = {
     submit: 'Complete sale',
     empty: {
       title: 'The cart is empty',
-      message: 'Scan a barcode, or search for an item by name.',
+      message: 'Scan a barcode or search by name.',
     },
   },
   receipt: { title: 'Sale complete' },
@@ -47,6 +47,7 @@ export const sales = {
     chooseAll: 'Select all',
     soldQty: '{{quantity}} sold',
     returnedQty: '{{quantity}} returned',
+    discounted: 'After discount',
     qty: 'Quantity to return',
     tooMany: 'You can take back {{quantity}} at most.',
     nothingChosen: 'Enter a quantity for at least one item.',

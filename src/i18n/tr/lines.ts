@@ -11,7 +11,7 @@ export const lines = {
     description: 'Açıklama',
     qty: 'Miktar',
     unitPrice: 'Birim fiyat',
-    gross: 'Müşteri {{amount}} öder',
+    gross: 'KDV ile birlikte {{amount}}',
     unitCost: 'Birim alış fiyatı (KDV hariç)',
     unitCostHint: 'İsteğe bağlı. Müşteriye gösterilmez.',
     remove: 'Satırı çıkar',

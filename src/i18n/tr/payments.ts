@@ -1,6 +1,7 @@
 export const payments = {
   receivedAmount: 'Alınan tutar',
   wholeAmount: 'Tamamı',
+  takeRemainder: 'Kalanı',
   split: 'Ödemeyi böl',
   unsplit: 'Tek yöntemle al',
   amountByMethod: { cash: 'Nakit alınan', card: 'Kartla alınan', transfer: 'Havaleyle alınan' },

@@ -47,6 +47,7 @@ export const sales = {
     chooseAll: 'Tümünü seç',
     soldQty: '{{quantity}} adet satıldı',
     returnedQty: '{{quantity}} adet iade edildi',
+    discounted: 'İndirimli',
     qty: 'İade miktarı',
     tooMany: 'En fazla {{quantity}} adet iade alabilirsiniz.',
     nothingChosen: 'En az bir ürünün iade miktarını yazın.',

@@ -55,17 +55,35 @@ function ReceivedAmountField({ amountDue }: Pick<TenderFieldsProps, 'amountDue'>
   );
 }
 
-function SplitAmountFields(): ReactNode {
-  const { control } = useFormContext<TenderFormValues>();
-  return PAYMENT_METHODS.map((method) => (
-    <AmountField
-      key={method}
-      control={control}
-      name={`tender.amountByMethod.${method}`}
-      label={t(`payments.amountByMethod.${method}`)}
-      icon={ICON_BY_PAY_METHOD[method]}
-    />
-  ));
+/** One input for each method. A blank one offers to take the `remainder`. */
+function SplitAmountFields({ remainder }: { remainder: number }): ReactNode {
+  const { control, setValue } = useFormContext<TenderFormValues>();
+  const amountByMethod = useWatch({ control, name: 'tender.amountByMethod' });
+  return PAYMENT_METHODS.map((method) => {
+    const name = `tender.amountByMethod.${method}` as const;
+    const label = t(`payments.amountByMethod.${method}`);
+    const canTakeRemainder = remainder > 0 && amountByMethod[method] === '';
+    return (
+      <AmountField
+        key={method}
+        control={control}
+        name={name}
+        label={label}
+        icon={ICON_BY_PAY_METHOD[method]}
+        trailing={
+          canTakeRemainder && (
+            <Button
+              variant="text"
+              size="compact"
+              label={t('payments.takeRemainder')}
+              accessibleLabel={`${label}: ${t('payments.takeRemainder')}`}
+              onPress={() => setValue(name, formatAmountInput(remainder), { shouldDirty: true })}
+            />
+          )
+        }
+      />
+    );
+  });
 }
 
 /** What `tender` leaves over: change, an advance, or a remainder for the account. */
@@ -137,7 +155,7 @@ export function TenderFields({ total, amountDue, customer }: TenderFieldsProps):
   return (
     <>
       {isSplit ? (
-        <SplitAmountFields />
+        <SplitAmountFields remainder={tender?.remainder ?? 0} />
       ) : (
         <TileSelector
           options={TILE_METHODS.map(toPayMethodOption)}

@@ -44,6 +44,20 @@ describe('a new sale', () => {
     expect(await phone.listRecords('stockItems')).toMatchObject([{ qty: 3000 }, { qty: 4000 }]);
   });
 
+  it('adds the item that is created for an unknown barcode', async () => {
+    await renderApp(await createOfflinePhone(), 'NewSale');
+    await pressControl('Okut');
+    await enterText('Scanned code', '8690000000012');
+    await pressControl('Yeni ürün olarak ekle');
+    await enterText('Ürün adı', 'Kılıf');
+    await enterText('Satış fiyatı', '100');
+
+    await pressControl('Kaydet');
+
+    await pressControl('Tamam');
+    expect(await screen.findByLabelText('Toplam · Nakit: ₺120,00')).toBeOnTheScreen();
+  });
+
   it('shows the change on a receipt that awaits its number', async () => {
     await openFilledCart(await createOfflinePhone());
     await enterText('Alınan tutar', '1.500');
@@ -59,7 +73,7 @@ describe('a new sale', () => {
     await openFilledCart(phone);
     await pressControl('Ödemeyi böl');
     await enterText('Nakit alınan', '200');
-    await enterText('Kartla alınan', '1000');
+    await pressControl('Kartla alınan: Kalanı');
 
     await completeSale();
 
@@ -69,13 +83,13 @@ describe('a new sale', () => {
     ]);
   });
 
-  it('needs a customer for an unpaid remainder', async () => {
+  it('asks for a customer for a remainder, by the inputs and in a toast', async () => {
     await openFilledCart(await createOfflinePhone());
     await enterText('Alınan tutar', '200');
 
     await pressControl('Satışı tamamla');
 
-    expect(await screen.findByText('Veresiye için müşteri seçin.')).toBeOnTheScreen();
+    expect(await screen.findAllByText('Veresiye için müşteri seçin.')).toHaveLength(2);
   });
 
   it('posts a ticked remainder to the chosen customer', async () => {

@@ -21,10 +21,10 @@ export function SaleCards({ sale }: { sale: SaleDetail }): ReactNode {
           onPress={() => navigation.navigate('CustomerDetail', { id: customer.id })}
         />
       )}
+      <InvoiceLink refType="sale" refId={sale.id} />
       <SaleLinesCard lines={sale.lines} />
       <SaleReturnsCard sale={sale} />
       <SalePaymentsCard sale={sale} />
-      <InvoiceLink refType="sale" refId={sale.id} />
     </>
   );
 }

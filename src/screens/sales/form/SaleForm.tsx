@@ -7,7 +7,7 @@ import { EmptyState } from '../../../components/feedback';
 import { FormScreen } from '../../../components/forms';
 import { FooterAmount } from '../../../components/layout';
 import { t } from '../../../i18n';
-import { formatAmount } from '../../../i18n/format';
+import { formatAmount, joinParts } from '../../../i18n/format';
 import { useCustomerQuery } from '../../../store/endpoints/customer.endpoints';
 import { CustomerSearchSheet } from '../../customers/components/CustomerSearchSheet';
 import { TenderFields } from '../../payments/TenderFields';
@@ -42,7 +42,7 @@ export function SaleForm({ header, ...options }: SaleFormProps): ReactNode {
     <FormScreen
       title={t('sales.form.title')}
       form={form}
-      footerLeading={<FooterAmount label={t('lines.total')} amount={formatAmount(cart.total)} />}
+      footerLeading={<FooterAmount label={joinParts(t('lines.total'), t(`common.payMethods.${payMethod}`))} amount={formatAmount(cart.total)} />}
       submitButton={
         isCustomerMissing
           ? { label: t('customers.picker.title'), onPress: openCustomerSearch }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useToast } from '../../../components/feedback';
 import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
 import { usePlatform } from '../../../platform/adapters';
 import { createId } from '../../../platform/createId';
@@ -20,9 +21,10 @@ export interface SaleFormOptions {
 export function useSaleForm({ draft, onSaved }: SaleFormOptions): ValidatedForm<SaleFormValues> {
   const { playHaptic } = usePlatform();
   const saveMutations = useSaveMutations();
+  const showToast = useToast();
   const confirmDeductions = useNegativeStockWarning();
   const [defaultValues] = useState(() => toSaleFormValues(draft));
-  return useValidatedForm({
+  const form = useValidatedForm({
     schema: saleFormSchema,
     defaultValues,
     onSubmit: async ({ sale, tender }) => {
@@ -34,4 +36,13 @@ export function useSaleForm({ draft, onSaved }: SaleFormOptions): ValidatedForm<
       return onSaved(id, tender.change);
     },
   });
+
+  // A long cart pushes the payment inputs, and so their message, out of view.
+  function submitForm(): void {
+    const [issue] = saleFormSchema.safeParse(form.getValues()).error?.issues ?? [];
+    if (issue) showToast(issue.message, 'error');
+    form.submitForm();
+  }
+
+  return { ...form, submitForm };
 }

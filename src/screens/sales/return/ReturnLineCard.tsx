@@ -35,9 +35,11 @@ export function ReturnLineCard({ form, line }: ReturnLineCardProps): ReactNode {
             )}
           </Text>
         </Column>
-        <Text variant="rowTitle" isNumeric>
+        <Column align="flex-end"><Text variant="rowTitle" isNumeric>
           {formatAmount(line.gross)}
         </Text>
+        {line.discount > 0 && <Text variant="metadata">{t('sales.return.discounted')}</Text>}
+        </Column>
       </Row>
       <QuantityField
         control={form.control}

@@ -9,7 +9,7 @@ import { FormScreen, TileField, type ValidatedForm } from '../../../components/f
 import { FooterAmount, QueryScreen } from '../../../components/layout';
 import type { SaleDetail } from '../../../database/queries/sale.queries';
 import { t } from '../../../i18n';
-import { formatAmount, joinParts } from '../../../i18n/format';
+import { formatAmount } from '../../../i18n/format';
 import type { ScreenProps } from '../../../routes';
 import { useSaleDetailQuery } from '../../../store/endpoints/sale.endpoints';
 import { formatResultingBalance, toPayMethodOption } from '../../payments/payment.view';
@@ -66,7 +66,7 @@ function ReturnForm({ sale, onSaved }: { sale: SaleDetail; onSaved: () => void }
   return (
     <FormScreen
       title={t('sales.return.title')}
-      subtitle={joinParts(formatSaleTitle(sale), sale.customer?.name)}
+      subtitle={formatSaleTitle(sale)}
       actions={
         lines.length > 1 && (
           <Button
