@@ -73,7 +73,11 @@ describe('countSales', () => {
     const saleLineId = createTestId();
     await createSale(client);
     await createSale(client, { customerId, payments: [{ amount: 100 }] });
-    const sale = await createSale(client, { customerId, lines: [{ id: saleLineId }], payments: [] });
+    const sale = await createSale(client, {
+      customerId,
+      lines: [{ id: saleLineId }],
+      payments: [],
+    });
     await client.saveMutation('createSaleReturn', {
       id: createTestId(),
       saleId: sale.id,

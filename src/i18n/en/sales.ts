@@ -39,7 +39,6 @@ export const sales = {
     postedToAccount: 'Charged to the customer',
     credited: 'Credited to account',
     voided: 'Voided',
-    voidHint: 'Tap a mistaken payment to void it.',
     totalAfterReturns: 'After returns',
   },
   return: {

@@ -39,7 +39,6 @@ export const sales = {
     postedToAccount: 'Müşterinin hesabına yazıldı',
     credited: 'Hesaba işlendi',
     voided: 'İptal edildi',
-    voidHint: 'Yanlış girilen ödemeyi iptal etmek için üzerine dokunun.',
     totalAfterReturns: 'İadeden sonra',
   },
   return: {

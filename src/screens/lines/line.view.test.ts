@@ -45,7 +45,13 @@ describe('toLineView', () => {
   it.each([
     ['a part', { kind: 'part', qty: 2000 }, 'net', '2 × ₺1.000,00 · KDV %20', '₺2.000,00'],
     ['one piece of labour', {}, 'net', 'İşçilik · KDV %20', '₺1.000,00'],
-    ['a net price among gross rows', { kind: 'part' }, 'gross', '1 × ₺1.000,00 + KDV %20', '₺1.200,00'],
+    [
+      'a net price among gross rows',
+      { kind: 'part' },
+      'gross',
+      '1 × ₺1.000,00 + KDV %20',
+      '₺1.200,00',
+    ],
   ])('describes %s', (_title, overrides, basis, subtitle, value) => {
     const [line] = createLines([overrides]);
 

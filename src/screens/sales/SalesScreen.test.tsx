@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createCustomer, createSale, createStockItem } from '../../../packages/domain/test/builders';
+import {
+  createCustomer,
+  createSale,
+  createStockItem,
+} from '../../../packages/domain/test/builders';
 import { createOfflinePhone, renderApp } from '../../../test/support/testPhone';
 import { enterText, pressControl, setSwitch } from '../../../test/support/userActions';
 
@@ -178,7 +182,7 @@ describe('the sale detail', () => {
     const phone = await createOfflinePhone();
     const { id } = await createSale(phone, { customerId: (await createCustomer(phone)).id });
     await renderApp(phone, 'SaleDetail', { id });
-    await pressControl(/^Nakit/);
+    await pressControl('Ödemeyi iptal et: ₺1.200,00');
 
     await pressControl('Ödemeyi iptal et');
 

@@ -1,20 +1,19 @@
 import { getAmountDue } from '@tezgah/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { Card, CardHeader, Column, Text } from '../../../components/common';
+import { Card, CardHeader, Column } from '../../../components/common';
 import { ListRow } from '../../../components/list';
 import type { SaleDetail } from '../../../database/queries/sale.queries';
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
 import { useShop } from '../../../store/shopContext';
 import { ICON_BY_PAY_METHOD } from '../../payments/payment.view';
-import { useVoidPayment } from '../../payments/useVoidPayment';
+import { VoidPaymentButton } from '../../payments/VoidPaymentButton';
 import { toPaymentRowView } from './saleDetail.view';
 
 /** The payments and refunds of `sale`, and what it left on the customer's account. */
 export function SalePaymentsCard({ sale }: { sale: SaleDetail }): ReactNode {
   const { today } = useShop();
-  const { canVoidPayment, voidPayment } = useVoidPayment();
   const accountAmount = getAmountDue(sale);
   if (sale.payments.length === 0 && accountAmount === 0) return null;
 
@@ -26,8 +25,7 @@ export function SalePaymentsCard({ sale }: { sale: SaleDetail }): ReactNode {
           <ListRow
             key={payment.id}
             {...toPaymentRowView(payment, today)}
-            onPress={canVoidPayment(payment) ? () => voidPayment(payment) : undefined}
-            isWriteAction
+            trailing={<VoidPaymentButton payment={payment} />}
           />
         ))}
         {accountAmount > 0 && (
@@ -41,9 +39,6 @@ export function SalePaymentsCard({ sale }: { sale: SaleDetail }): ReactNode {
           />
         )}
       </Column>
-      {sale.payments.some(canVoidPayment) && (
-        <Text variant="metadata">{t('sales.detail.voidHint')}</Text>
-      )}
     </Card>
   );
 }

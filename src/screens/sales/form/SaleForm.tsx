@@ -42,7 +42,12 @@ export function SaleForm({ header, ...options }: SaleFormProps): ReactNode {
     <FormScreen
       title={t('sales.form.title')}
       form={form}
-      footerLeading={<FooterAmount label={joinParts(t('lines.total'), t(`common.payMethods.${payMethod}`))} amount={formatAmount(cart.total)} />}
+      footerLeading={
+        <FooterAmount
+          label={joinParts(t('lines.total'), t(`common.payMethods.${payMethod}`))}
+          amount={formatAmount(cart.total)}
+        />
+      }
       submitButton={
         isCustomerMissing
           ? { label: t('customers.picker.title'), onPress: openCustomerSearch }

@@ -31,7 +31,10 @@ describe('the cart', () => {
   it('keeps the position of an edited line', () => {
     const lines = [createLineInput(), createLineInput()];
 
-    expect(putLine(lines, { ...lines[0], qty: 3000 })).toMatchObject([{ qty: 3000 }, { qty: 1000 }]);
+    expect(putLine(lines, { ...lines[0], qty: 3000 })).toMatchObject([
+      { qty: 3000 },
+      { qty: 1000 },
+    ]);
   });
 
   it('keeps "make the total" as the amount that it deducts', () => {

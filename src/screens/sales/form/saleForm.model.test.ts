@@ -7,7 +7,10 @@ describe('the sale form', () => {
   it('charges the discounted total by the draft’s method', () => {
     const values = toSaleFormValues({ lines, payMethod: 'card' });
 
-    const { tender } = saleFormSchema.parse({ ...values, discount: { kind: 'percent', value: 1000 } });
+    const { tender } = saleFormSchema.parse({
+      ...values,
+      discount: { kind: 'percent', value: 1000 },
+    });
 
     expect(tender.payments).toEqual([{ method: 'card', amount: 108_000 }]);
   });

@@ -35,10 +35,11 @@ export function ReturnLineCard({ form, line }: ReturnLineCardProps): ReactNode {
             )}
           </Text>
         </Column>
-        <Column align="flex-end"><Text variant="rowTitle" isNumeric>
-          {formatAmount(line.gross)}
-        </Text>
-        {line.discount > 0 && <Text variant="metadata">{t('sales.return.discounted')}</Text>}
+        <Column align="flex-end">
+          <Text variant="rowTitle" isNumeric>
+            {formatAmount(line.gross)}
+          </Text>
+          {line.discount > 0 && <Text variant="metadata">{t('sales.return.discounted')}</Text>}
         </Column>
       </Row>
       <QuantityField
