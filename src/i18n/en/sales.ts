@@ -27,6 +27,7 @@ export const sales = {
     decrease: '{{name}}: decrease',
     remove: '{{name}}: remove',
     submit: 'Complete sale',
+    saved: 'Sale saved',
     empty: {
       title: 'The cart is empty',
       message: 'Scan a barcode or search by name.',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useToast } from '../../../components/feedback';
 import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
-import { usePlatform } from '../../../platform/adapters';
+import { t } from '../../../i18n';
 import { createId } from '../../../platform/createId';
 import { useSaveMutations } from '../../../store/hooks';
 import { useNegativeStockWarning } from '../../stock/useNegativeStockWarning';
@@ -19,7 +19,6 @@ export interface SaleFormOptions {
 }
 
 export function useSaleForm({ draft, onSaved }: SaleFormOptions): ValidatedForm<SaleFormValues> {
-  const { playHaptic } = usePlatform();
   const saveMutations = useSaveMutations();
   const showToast = useToast();
   const confirmDeductions = useNegativeStockWarning();
@@ -32,7 +31,7 @@ export function useSaleForm({ draft, onSaved }: SaleFormOptions): ValidatedForm<
       const id = createId();
       const payments = tender.payments.map((payment) => ({ ...payment, id: createId() }));
       await saveMutations({ name: 'createSale', input: { ...sale, id, payments } });
-      playHaptic('success');
+      showToast(t('sales.form.saved'));
       return onSaved(id, tender.change);
     },
   });
