@@ -55,6 +55,7 @@ describe('a new sale', () => {
     await pressControl('Yeni ürün olarak ekle');
     await enterText('Ürün adı', 'Kılıf');
     await enterText('Satış fiyatı', '100');
+    await enterText('Alış fiyatı', '60');
 
     await pressControl('Kaydet');
 
