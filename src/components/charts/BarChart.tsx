@@ -25,6 +25,8 @@ interface BarChartProps extends Omit<BarPlotProps, 'layout'> {
 function BarPlot({ bars, formatTick, layout, selectedIndex }: BarPlotProps): ReactNode {
   const { colors } = useTheme();
   const { width, padding, barWidth, ticks, labelledIndexes } = layout;
+  // Victory can compute a NaN path for the rounded corners of a bar with no height.
+  const points = bars.flatMap(({ value }, index) => (value === 0 ? [] : { x: index, y: value }));
   const { fontFamily, fontSize } = TEXT_VARIANTS.metadata;
   const axisStyle = {
     axis: { stroke: 'none' },
@@ -56,7 +58,7 @@ function BarPlot({ bars, formatTick, layout, selectedIndex }: BarPlotProps): Rea
           style={axisStyle}
         />
         <VictoryBar
-          data={bars.map((bar, index) => ({ x: index, y: bar.value }))}
+          data={points}
           barWidth={barWidth}
           cornerRadius={{ top: Math.min(barWidth / 3, MAX_CORNER_RADIUS) }}
           style={{

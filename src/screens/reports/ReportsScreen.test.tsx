@@ -13,6 +13,10 @@ async function openWeekReport(shopOptions = {}) {
   return phone;
 }
 
+function setChartWidth(chart, width) {
+  return act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width } } }));
+}
+
 describe('the report', () => {
   it('describes its chart to a screen reader', async () => {
     await openWeekReport();
@@ -27,11 +31,22 @@ describe('the report', () => {
   it('shows the amount of a touched bar', async () => {
     await openWeekReport();
     const chart = await screen.findByRole('img', { name: /^Ciro grafiği/ });
-    await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 328 } } }));
+    await setChartWidth(chart, 328);
 
     await act(async () => fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 60 } }));
 
     expect(screen.getByText('9 Mar 2026 Pzt · ₺0,00')).toBeOnTheScreen();
+  });
+
+  it('draws valid paths at any width although some days have no turnover', async () => {
+    await openWeekReport();
+    const chart = await screen.findByRole('img', { name: /^Ciro grafiği/ });
+
+    for (let width = 200; width < 210; width += 1) {
+      await setChartWidth(chart, width);
+
+      expect(chart.findAll(({ props }) => props.d?.includes('NaN')).length).toBe(0);
+    }
   });
 
   it('shows the chart as a table', async () => {
