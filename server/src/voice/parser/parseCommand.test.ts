@@ -97,6 +97,16 @@ describe('periods', () => {
   });
 });
 
+it('takes a tag question for no question', () => {
+  expect(parseFields('şöyle yapalım, iki kılıf sat, tamam mı')).toEqual({
+    items: [{ name: 'kılıf', qty: 2000 }],
+  });
+});
+
+it('parses no text of more than 250 words', () => {
+  expect(parseFields('kılıf sat '.repeat(126))).toEqual({});
+});
+
 it('understands Turkish when the request says English', () => {
   const command = parseCommand({ text: 'iki kılıf sattım', language: 'en', recordedAt: WEDNESDAY });
 

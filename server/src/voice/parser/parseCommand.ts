@@ -1,6 +1,8 @@
 import { toShopDay } from '@tezgah/domain';
 import type { ParsedCommandDto, TextRequestDto } from '../voice.dto.js';
-import { applyRules, INTENT_RULES, METRIC_RULES } from './classification/rules.js';
+import { INTENT_RULES } from './classification/intentRules.js';
+import { METRIC_RULES } from './classification/metricRules.js';
+import { applyRules } from './classification/rules.js';
 import { detectSignals } from './classification/signals.js';
 import { mergeDeviceNames } from './entities/deviceNames.js';
 import { extractCashEntryFields } from './fields/cashEntryFields.js';
@@ -12,13 +14,19 @@ import { removeInterruptions } from './text/interruptions.js';
 import { tokenizeText } from './text/tokenize.js';
 import { Utterance } from './text/utterance.js';
 
+/** More than a minute of speech holds. It bounds the time that one request can take. */
+const MAX_WORD_COUNT = 250;
+
 function parseInLanguage({
   text: transcript,
   language,
   recordedAt,
 }: TextRequestDto): ParsedCommandDto {
-  const tokens = removeInterruptions(tokenizeText(transcript, language), language);
-  const utterance = mergeDeviceNames(new Utterance(tokens, language, toShopDay(recordedAt)));
+  const tokens = tokenizeText(transcript, language);
+  if (tokens.length > MAX_WORD_COUNT) return { transcript, intent: 'unknown', fields: {} };
+
+  const rawUtterance = new Utterance(tokens, language, toShopDay(recordedAt));
+  const utterance = mergeDeviceNames(removeInterruptions(rawUtterance));
   const signals = detectSignals(utterance);
   const metric = applyRules(METRIC_RULES, signals);
   if (metric) signals.add('metric');

@@ -2,6 +2,7 @@ import { MAX_AMOUNT } from '@tezgah/domain';
 import type { Match, Utterance } from '../text/utterance.js';
 import { CORRECTIONS } from '../vocabulary/grammar.js';
 import { CODE_LABELS, KURUS, LIRA, NON_MONEY_UNITS } from '../vocabulary/numbers.js';
+import { PRODUCTS } from '../vocabulary/products.js';
 import { readNumber, type NumberMatch } from './numbers.js';
 
 /** `value` is in kuruş. */
@@ -24,6 +25,8 @@ function readKurus(utterance: Utterance, start: number): Match<number> | undefin
 function canBeLira(utterance: Utterance, { start, end, value, hasSuffix }: NumberMatch): boolean {
   if (value < MIN_BARE_LIRA || utterance.matchBefore(CODE_LABELS, start)) return false;
   if (utterance.getToken(start)?.word.startsWith('0')) return false;
+  const followsNumber = !utterance.isBoundary(start) && readNumber(utterance, start - 1);
+  if (value < 100 && (followsNumber || utterance.matchAt(PRODUCTS, end))) return false;
   if (!utterance.isBoundary(end) && utterance.matchAt(NON_MONEY_UNITS, end)) return false;
   return (
     !hasSuffix ||

@@ -7,6 +7,7 @@ import { GIVEN_NAMES } from '../vocabulary/givenNames.js';
 import { FUNCTION_WORDS } from '../vocabulary/grammar.js';
 import {
   BUSINESS_NAME_WORDS,
+  CASES_BEFORE_PHRASES,
   HONORIFICS,
   NAME_FOLLOWERS,
   NAME_HOMONYMS,
@@ -55,6 +56,7 @@ type Evidence = Record<keyof typeof EVIDENCE_SCORES, boolean>;
 
 const DEFAULT_MIN_SCORE = 3;
 const MAX_NAME_WORD_COUNT = 4;
+const OCCUPATION_ENDING = /c[iu]$/;
 
 /** Tells whether a word such as `Cuma` (Friday) or `Can` is a name here, from the words around it. */
 export function isUsedAsName(utterance: Utterance, index: number): boolean {
@@ -99,18 +101,31 @@ function canContinueName(
     : isAfterMiddleName || isListedName(token);
 }
 
+/** An unlisted word before the start of a name describes the person, as in `tesisatçı Ali`. */
+function isDescription(utterance: Utterance, index: number): boolean {
+  const [token, nextToken] = [utterance.getToken(index), utterance.getToken(index + 1)];
+  if (!token || !nextToken || utterance.isBoundary(index + 1)) return false;
+  if (isListedName(token) || nextToken.deviceName) return false;
+  if (isCapitalized(nextToken) && !isCapitalized(token)) return true;
+  const { stem } = chooseNameReading(nextToken, []);
+  if (!GIVEN_NAMES.has(stem)) return false;
+  const followingToken = utterance.isBoundary(index + 2)
+    ? undefined
+    : utterance.getToken(index + 2);
+  const startsOwnName =
+    followingToken &&
+    (!isOrdinaryWord(followingToken, utterance.language) ||
+      HONORIFICS.hasWord(followingToken, utterance.language));
+  return Boolean(startsOwnName) || OCCUPATION_ENDING.test(token.word);
+}
+
 function readNameSpan(utterance: Utterance, start: number, options: NameOptions): Span | undefined {
   const token = utterance.getToken(start);
   if (!token || token.word.length < 2) return undefined;
   if (isOrdinaryWord(token, utterance.language) && !isUsedAsName(utterance, start))
     return undefined;
 
-  // An unlisted word before a given name is a description, as in `tesisatçı Ali`.
-  const nextToken = utterance.getToken(start + 1);
-  const nextStem =
-    nextToken && !utterance.isBoundary(start + 1) ? chooseNameReading(nextToken, []).stem : '';
-  if (!isListedName(token) && GIVEN_NAMES.has(nextStem) && !SURNAMES.has(nextStem))
-    return undefined;
+  if (isDescription(utterance, start)) return undefined;
 
   let end = start + 1;
   while (end - start < MAX_NAME_WORD_COUNT && canContinueName(utterance, { start, end }, options))
@@ -156,6 +171,22 @@ function sumEvidence(evidence: Record<string, boolean>): number {
   );
 }
 
+/** An honorific takes the suffix in place of the name: `Emre Bey'den`. */
+function readHonorific(utterance: Utterance, start: number): Match<NounCase> | undefined {
+  const honorific = utterance.matchAt(HONORIFICS, start);
+  if (!honorific || utterance.isBoundary(start)) return undefined;
+  const reading = utterance
+    .getToken(start)
+    ?.readings.find(({ stem }) => HONORIFICS.hasBaseForm(stem, utterance.language));
+  return { ...honorific, value: reading?.nounCase ?? 'nominative' };
+}
+
+function listPossibleCases(utterance: Utterance, { end }: Span, options: NameOptions): NounCase[] {
+  if (utterance.language !== 'tr') return [];
+  const [phrase] = CASES_BEFORE_PHRASES.listMatches(utterance.tokens.slice(end), 'tr');
+  return [...options.expectedCases, ...(phrase ? [phrase.value] : [])];
+}
+
 function readName(
   utterance: Utterance,
   start: number,
@@ -165,31 +196,22 @@ function readName(
   const lastToken = span && utterance.getToken(span.end - 1);
   if (!span || !lastToken) return undefined;
 
-  // An honorific takes the suffix in place of the name: `Emre Bey'den`.
-  const honorific = utterance.isBoundary(span.end)
-    ? undefined
-    : utterance.matchAt(HONORIFICS, span.end);
-  const canHaveSuffix = !honorific && utterance.language === 'tr';
-  const reading = chooseNameReading(lastToken, canHaveSuffix ? options.expectedCases : []);
-  const honorificCase =
-    honorific &&
-    utterance.tokens[honorific.start]?.readings.find(({ stem }) =>
-      HONORIFICS.hasWord({ word: stem, stems: [stem] }, utterance.language),
-    )?.nounCase;
+  const honorific = readHonorific(utterance, span.end);
+  const reading = chooseNameReading(
+    lastToken,
+    honorific ? [] : listPossibleCases(utterance, span, options),
+  );
   return {
     start: utterance.matchBefore(TITLES, start)?.start ?? start,
     end: (honorific ?? span).end,
     value: formatName(utterance.tokens.slice(start, span.end), reading.stem, utterance.language),
-    nounCase: honorificCase ?? reading.nounCase,
+    nounCase: honorific?.value ?? reading.nounCase,
     score: sumEvidence(collectEvidence(utterance, span, reading, options)),
   };
 }
 
 /** Returns the run of words with the most evidence of being a customer's name. */
-export function findCustomerName(
-  utterance: Utterance,
-  options: NameOptions,
-): NameMatch | undefined {
+function findCustomerName(utterance: Utterance, options: NameOptions): NameMatch | undefined {
   return utterance
     .findAll((_, index) => readName(utterance, index, options))
     .filter(({ score }) => score >= (options.minScore ?? DEFAULT_MIN_SCORE))

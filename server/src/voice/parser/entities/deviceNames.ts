@@ -1,6 +1,7 @@
 import { createToken, type DeviceName, type Token } from '../text/tokenize.js';
 import { Utterance, type Match } from '../text/utterance.js';
 import {
+  BRAND_LABELS,
   BRANDS,
   ERROR_CODE_LABELS,
   MODEL_LETTERS,
@@ -8,6 +9,7 @@ import {
   PRODUCT_LINES,
 } from '../vocabulary/brands.js';
 import { COUNTERS, LIRA, MEASUREMENT_UNITS } from '../vocabulary/numbers.js';
+import { formatName, isOrdinaryWord } from './nameWords.js';
 import { readNumber } from './numbers.js';
 
 interface DeviceNameMatch extends Match<DeviceName> {
@@ -82,12 +84,35 @@ function readModelParts(
   return { start, end, value: parts };
 }
 
-function readDeviceName(utterance: Utterance, start: number): DeviceNameMatch | undefined {
-  const brand = utterance.matchAt(PRODUCT_LINES, start)
+/** Reads the start of a model that is said without its brand: `A54`, `es yirmi bir`, `on üç pro`. */
+function readStandaloneModel(utterance: Utterance, start: number): Match<string> | undefined {
+  const spokenCode = utterance.language === 'tr' ? readSpokenCode(utterance, start) : undefined;
+  if (spokenCode && /\d\d/.test(spokenCode.value)) return spokenCode;
+  const number = readModelNumber(utterance, start, false);
+  if (number && utterance.matchAt(MODEL_WORDS, number.end)?.value.startsWith('Pro')) return number;
+  return readWrittenCode(utterance, start, STANDALONE_MODEL_CODE);
+}
+
+/** A brand in no list is known by its label: `Uğur marka`. */
+function readBrand(utterance: Utterance, start: number): Match<string> | undefined {
+  const { language } = utterance;
+  const listedBrand = utterance.matchAt(BRANDS, start);
+  const token = utterance.getToken(start);
+  const label = utterance.isBoundary(start + 1)
     ? undefined
-    : utterance.matchAt(BRANDS, start);
+    : utterance.matchAt(BRAND_LABELS, start + 1);
+  if (listedBrand || !token || !label) return listedBrand;
+
+  const labelsNextWord =
+    utterance.matchAt(BRANDS, label.end) ?? utterance.matchAt(PRODUCT_LINES, label.end);
+  if (labelsNextWord || isOrdinaryWord(token, language)) return undefined;
+  return { start, end: label.start, value: formatName([token], token.word, language) };
+}
+
+function readDeviceName(utterance: Utterance, start: number): DeviceNameMatch | undefined {
+  const brand = utterance.matchAt(PRODUCT_LINES, start) ? undefined : readBrand(utterance, start);
   const line = utterance.matchAt(PRODUCT_LINES, brand?.end ?? start);
-  const code = readWrittenCode(utterance, start, STANDALONE_MODEL_CODE);
+  const code = readStandaloneModel(utterance, start);
   const head = line ?? brand ?? code;
   if (!head) return undefined;
 

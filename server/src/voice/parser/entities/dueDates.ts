@@ -56,6 +56,12 @@ function readWeekday(utterance: Utterance, start: number): DateMatch {
   };
 }
 
+/** A weekday after a date only repeats it: `18 Ocak pazartesi`. */
+function readFullDate(utterance: Utterance, start: number): DateMatch {
+  const date = readCalendarDate(utterance, start, 1);
+  return date && { ...date, end: utterance.matchAt(WEEKDAYS, date.end)?.end ?? date.end };
+}
+
 function readNamedDay(utterance: Utterance, start: number): DateMatch {
   const day = utterance.matchAt(FUTURE_DAYS, start);
   if (!day) return undefined;
@@ -112,7 +118,7 @@ function isPastEvent(utterance: Utterance, date: Span): boolean {
 
 function readDueDate(utterance: Utterance, start: number): DateMatch {
   const date =
-    readCalendarDate(utterance, start, 1) ??
+    readFullDate(utterance, start) ??
     readDelay(utterance, start) ??
     readMonthBoundary(utterance, start) ??
     readWeekday(utterance, start) ??

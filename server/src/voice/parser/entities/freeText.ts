@@ -1,24 +1,15 @@
 import type { Language } from '../../../mail/mail.service.js';
 import type { Lexicon } from '../text/lexicon.js';
-import { listStems, spellStem } from '../text/morphology.js';
+import { spellStem, stripInnerSuffixes } from '../text/morphology.js';
 import { joinTokens, type Token } from '../text/tokenize.js';
 import type { Utterance } from '../text/utterance.js';
 import { TRADE_NOUNS } from '../vocabulary/knownWords.js';
 
 /** The last noun of a compound keeps its possessive: `şarj kablosundan` is `şarj kablosu`. */
 function findBaseForm(token: Token, isCompound: boolean, language: Language): string | undefined {
-  if (isCompound && language === 'tr') {
-    return token.readings
-      .map(({ stem }) => stem)
-      .find((stem) => {
-        const stems = /[iu]$/.test(stem) ? listStems(stem, language) : [stem];
-        const isCaseless =
-          !/[iu]n[iu]$/.test(stem) ||
-          TRADE_NOUNS.hasWord({ word: stem, stems: [stem.slice(0, -1)] }, language);
-        return isCaseless && TRADE_NOUNS.hasWord({ word: stem, stems }, language);
-      });
-  }
-  return token.stems.find((stem) => TRADE_NOUNS.hasWord({ word: stem, stems: [stem] }, language));
+  const isNoun = (stem: string): boolean => TRADE_NOUNS.hasBaseForm(stem, language);
+  if (!isCompound || language !== 'tr') return token.stems.find(isNoun);
+  return token.readings.find(({ stem }) => stripInnerSuffixes([stem], language).some(isNoun))?.stem;
 }
 
 /** Returns `tokens` as written, except that a known last noun loses its case suffix or plural. */

@@ -1,5 +1,6 @@
 import type { IntentFields } from '../../voice.dto.js';
-import { applyRules, DIRECTION_RULES } from '../classification/rules.js';
+import { DIRECTION_RULES } from '../classification/directionRules.js';
+import { applyRules } from '../classification/rules.js';
 import type { Signal } from '../classification/signals.js';
 import { chooseAmount, readAmount } from '../entities/amounts.js';
 import { findPayerName } from '../entities/customerNames.js';

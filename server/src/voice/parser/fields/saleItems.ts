@@ -85,5 +85,7 @@ export function getSaleItems(utterance: Utterance): SaleItem[] {
   });
   const certainCandidates = candidates.filter(({ isCertain }) => isCertain);
   const chosen = certainCandidates.length > 0 ? certainCandidates : candidates;
-  return chosen.slice(0, MAX_LINE_COUNT).map(({ item }) => item);
+  // An item that is named again was corrected: `iki kılıf, pardon, üç kılıf`.
+  const itemsByName = new Map(chosen.map(({ item }) => [item.name, item]));
+  return [...itemsByName.values()].slice(0, MAX_LINE_COUNT);
 }

@@ -1,12 +1,16 @@
-import type { Language } from '../../../mail/mail.service.js';
-import { DETERMINERS, INTERRUPTIONS } from '../vocabulary/grammar.js';
-import type { Token } from './tokenize.js';
+import { INTERRUPTIONS } from '../vocabulary/grammar.js';
+import { Utterance } from './utterance.js';
 
-export function removeInterruptions(tokens: readonly Token[], language: Language): Token[] {
-  return tokens.filter((token, index) => {
-    const previousToken = tokens[index - 1];
-    const isNoun =
-      token.word === 'sey' && previousToken && DETERMINERS.hasWord(previousToken, language);
-    return isNoun || !INTERRUPTIONS.hasWord(token, language);
-  });
+/** Drops hesitations and tag questions, each with the punctuation before it. */
+export function removeInterruptions(utterance: Utterance): Utterance {
+  const tokens = [...utterance.tokens];
+  const interruptions = utterance.findPhrases(INTERRUPTIONS).filter(({ value }) => value);
+  for (const { start, end } of interruptions.reverse()) {
+    const lastRemoved = tokens.splice(start, end - start).at(-1);
+    const previous = tokens[start - 1];
+    if (previous && lastRemoved) {
+      tokens[start - 1] = { ...previous, separator: lastRemoved.separator };
+    }
+  }
+  return new Utterance(tokens, utterance.language, utterance.today);
 }

@@ -63,6 +63,10 @@ export class Lexicon<Value = unknown> {
     return words.some((_, index) => this.listMatches(words.slice(index), language).length > 0);
   }
 
+  hasBaseForm(stem: string, language: Language): boolean {
+    return this.hasWord({ word: stem, stems: [stem] }, language);
+  }
+
   hasWord(word: InflectedWord, language: Language): boolean {
     return this.listMatches([word], language).length > 0;
   }

@@ -58,7 +58,17 @@ const STEM_CHANGES: Record<Language, [RegExp, string][]> = {
 const MIN_STEM_LENGTH = 2;
 
 /** Folding would turn these into other words: `şu` (that) into `su` (water), `ön` into `on`. */
-const UNFOLDED_WORDS = new Set(['şu', 'ön', 'önü', 'önde', 'önden', 'öldü', 'ölmüş']);
+const UNFOLDED_WORDS = new Set([
+  'şu',
+  'şuna',
+  'şöyle',
+  'ön',
+  'önü',
+  'önde',
+  'önden',
+  'öldü',
+  'ölmüş',
+]);
 
 const TURKISH_VERB_ENDING =
   /..([iu]yo(r[a-z]*)?|m[iu]s(t[iu]r?|l[ae]r)?|[ae]c[ae](k|kl[ae]r|g?[iu]?[mz])|[dt][iu](m|k|l[ae]r)?|[ae]l[iu]m)$/;
@@ -85,9 +95,9 @@ export function listReadings(word: string, language: Language): Reading[] {
   return [{ stem: word, nounCase: 'nominative' }, ...inflectedReadings];
 }
 
-/** Returns `word` and every stem that it could be inflected from. A vocabulary picks among them. */
-export function listStems(word: string, language: Language): string[] {
-  const stems = listReadings(word, language).map(({ stem }) => stem);
+/** Returns `caselessStems` and what remains of each without its possessive or plural. */
+export function stripInnerSuffixes(caselessStems: readonly string[], language: Language): string[] {
+  const stems = [...caselessStems];
   for (const suffixes of INNER_SUFFIX_LAYERS[language]) {
     stems.push(
       ...stems.flatMap((stem) => suffixes.flatMap((suffix) => stripSuffix(stem, suffix, language))),
@@ -98,7 +108,8 @@ export function listStems(word: string, language: Language): string[] {
 
 /** Returns the folded `stem` in the letters of `text`, the word that it was stripped from. */
 export function spellStem(text: string, stem: string): string {
-  const spelling = text.slice(0, stem.length);
+  const apostropheCount = text.slice(0, stem.length).split("'").length - 1;
+  const spelling = text.slice(0, stem.length + apostropheCount);
   return normalizeWord(spelling) === stem ? spelling : spelling.slice(0, -1) + stem.slice(-1);
 }
 

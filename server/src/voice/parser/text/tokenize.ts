@@ -1,7 +1,7 @@
 import type { Language } from '../../../mail/mail.service.js';
 import { GIVEN_NAMES } from '../vocabulary/givenNames.js';
 import { isKnownName } from '../vocabulary/people.js';
-import { listReadings, listStems, normalizeWord, type Reading } from './morphology.js';
+import { listReadings, normalizeWord, stripInnerSuffixes, type Reading } from './morphology.js';
 
 export interface DeviceName {
   brand?: string;
@@ -26,6 +26,9 @@ export interface Token {
 const TOKEN_PATTERN =
   /((?:\+(?=\d))?(?:[\p{L}\d]|(?<=\d)[.,:/](?=\d))+(?:'\p{L}+)?)((?:(?!\+\d)[^\p{L}\d])*)/gu;
 
+/** Any apostrophe but that of `O'Neill`. */
+const SUFFIX_APOSTROPHE = /(?<!^o)'/i;
+
 /** A Turkish suffix that was written with a space in place of its apostrophe. */
 const DETACHED_SUFFIX = / (n?[ıiuü]n|d[ae]n|ten|y[ıiuü]|[ıuü]|[ıiuü]n[ıiuü]n)(?![\p{L}\d])/gu;
 
@@ -41,8 +44,9 @@ function normalizeText(text: string, language: Language): string {
 export function createToken(text: string, separator: string, language: Language): Token {
   const word = normalizeWord(text);
   const readings = listReadings(word, language);
-  if (text.includes("'")) {
-    const stem = normalizeWord(text.slice(0, text.indexOf("'")));
+  const apostropheIndex = text.search(SUFFIX_APOSTROPHE);
+  if (apostropheIndex >= 0) {
+    const stem = normalizeWord(text.slice(0, apostropheIndex));
     const reading = readings.find((candidate) => candidate.stem === stem) ?? readings[1];
     const nounCase = reading?.nounCase ?? 'nominative';
     return { text, separator, word, stems: [word, stem], readings: [{ stem, nounCase }] };
@@ -55,7 +59,7 @@ export function createToken(text: string, separator: string, language: Language)
     text,
     separator,
     word,
-    stems: isInflectedName ? caselessStems : listStems(word, language),
+    stems: isInflectedName ? caselessStems : stripInnerSuffixes(caselessStems, language),
     readings,
   };
 }

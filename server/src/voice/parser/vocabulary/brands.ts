@@ -191,6 +191,8 @@ export const MODEL_WORDS = createLexicon<string>([
 ]);
 export const MODEL_LETTERS = createNameLexicon(MODEL_LETTER_ALIASES);
 
+export const BRAND_LABELS = createPhraseSet({ tr: 'marka!, markalı' });
+
 /** Beside one of these, `E18` is not a model. */
 export const ERROR_CODE_LABELS = createPhraseSet({
   tr: 'hatası, kodu, arızası',

@@ -154,7 +154,7 @@ export const DEADLINE_WORDS = createPhraseSet({
   tr: `teslim, teslimat, teslim ed*, teslim et*, teslim al*, teslim tarih, termin, hazır*, kadar,
     yetiş*, biter, bitecek, bitir*, bitsin, bitmesi, bitmiş ol*, alacak, alıcak, alır, alsın,
     almaya, gelip, gelecek, gelir!, gelsin, uğra*, verece*, veric*, veririz, veririm, verelim,
-    verilecek, söz, söz ver*, lazım, istiyor, en geç, çıkar!, sürer`,
+    verilecek, söz, söz ver*, lazım*, istiyo*, halled*, en geç, çıkar!, sürer!`,
   en: `due, due on, due date, ready, ready on, by!, deadline, deliver*, deliver on, pick up,
     pick up on, pickup, pick it up, picking it up, collect*, promise*, done, finish*, until,
     before, need* it, need* it back, want* it, want* it back`,

@@ -19,9 +19,9 @@ export const CUES = {
   }),
   /** Requests for a general assistant whose words resemble the trade's: `kar` is also snow. */
   otherTopic: createPhraseSet({
-    tr: `hava!, hava durum, kar yağ*, kar bekle*, fırtına, sıcaklık, alarm, şarkı, çal!, müzik,
-      albüm, dizi, sinema, restoran, fragman, seans, rezervasyon, maç!, maçı!, dolar, euro, borsa,
-      trafik, bilet, tarif, puan, tv program, televizyon program, saat kaç`,
+    tr: `hava nasıl, hava kaç, hava durum, kar yağ*, kar bekle*, fırtına, sıcaklık, alarm, şarkı,
+      çal!, müzik, albüm, dizi, sinema, restoran, fragman, seans, rezervasyon, maç!, maçı!, dolar,
+      euro, borsa, trafik, bilet, tarif, puan, tv program, televizyon program, saat kaç`,
     en: `weather, alarm, timer, song, music, playlist, movie, recipe, traffic, flight, dollar,
       euro, stock market, stock price, joke, news`,
   }),
@@ -50,9 +50,14 @@ export const CUES = {
     tr: 'tamir, tamirat, tamirlik, onarım, servis',
     en: 'repair*, fix*, service, job',
   }),
+  /** Work named as what a payment is for. */
+  billedJob: createPhraseSet({
+    tr: 'değişim*, bakım, tamir, format*, ücret, parası, için!',
+    en: 'replacement, repair, fee',
+  }),
   intake: createPhraseSet({
-    tr: `getirdi*, getirmiş*, bıraktı*, bırakmış*, bırakıldı, bırakıyor, teslim aldım,
-      teslim aldık, teslim alındı, tamire gel*, servise gel*`,
+    tr: `getirdi*, getirmiş*, bıraktı*, bırakmış*, bırakıldı, teslim aldım, teslim aldık,
+      teslim alındı, tamire gel*, servise gel*`,
     en: `brought, brought in, bring* in, drop* off, came in with, left his, left her, left a,
       handed in, took in, take in`,
   }),
@@ -71,8 +76,8 @@ export const CUES = {
       to the customer list`,
   }),
   sell: createPhraseSet({
-    tr: `sat!, sattı*, satıl*, satalım, satar, satsana, satıver*, satıyo*, satış!, satışı!,
-      okuttum`,
+    tr: `sat!, sattı*, satmış*, satıldı*, satılan*, satılmış*, satılıyo*, satılacak, satılsın,
+      satalım, satar, satsana, satıver*, satıyo*, satış!, satışı!, okuttum`,
     en: 'sell!, sold, selling, sale!, ring up, rang up, ring it up',
   }),
   customerBuys: createPhraseSet({

@@ -1,4 +1,4 @@
-import { createPhraseSet } from '../text/lexicon.js';
+import { createLexicon, createPhraseSet } from '../text/lexicon.js';
 
 /** After a value, these take it back: `beş yüz, pardon, altı yüz lira`. */
 export const CORRECTIONS = createPhraseSet({
@@ -7,39 +7,49 @@ export const CORRECTIONS = createPhraseSet({
   en: 'no, sorry, i mean, make that, actually',
 });
 
-/** These interrupt a name or a number, so they are dropped before anything is read. */
-export const INTERRUPTIONS = createPhraseSet({
-  isExact: true,
-  tr: 'şey, ee, eee, eeee, ıı, ııı, ıııı, hmm, hımm, yani, hani, soyadı, soyismi, soyisim, soyad',
-  en: 'um, umm, uh, uhh, erm, hmm, surname',
-});
+/**
+ * Phrases with `true` are dropped before anything is read, since they can split a name or a number
+ * or look like a question. Those with `false` contain one but have a meaning.
+ */
+export const INTERRUPTIONS = createLexicon<boolean>([
+  [
+    true,
+    {
+      isExact: true,
+      tr: `şey, ee, eee, eeee, ıı, ııı, ıııı, hmm, hımm, yani, hani, işte, yahu, hadi, haydi,
+        lütfen, acaba, valla, vallahi, neyse, dinle, tamam mı, olur mu, oldu mu, olmaz mı,
+        anladın mı, biliyor musun, değil mi, di mi, ne bileyim, nasıl desem, ne olur, nolur,
+        adı neydi, neydi adı, sana zahmet, bi zahmet, bir zahmet, rica etsem, bi dakika,
+        bir saniye, bi saniye, eyvallah, sağ ol, sağol, teşekkürler, teşekkür ederim,
+        kolay gelsin, hayırlı işler, selamün aleyküm, soyadı, soyismi, soyisim, soyad`,
+      en: `um, umm, uh, uhh, erm, hmm, please, kindly, listen, you know, thanks, thank you,
+        cheers, surname, last name`,
+    },
+  ],
+  [false, { isExact: true, tr: 'bir şey, bi şey, hiçbir şey, her şey' }],
+]);
 
-/** After one of these, `şey` means "thing". */
-export const DETERMINERS = createPhraseSet({ isExact: true, tr: 'bir, bi, hiçbir, her' });
-
-/** Words that add nothing wherever they stand. */
+/** Words that add nothing at either end of a free text. */
 export const FILLERS = createPhraseSet({
   isExact: true,
-  tr: `şey, işte, ya, yahu, be, ha, he, hah, e, hadi, haydi, lütfen, tamam, tamamdır, peki, evet,
-    acaba, bakalım, bakayım, bak, baksana, şimdi, hemen, demin, az önce, biraz önce, abi, abicim,
+  tr: `ya, be, ha, he, hah, hey, e, aa, dur, şöyle, tamam, tamamdır, peki, evet, bakalım, bakayım,
+    bak, baksana, şimdi, hemen, demin, az önce, biraz önce, bu arada, unutmadan, abi, abicim,
     usta, ustam, hocam, kardeşim, kanka, canım, patron, asistan, tezgah, merhaba, selam, günaydın,
-    kolay gelsin, sağ ol, sağol, teşekkürler, teşekkür ederim, bi zahmet, bir zahmet, sana zahmet,
-    rica etsem, falan, filan, valla, vallahi, neyse, ve, ile, de, da, ama, ayrıca, için, diye,
-    olarak, ki, bi, bir de, bi de`,
-  en: `er, okay, ok, so, well, hey, hi, hello, please, thanks, thank you, just, now, right now,
-    alright, yeah, yes, and, but, also, then, too, as well, for, for me, with, the, a, an`,
+    falan, filan, ve, ile, de, da, ama, ayrıca, için, diye, olarak, ki, bi, bir de, bi de`,
+  en: `er, okay, ok, so, well, hey, hi, hello, just, now, right now, alright, all right, yeah,
+    yes, go ahead, and, but, also, then, too, as well, for, for me, with, the, a, an`,
 });
 
 /** Words that carry no field by themselves. */
 export const FUNCTION_WORDS = createPhraseSet(FILLERS, {
   isExact: true,
-  tr: `bu, şu, o, bunu, şunu, onu, bunun, onun, buna, ona, ben, benim, bana, biz, bizim, sen,
-    kendi, bir, biri, birisi, mi, mu, miydi, muydu, misin, musun, misiniz, miyiz, miyim, gibi,
-    kadar, göre, daha, yine, gene, hem, ise, ait, tane, tanesi, adet, bizde, bize, yeni, bugün,
-    bugünkü, dün, dünkü, sabah, bu sabah, şu an, şu anda, su an, su anda, şuan, şu anki, hâlâ,
-    artık, var, vardı, varmış, oldu, olsun, olan, olacak, olur, et, etti, ettim, ettik, edildi,
-    edelim, eder, yap, yaptı, yaptım, yaptık, yapıldı, yapalım, yapar, yapsana, lazım, gerek,
-    istiyorum, toplam, toplamda`,
+  tr: `bu, şu, o, bunu, şunu, onu, bunun, onun, buna, şuna, ona, ben, benim, bana, biz, bizim,
+    sen, kendi, bir, biri, birisi, mi, mu, miydi, muydu, misin, musun, misiniz, miyiz, miyim,
+    gibi, kadar, göre, daha, yine, gene, hem, ise, ait, tane, tanesi, adet, bizde, bize, yeni,
+    bugün, bugünkü, dün, dünkü, sabah, bu sabah, şu an, şu anda, su an, su anda, şuan, şu anki,
+    hâlâ, artık, var, vardı, varmış, oldu, olsun, olan, olacak, olur, et, etti, ettim, ettik,
+    edildi, edelim, eder, yap, yaptı, yaptım, yaptık, yapıldı, yapalım, yapar, yapsana, lazım,
+    gerek, istiyorum, toplam, toplamda`,
   en: `i, im, ive, id, we, weve, you, he, she, it, they, me, us, him, her, them, my, our, his,
     its, their, this, that, these, those, there, here, some, of, to, from, in, into, on, at, by,
     as, about, is, are, was, were, be, been, has, have, had, got, do, does, did, can, could,
@@ -64,9 +74,9 @@ export const GENERAL_WORDS = createPhraseSet({
     yoksa, bile, böyle, şöyle, öyle, nerede, neden, niye, zaman, fazla, yarısı, kalanı`,
   en: `man, woman, lady, guy, kid, wife, husband, son, daughter, mother, father, friend, neighbor,
     neighbour, people, everyone, anyone, someone, somebody, old, big, small, good, bad, urgent,
-    quick, fast, very, really, all, any, anything, every, only, sometimes, always, again, other,
-    same, first, second, before, after, up, down, out, off, over, back, front, left, right, top,
-    bottom, home, house, shop, store, office, kitchen, walk, black, white, red, blue, green,
+    quick, quickly, fast, very, really, all, any, anything, every, only, sometimes, always, again,
+    other, same, first, second, before, after, up, down, out, off, over, back, front, left, right,
+    top, bottom, home, house, shop, store, office, kitchen, walk, black, white, red, blue, green,
     yellow, pink, grey, gray, silver, gold, clear, original, smart, warranty, password, address,
     note, because, or, if, when, where, why, get, go, make, made, take, give, put, come, came,
     see, know, think, look, more, much, many, far, moment, time`,

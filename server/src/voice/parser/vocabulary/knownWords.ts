@@ -3,7 +3,7 @@ import * as calendar from './calendar.js';
 import { CASH_CUES, CASH_ENTRY_WORDS, WORDS_AROUND_COLLECTION_NOTE } from './cashEntries.js';
 import { CUES } from './cues.js';
 import * as devices from './devices.js';
-import { FUNCTION_WORDS, GENERAL_WORDS } from './grammar.js';
+import { CORRECTIONS, FUNCTION_WORDS, GENERAL_WORDS } from './grammar.js';
 import {
   CODE_LABELS,
   KURUS,
@@ -14,13 +14,7 @@ import {
   SALE_UNITS,
 } from './numbers.js';
 import * as payments from './payments.js';
-import {
-  HONORIFICS,
-  NAME_FOLLOWERS,
-  NAME_LABELS,
-  PHRASES_AFTER_OBJECT_NAME,
-  TITLES,
-} from './people.js';
+import { HONORIFICS, NAME_FOLLOWERS, NAME_LABELS, CASES_BEFORE_PHRASES, TITLES } from './people.js';
 import { PRODUCTS } from './products.js';
 import { REPORT_CUES, WORDS_AROUND_STOCK_ITEM } from './reportCues.js';
 import * as sales from './sales.js';
@@ -45,7 +39,7 @@ export const KNOWN_WORDS = splitIntoWords(
   ),
   CASH_ENTRY_WORDS,
   CODE_LABELS,
-  PHRASES_AFTER_OBJECT_NAME,
+  CASES_BEFORE_PHRASES,
   GENERAL_WORDS,
   HONORIFICS,
   KURUS,
@@ -63,6 +57,7 @@ export const KNOWN_WORDS = splitIntoWords(
 
 /** What a command to add a customer holds besides the name and the phone number. */
 export const NEW_CUSTOMER_WORDS = splitIntoWords(
+  CORRECTIONS,
   CUES.addCustomer,
   CUES.customer,
   CUES.record,
@@ -70,7 +65,7 @@ export const NEW_CUSTOMER_WORDS = splitIntoWords(
   NAME_FOLLOWERS,
   NAME_LABELS,
   PHONE_LABELS,
-  PHRASES_AFTER_OBJECT_NAME,
+  CASES_BEFORE_PHRASES,
 );
 
 /** The nouns whose suffix can be removed safely, since their base form is known. */

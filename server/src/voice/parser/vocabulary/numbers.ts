@@ -57,18 +57,18 @@ export const QUANTITY_WORDS = createLexicon<number>([
 
 /** A number before one of these describes a product. */
 export const SPECIFICATION_UNITS = createPhraseSet({
-  any: `gb, tb, mb, mah, watt*, w!, volt*, v!, amp*, btu, mm, cm, hz, gig*, tera*, pro, plus,
-    ultra`,
-  tr: `vat, vatlık, cigabayt*, gblık, inç*, metrelik, kiloluk, litrelik, santim*, mikrofarad*,
-    devir*, programlı, numara`,
+  any: `gb, tb, mb, mah, watt*, w!, volt, voltluk, v!, amp!, amper!, amperlik, btu, mm, cm, hz,
+    gig, gigaba*, gigaby*, terab*, pro, plus, ultra`,
+  tr: `vat, vatlık, cigabayt*, gblık, inç!, inçlik, metrelik, kiloluk, litrelik, santim*,
+    mikrofarad*, devir*, programlı, numara`,
   en: 'inch, pin, port',
 });
 
 export const MEASUREMENT_UNITS = createPhraseSet({
-  any: 'gb, tb, mah, watt*, w!, volt*, btu, kg, kilo*',
-  tr: `inç*, metre*, litre*, derece*, devir*, vat, gün, gündür, günlük, hafta, haftadır, ay,
-    aydır, aylık, yıl, yıldır, yıllık, sene*, saat!, saatte, saattir, dakika*, saniye*, kere, kez,
-    defa`,
+  any: 'gb, tb, mah, watt*, w!, volt, voltluk, btu, kg, kilo*',
+  tr: `inç!, inçlik, metre*, litre*, derece*, devir*, vat, gün, gündür, günlük, hafta, haftadır,
+    ay, aydır, aylık, yıl, yıldır, yıllık, sene*, saat!, saatte, saattir, dakika*, saniye*, kere,
+    kez, defa`,
   en: `inch, meter, metre, liter, litre, degree, percent, day, week, month, year, hour, minute,
     second`,
 });

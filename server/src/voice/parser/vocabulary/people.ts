@@ -1,5 +1,6 @@
 import { splitWords } from '@tezgah/domain';
-import { createPhraseSet } from '../text/lexicon.js';
+import { createLexicon, createPhraseSet } from '../text/lexicon.js';
+import type { NounCase } from '../text/morphology.js';
 import { GIVEN_NAMES } from './givenNames.js';
 import { SURNAMES } from './surnames.js';
 
@@ -19,7 +20,7 @@ export const NAME_HOMONYMS: ReadonlySet<string> = new Set(
 export const HONORIFICS = createPhraseSet({
   any: 'bey, hanım, usta, abi, abla',
   tr: `beyefendi, hanımefendi, efendi, ağabey, amca, teyze, dayı, hala, yenge, enişte, dede, nine,
-    hoca, kardeş, bacı, reis, başkan`,
+    hoca, kardeş, bacı, reis, başkan, ailesi`,
 });
 
 /** These precede a name and are not part of it. */
@@ -45,15 +46,27 @@ export const RECIPIENT_MARKERS = createPhraseSet({ en: 'to!, paid, pay, gave, se
 /** Words that mostly have a person before them. */
 export const NAME_FOLLOWERS = createPhraseSet({
   tr: `adına!, adında!, adlı, isimli, isminde!, diye, getirdi, getirmiş, bıraktı, uğradı, ödedi,
-    borcu, bakiye, hesabı, carisi, müşteri olarak, bize!, bana!, numarası`,
+    borç, bakiye, hesabı, carisi, müşteri olarak, bize!, bana!, numarası`,
   en: 'brought, dropped off, owe, paid, bought, balance, account, as a',
 });
 
-/** A name before one of these is in the accusative: `Ali Kurtu müşteri olarak ekle`. */
-export const PHRASES_AFTER_OBJECT_NAME = createPhraseSet({
-  tr: `müşteri olarak, yeni müşteri olarak, müşterilere!, müşteri listesine, rehbere!, sisteme!,
-    listeye!, ekle*, kaydet*, kayded*`,
-});
+/** The case of a name before each phrase: `Ali Kurtu rehbere ekle`, `Ali Kurta iş emri aç`. */
+export const CASES_BEFORE_PHRASES = createLexicon<NounCase>([
+  [
+    'accusative',
+    {
+      tr: `müşteri olarak, yeni müşteri olarak, müşterilere!, müşteri listesine, rehbere!,
+        sisteme!, listeye!, ekle*, kaydet*, kayded*`,
+    },
+  ],
+  [
+    'dative',
+    {
+      tr: `ait, iş emir, bir iş emir, yeni iş, yeni bir iş, servis kayıt, tamir kayıt,
+        arıza kayıt, kayıt aç*, bir kayıt, müşteri kartı, cari aç*, cari kart, hesap aç*`,
+    },
+  ],
+]);
 
 /** These continue the name of a customer that is a business. */
 export const BUSINESS_NAME_WORDS = createPhraseSet({

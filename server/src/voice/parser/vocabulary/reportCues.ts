@@ -7,10 +7,12 @@ export const REPORT_CUES = {
     tr: `ne!, nedir, neydi, neymiş, neler*, neyi, neyimiz, nekadar, kaç, kaçtı, kaçmış, kaçtır,
       hangi*, kim, kimler*, nasıl*, mı!, mu!, mıydı, muydu, mıymış, nereye, nerelere, mıyız,
       mıdır, göster!, gösterir, göstersene, söyle!, söyler, söylesene, listele*, rapor*, özet*,
-      döküm, sorgula*, öğren*, görmek, göreyim, görelim, hesapla*`,
+      döküm, sorgula*, öğren*, görmek, göreyim, görelim, hesapla*, bi bak!, bir bak!, bi baksana,
+      bakar mısın, kontrol et!`,
     en: `what, how, which, who!, whos, show, tell, list, report, summary, check!, give me, do we,
       do i, did we, did i, are we, is there, are there, have we, any, anything, does!`,
   }),
+  future: createPhraseSet({ tr: 'yarın, haftaya!, seneye!', en: 'tomorrow, next' }),
   which: createPhraseSet({ tr: 'hangi*, neler*', en: 'which, what' }),
   price: createPhraseSet({ tr: 'fiyat, kaç para, kaç lira, kaça!, ücret', en: 'price, cost' }),
   timeUnit: createPhraseSet({
@@ -19,7 +21,7 @@ export const REPORT_CUES = {
   }),
 
   turnover: createPhraseSet({
-    tr: `ciro*, jiro, hasılat*, ne kadar iş yap*, kaç para iş yap*, liralık iş yap*,
+    tr: `ciro*, jiro, siftah yap*, hasılat*, ne kadar iş yap*, kaç para iş yap*, liralık iş yap*,
       paralık iş yap*, kadarlık iş yap*, ne iş yaptık, işler nasıl*, toplam satış, satış toplam,
       satış rakam, satış tutar, kaç para yaptı*, ne kadar yaptı*, ne yaptık, ne yapmışız,
       dükkan ne yap*, kaç lira yaptı*`,
@@ -28,11 +30,12 @@ export const REPORT_CUES = {
   }),
   sales: createPhraseSet({ tr: 'satış, satan*, gelir', en: 'sales!, income, sells' }),
   gross: createPhraseSet({ tr: 'brüt, bürüt, brut kar', en: 'gross' }),
+  net: createPhraseSet({ any: 'net!', tr: 'nette, netimiz' }),
   profit: createPhraseSet({
-    tr: `kâr, kârlı*, net!, nette, kazanç, kazandı*, kazanmış*, zarar, cebe kal*, cep ne kal*,
+    tr: `kâr, kârlılık, kârlı mıyız, kazanç, kazandı*, kazanmış*, zarar, cebe kal*, cep ne kal*,
       cep ne kadar kal*, elimize ne kal*, elime ne kal*, elimizde ne kaldı, düştükten sonra,
       düşünce, çıkınca, bize ne kal*, bana ne kal*`,
-    en: 'profit*, net!, earn*, bottom line, loss',
+    en: 'profit*, earn*, bottom line, loss',
   }),
   spending: createPhraseSet({
     tr: 'gider, masraf, harca*, para nereye, para nerelere, para git*',
@@ -44,7 +47,7 @@ export const REPORT_CUES = {
       en çok ne gid*, en çok neler git*`,
     en: 'best sell*, bestsell*, top sell*, top item, top product, popular, most sold',
   }),
-  superlative: createPhraseSet({ tr: 'en çok, en fazla, en iyi', en: 'most, best, top' }),
+  superlative: createPhraseSet({ tr: 'en çok, daha çok, en fazla, en iyi', en: 'most, best, top' }),
   goods: createPhraseSet({ tr: 'ürün, mal, malzeme, parça', en: 'item, product, part, goods' }),
 
   cashBox: createPhraseSet({
@@ -82,10 +85,10 @@ export const REPORT_CUES = {
   }),
   shortage: createPhraseSet({
     tr: `azal*, az kal*, az olan*, biten*, bitmek, bitmiş*, bitiyor, bitti, bitecek*, bitmeye,
-      tüken*, kritik, eksik*, eksil*, düşük, minimum, asgari, kalmayan*, kalmadı, kalmamış,
-      suyunu çek*`,
-    en: `low, running out, run out, out of stock, out of, short, minimum, almost out, nearly out,
-      sold out`,
+      tüken*, kritik, eksik*, eksil*, düşük, düşen*, stok az!, minimum, asgari, kalmayan*,
+      kalmadı, kalmamış, suyunu çek*`,
+    en: `low, running out, run out, out of stock, out of, short, minimum, almost out,
+      almost finished, almost gone, nearly finished, nearly out, sold out`,
   }),
 
   reorder: createPhraseSet({

@@ -38,7 +38,7 @@ export const SURNAMES: ReadonlySet<string> = new Set(
     Temiz Tepe Terzi Tetik Tezcan Tok Toker Topal Topaloğlu Topçu Toprak Topuz Torun Tosun Tuna
     Tunalı Tuncer Tunç Turan Turgut Turhan Tüfekçi Tümer Türk Türker Türkmen Türkoğlu Tüzün Uçan
     Uçar Uğur Ulaş Ulu Uludağ Ulusoy Ural Uslu Uyar Uygun Uysal Uzun Ülker Ünal Üner Ünlü Ünsal
-    Ünver Üstün Varol Vural Yağcı Yakut Yalçın Yalçınkaya Yalın Yaman Yanık Yanmaz Yaşar Yavuz
+    Ünver Üstün Varol Vural Yağcı Yakut Yalçın Yalçınkaya Yalın Yaman Yanık Yanmaz Yaşar Yaşlı Yavuz
     Yavuzer Yazıcı Yener Yeşil Yeşilyurt Yetkin Yıldırım Yıldız Yılmaz Yiğit Yolcu Yoldaş Yorulmaz
     Yörük Yumuşak Yurdakul Yurt Yüce Yücel Yüksel Zengin Zeybek Zorlu
 
@@ -51,6 +51,6 @@ export const SURNAMES: ReadonlySet<string> = new Set(
 export const SURNAME_ENDINGS: ReadonlySet<string> = new Set(
   splitWords(`
     oğlu gil soy man men han kan tan san van ner ler lar maz mez bay tay ray gin gün kın göz dere
-    ova yol cı cu lı lu er ar el al ay ık uk ak ek
+    ova tuğ buğ yol cı cu lı lu er ar el al ık uk ak ek
   `),
 );

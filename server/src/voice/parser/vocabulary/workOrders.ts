@@ -5,8 +5,8 @@ import { FILLERS, FUNCTION_WORDS } from './grammar.js';
 import { NAME_LABELS } from './people.js';
 
 export const WORK_ORDER_COMMANDS = createPhraseSet(CUES.workOrder, {
-  tr: `kayıt aç*, kayıt oluştur*, kayıt gir*, kayıt al*, yeni kayıt, aç!, açalım, açsana,
-    açar mısın, oluştur, kaydet`,
+  tr: `kayıt aç*, kayıt oluştur*, kayıt gir*, kayıt al*, müşteri kabul, yeni kayıt, aç!, açalım,
+    açsana, açar mısın, oluştur, kaydet`,
 });
 
 export const DEPOSIT_WORDS = createPhraseSet(CASH_CUES.deposit, { tr: 'avans, peşin' });
