@@ -1,4 +1,5 @@
 import { DomainError, type ErrorCode } from '@tezgah/domain';
+import { DrizzleQueryError } from 'drizzle-orm';
 
 /** The domain's codes, and the failures that only a phone can have. */
 export type AppErrorCode =
@@ -22,7 +23,8 @@ export class AppError extends Error {
 /** Returns the code to show for `error`. An error with no code is a defect, and is logged. */
 export function toErrorCode(error: unknown): AppErrorCode {
   if (error instanceof AppError || error instanceof DomainError) return error.code;
-  console.error(error);
+  // A failed query's message lists its parameters, which can hold a screen lock.
+  console.error(error instanceof DrizzleQueryError ? error.cause : error);
   return 'unexpected';
 }
 

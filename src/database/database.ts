@@ -50,6 +50,8 @@ export class Database {
   /** Applies each pending migration in a transaction of its own. `user_version` counts them. */
   async migrate(scripts: string[] = migrationScripts): Promise<void> {
     await this.connection.executeScript('pragma journal_mode = wal; pragma synchronous = full');
+    // Zeroes the bytes of an erased screen lock, which SQLite would leave in the page's free space.
+    await this.connection.executeScript('pragma secure_delete = fast');
     const [versionRow] = await this.connection.query('pragma user_version', []);
     const appliedCount = Number(versionRow?.[0]);
     for (const [index, script] of scripts.entries()) {

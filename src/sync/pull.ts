@@ -15,12 +15,14 @@ export async function fetchPage({ api, signal }: SyncContext, since: string): Pr
   return { ...page, receivedAtMs: Date.now() };
 }
 
-function toSyncState({ cursor, hasMore, serverTime, receivedAtMs }: PulledPage): SyncState {
+function toSyncState(page: PulledPage): SyncState {
+  const { cursor, hasMore, serverTime, publicUrl, receivedAtMs } = page;
   return {
     cursor,
     syncedAt: hasMore ? null : serverTime,
     clockOffsetMs: Date.parse(serverTime) - receivedAtMs,
     clockFloor: serverTime,
+    publicUrl,
   };
 }
 

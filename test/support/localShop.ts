@@ -55,6 +55,7 @@ export async function createLocalShop(sqlite, { role = 'owner', trialAgeDays = 0
       syncedAt: createdAt,
       clockOffsetMs: 0,
       clockFloor: createdAt,
+      publicUrl: 'https://tezgah.example.test',
     });
   });
 

@@ -1,5 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import type { Membership } from '../auth/user.repository.js';
+import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import { readCounters } from '../records/counter.repository.js';
 import { RecordRepository } from '../records/record.repository.js';
@@ -11,7 +12,10 @@ const VERSIONS_PER_PAGE = 5000;
 
 @Injectable()
 export class PullService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    @Inject(CONFIG) private readonly config: Config,
+  ) {}
 
   async pullChanges({ id, businessId }: Membership, query: PullQueryDto): Promise<PullResponseDto> {
     const page = await this.readPage(businessId, query);
@@ -33,6 +37,7 @@ export class PullService {
           progress: cursorVersion / lastVersion,
           changes: await repository.listChanges(sinceVersion, cursorVersion),
           serverTime: new Date().toISOString(),
+          publicUrl: this.config.PUBLIC_URL,
         };
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },

@@ -36,6 +36,7 @@ export const pullResponseSchema = z
     hasMore: z.boolean(),
     progress: z.number().describe('The share of the business’s history up to `cursor`, 0 to 1.'),
     serverTime: z.string(),
+    publicUrl: z.string().describe('The base of the links that customers open.'),
     changes: recordChangesSchema,
   })
   .meta({ id: 'PullResponse' });

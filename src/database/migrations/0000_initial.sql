@@ -287,7 +287,8 @@ CREATE TABLE `sync_states` (
 	`schema_signature` text NOT NULL,
 	`synced_at` text,
 	`clock_offset_ms` integer NOT NULL,
-	`clock_floor` text NOT NULL
+	`clock_floor` text NOT NULL,
+	`public_url` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `work_order_events` (

@@ -15,6 +15,7 @@ const INITIAL_STATE: SyncState = {
   syncedAt: null,
   clockOffsetMs: 0,
   clockFloor: new Date(0).toISOString(),
+  publicUrl: '',
 };
 
 /** After an upgrade that adds a table or a column, the cursor restarts, to pull what was ignored. */

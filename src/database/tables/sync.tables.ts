@@ -38,4 +38,6 @@ export const syncStates = sqliteTable('sync_states', {
   clockOffsetMs: integer().notNull(),
   /** The latest time that the clock is known to have reached. */
   clockFloor: text().notNull(),
+  /** The server's `PUBLIC_URL`, for writing tracking links offline. */
+  publicUrl: text().notNull(),
 });

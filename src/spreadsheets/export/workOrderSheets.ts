@@ -53,7 +53,7 @@ export function createWorkOrderSheet(source: ExportSource): Sheet {
   ]);
 }
 
-export function createWorkOrderNoteSheet(source: ExportSource): Sheet {
+function createWorkOrderNoteSheet(source: ExportSource): Sheet {
   return createSheet(t('spreadsheets.sheets.workOrderNotes'), source.records.workOrderNotes, [
     defineDateColumn(),
     defineColumn(t('spreadsheets.columns.document'), 'text', (row) =>
@@ -65,7 +65,7 @@ export function createWorkOrderNoteSheet(source: ExportSource): Sheet {
   ]);
 }
 
-export function createWorkOrderEventSheet(source: ExportSource): Sheet {
+function createWorkOrderEventSheet(source: ExportSource): Sheet {
   return createSheet(t('spreadsheets.sheets.workOrderEvents'), source.records.workOrderEvents, [
     defineDateColumn(),
     defineColumn(t('spreadsheets.columns.document'), 'text', (row) =>
@@ -79,3 +79,9 @@ export function createWorkOrderEventSheet(source: ExportSource): Sheet {
     defineColumn(t('spreadsheets.columns.documentId'), 'text', (row) => row.workOrderId),
   ]);
 }
+
+/** The sheets of the tables whose records belong to a work order. */
+export const WORK_ORDER_DETAIL_SHEET_FACTORIES = {
+  workOrderNotes: createWorkOrderNoteSheet,
+  workOrderEvents: createWorkOrderEventSheet,
+};

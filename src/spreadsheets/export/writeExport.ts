@@ -21,11 +21,7 @@ import {
   createSaleSheet,
 } from './saleSheets';
 import { createStockItemSheets, createStockMoveSheet } from './stockSheets';
-import {
-  createWorkOrderEventSheet,
-  createWorkOrderNoteSheet,
-  createWorkOrderSheet,
-} from './workOrderSheets';
+import { createWorkOrderSheet, WORK_ORDER_DETAIL_SHEET_FACTORIES } from './workOrderSheets';
 
 /** In the workbook's order. The type check fails until a new synced table has its sheet. */
 const SHEET_FACTORIES: Record<TableName, (source: ExportSource) => Sheet | Sheet[]> = {
@@ -43,8 +39,7 @@ const SHEET_FACTORIES: Record<TableName, (source: ExportSource) => Sheet | Sheet
   dayCloses: createDayCloseSheet,
   stockMoves: createStockMoveSheet,
   devices: createDeviceSheet,
-  workOrderNotes: createWorkOrderNoteSheet,
-  workOrderEvents: createWorkOrderEventSheet,
+  ...WORK_ORDER_DETAIL_SHEET_FACTORIES,
   cashCategories: createCashCategorySheet,
   flags: createFlagSheet,
   members: createMemberSheet,
