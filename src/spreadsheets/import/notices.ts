@@ -18,18 +18,17 @@ export function formatMappingError(mapping: Mapping): string | null {
     : t('spreadsheets.import.missingFields', { fieldNames: fieldNames.join(', ') });
 }
 
-/** Says which of the file's `tables` and columns hold values that are not imported, if any. */
-export function formatIgnoredData(mapping: Mapping, tables: Table[]): string {
+/** Says which of the file's `tables` and columns hold values that are not imported, or returns null. */
+export function formatIgnoredData(mapping: Mapping, tables: Table[]): string | null {
   const hasOtherSheets = tables.some(
     ({ name, rows }) => name !== mapping.tableName && rows.length > 0,
   );
   const titles = listIgnoredColumns(mapping)
     .map(({ title }) => title)
     .join(', ');
-  return [
+  const sentences = [
     hasOtherSheets && t('spreadsheets.import.otherSheets', { sheetName: mapping.tableName }),
     titles && t('spreadsheets.import.ignoredColumns', { titles }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }
