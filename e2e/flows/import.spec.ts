@@ -3,7 +3,12 @@ import { pickCsvFile, pickFile } from '../support/filePicker';
 
 const CUSTOMER_FILE = {
   name: 'veresiye.csv',
-  lines: ['Veresiye defteri', 'ADI SOYADI;CEP;BAKİYE', 'İsmail Işık;0532 111 22 33;1.250,50 TL', 'Şule Güneş;0532 11;40'],
+  lines: [
+    'Veresiye defteri',
+    'ADI SOYADI;CEP;BAKİYE',
+    'İsmail Işık;0532 111 22 33;1.250,50 TL',
+    'Şule Güneş;0532 11;40',
+  ],
 };
 
 async function openSettingsEntry(app, title) {
@@ -12,7 +17,10 @@ async function openSettingsEntry(app, title) {
   await app.pressText(title);
 }
 
-test('imported customers reach a second phone with their balances', async ({ app, createPhone }) => {
+test('imported customers reach a second phone with their balances', async ({
+  app,
+  createPhone,
+}) => {
   const { owner, technician } = await createServerShop();
   await app.open(owner);
   await openSettingsEntry(app, 'İçe aktar');

@@ -6,5 +6,9 @@ export async function pickFile(app, buttonName, file) {
 }
 
 export function pickCsvFile(app, buttonName, { name, lines }) {
-  return pickFile(app, buttonName, { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) });
+  return pickFile(app, buttonName, {
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
 }

@@ -174,7 +174,9 @@ export const A4_STYLES = html`<style>
     font-weight: 700;
   }
 
-  footer { break-before: avoid; }
+  footer {
+    break-before: avoid;
+  }
   .signature {
     margin-top: 44pt;
     padding-top: 4pt;

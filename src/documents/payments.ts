@@ -11,8 +11,9 @@ import { html, type HtmlContent } from './html';
 import { renderHeading, type TotalRow } from './parts';
 
 export function renderPayments(payments: readonly Payment[]): HtmlContent {
-  if (payments.length === 0) return null;
-  const rows = payments.map(
+  const unvoidedPayments = payments.filter(({ voidedAt }) => voidedAt === null);
+  if (unvoidedPayments.length === 0) return null;
+  const rows = unvoidedPayments.map(
     (payment) =>
       html`<tr>
         <td class="muted">${formatDay(toShopDay(payment.at))}</td>

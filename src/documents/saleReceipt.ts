@@ -1,5 +1,5 @@
 import { toShopDay } from '@tezgah/domain';
-import type { SaleReceiptRecords } from '../database/queries/document.queries';
+import type { SaleDetail } from '../database/queries/sale.queries';
 import { t } from '../i18n';
 import { formatAmount, formatDateTime, formatDocumentNumber, formatQuantity } from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
@@ -11,7 +11,8 @@ import { toCustomerParty } from './parties';
 import { renderFooter, renderParties, renderSection, renderTable, renderTotals } from './parts';
 import { renderPayments, toPaymentTotals } from './payments';
 
-function renderReturns({ sale, returnLines }: SaleReceiptRecords): HtmlContent {
+function renderReturns(sale: SaleDetail): HtmlContent {
+  const returnLines = sale.returns.flatMap(({ lines }) => lines);
   if (returnLines.length === 0) return null;
   const table = renderTable<PrintedLine>(
     [
@@ -41,11 +42,8 @@ function renderReturns({ sale, returnLines }: SaleReceiptRecords): HtmlContent {
   ];
 }
 
-export function createSaleReceipt(
-  records: SaleReceiptRecords,
-  context: DocumentContext,
-): PrintableDocument {
-  const { sale, customer, lines, payments } = records;
+export function createSaleReceipt(sale: SaleDetail, context: DocumentContext): PrintableDocument {
+  const { customer, lines, payments } = sale;
   const totals = [...toLineTotals(lines), ...toPaymentTotals(sale, { isPosted: true })];
   return createA4Document({
     business: context.business,
@@ -60,7 +58,7 @@ export function createSaleReceipt(
       customer && renderParties([toCustomerParty(customer)]),
       renderSection(t('documents.saleReceipt.items'), renderLinesTable(lines)),
       renderTotals(totals, renderPayments(payments)),
-      renderReturns(records),
+      renderReturns(sale),
       renderFooter(t('documents.notInvoice')),
     ],
   });

@@ -1,4 +1,4 @@
-import type { ServiceReportRecords } from '../database/queries/document.queries';
+import type { WorkOrderAggregate } from '../database/queries/workOrderDetail.queries';
 import { t } from '../i18n';
 import {
   formatDateTime,
@@ -24,7 +24,7 @@ import {
 } from './parts';
 import { renderPayments, toPaymentTotals } from './payments';
 
-function toOrderFacts({ order }: ServiceReportRecords, context: DocumentContext): Fact[] {
+function toOrderFacts(order: WorkOrderAggregate, context: DocumentContext): Fact[] {
   return [
     { label: t('documents.number'), value: formatDocumentNumber(order.number) },
     { label: t('documents.serviceReport.receivedAt'), value: formatDateTime(order.createdAt) },
@@ -44,20 +44,21 @@ function toOrderFacts({ order }: ServiceReportRecords, context: DocumentContext)
   ];
 }
 
-function toDeviceParty({ order, device }: ServiceReportRecords): Party {
+function toDeviceParty({ device, accessories }: WorkOrderAggregate): Party {
   return {
     title: t('documents.serviceReport.device'),
     name: formatDeviceName(device),
     facts: [
       { label: t('documents.serviceReport.deviceType'), value: formatDeviceType(device.type) },
       { label: t('documents.serviceReport.serial'), value: device.serial },
-      { label: t('documents.serviceReport.accessories'), value: order.accessories },
+      { label: t('documents.serviceReport.accessories'), value: accessories },
     ],
   };
 }
 
 /** A cancelled order charges nothing, so its lines and totals are left out. */
-function renderWork({ order, lines, payments }: ServiceReportRecords): HtmlContent {
+function renderWork(order: WorkOrderAggregate): HtmlContent {
+  const { lines, payments } = order;
   const title = t('documents.serviceReport.work');
   if (lines.length === 0 || order.status === 'cancelled') {
     return [
@@ -73,10 +74,10 @@ function renderWork({ order, lines, payments }: ServiceReportRecords): HtmlConte
 }
 
 export function createServiceReport(
-  records: ServiceReportRecords,
+  order: WorkOrderAggregate,
   context: DocumentContext,
 ): PrintableDocument {
-  const { order, customer } = records;
+  const { customer } = order;
   const signatures = renderSignatures([
     { role: t('documents.serviceReport.shopSignature'), name: context.business.name },
     { role: t('documents.serviceReport.customerSignature'), name: customer.name },
@@ -85,11 +86,11 @@ export function createServiceReport(
     business: context.business,
     title: t('documents.serviceReport.title'),
     reference: String(order.number ?? customer.name),
-    facts: toOrderFacts(records, context),
+    facts: toOrderFacts(order, context),
     content: [
-      renderParties([toCustomerParty(customer), toDeviceParty(records)]),
+      renderParties([toCustomerParty(customer), toDeviceParty(order)]),
       renderSection(t('documents.serviceReport.fault'), renderParagraphs(order.fault)),
-      renderWork(records),
+      renderWork(order),
       renderFooter(t('documents.notInvoice'), signatures),
     ],
   });

@@ -19,6 +19,8 @@ import { toCellText, type Cell } from './table';
 const SINGLE_GROUP = /^[^\d.,]*[1-9]\d{0,2}([.,])\d{3}\D*$/;
 /** `12,5` or `1.250,50 TL`: the captured separator can only mark decimals. */
 const SHORT_FRACTION = /\d([.,])\d{1,2}\D*$/;
+/** `83,3333` or `99.90000000000001`: a computed number that a program wrote as text. */
+const LONG_FRACTION = /^-?\d+[.,]\d{4,}$/;
 const UNIT_SUFFIX = /\s*(adet|ad|tane|pcs|pieces?)\.?$/i;
 /** Number cells are binary fractions; the digits beyond millionths are noise. */
 const NUMBER_CELL_SCALE = 1_000_000;
@@ -37,6 +39,13 @@ function toSignedText(cell: Cell): string {
   return toCellText(cell).replace(/^\((.+)\)$|^(.*\d)-$/, '-$1$2');
 }
 
+/** Returns the number that a program wrote in `cell`, or null for text that a person typed. */
+function findComputedNumber(cell: Cell): number | null {
+  if (typeof cell === 'number') return cell;
+  const text = toCellText(cell);
+  return LONG_FRACTION.test(text) ? Number(text.replace(',', '.')) : null;
+}
+
 /** Rounds half up, as the spreadsheet displays the result of a formula such as `=100/1,2`. */
 function scaleNumber(number: number, scale: number, maxValue: number): NumberParseResult {
   if (Math.abs(number) * scale > maxValue) return { error: 'too_large' };
@@ -46,14 +55,16 @@ function scaleNumber(number: number, scale: number, maxValue: number): NumberPar
 }
 
 function readAmount(cell: Cell, decimalSeparator: DecimalSeparator): NumberParseResult {
-  if (typeof cell === 'number') return scaleNumber(cell, KURUS_PER_LIRA, MAX_AMOUNT);
+  const number = findComputedNumber(cell);
+  if (number !== null) return scaleNumber(number, KURUS_PER_LIRA, MAX_AMOUNT);
   const text = toSignedText(cell);
   if (SINGLE_GROUP.exec(text)?.[1] === decimalSeparator) return { error: 'ambiguous' };
   return parseAmount(text, decimalSeparator);
 }
 
 function readQuantity(cell: Cell, decimalSeparator: DecimalSeparator | null): NumberParseResult {
-  if (typeof cell === 'number') return scaleNumber(cell, QUANTITY_SCALE, MAX_QUANTITY);
+  const number = findComputedNumber(cell);
+  if (number !== null) return scaleNumber(number, QUANTITY_SCALE, MAX_QUANTITY);
   const text = toSignedText(cell).replace(UNIT_SUFFIX, '');
   if (decimalSeparator) return parseQuantity(text, decimalSeparator);
   return SINGLE_GROUP.test(text) ? { error: 'ambiguous' } : parseQuantity(text);

@@ -14,6 +14,8 @@ import { toCellText, type Cell } from './table';
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 /** A number cell holds 15 digits, and one that was once saved as `8,69E+12` ends in zeros. */
 const ROUNDED_NUMBER = /^(\d{16,}|\d{6,}0{6})$/;
+/** `8.690.123.456.789`: a barcode that a number format has grouped in thousands. */
+const GROUPED_BARCODE = /^\d{1,3}([.,\u00a0\u202f]\d{3}){3,}$/;
 /** E.164's 15 digits after the international prefix `00`. */
 const MAX_PHONE_DIGIT_COUNT = 17;
 const TAX_NUMBER_LENGTH = 10;
@@ -93,6 +95,7 @@ function isValidUpc(digits: string): boolean {
 
 export function parseBarcodeCell(cell: Cell): CellResult<string> {
   return parseIdentifier(cell, (text) => {
+    if (GROUPED_BARCODE.test(text)) return limitLength(text.replace(/\D/g, ''), MAX_NAME_LENGTH);
     const hasLostLeadingZero = typeof cell === 'number' && isValidUpc(`0${text}`);
     return limitLength(hasLostLeadingZero ? `0${text}` : text, MAX_NAME_LENGTH);
   });
