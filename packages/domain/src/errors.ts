@@ -5,6 +5,7 @@ const STATUS_BY_ERROR_CODE = {
   forbidden: 403,
   not_found: 404,
   already_exists: 409,
+  epoch_changed: 409,
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,

@@ -10,6 +10,7 @@ export const errors = {
   forbidden: 'Only the shop’s owner can do this.',
   not_found: 'The record that this needs was not found.',
   already_exists: 'This record already exists.',
+  epoch_changed: 'The server was restored from a backup.',
   payload_too_large: 'The data sent is too large.',
   rate_limited: 'Too many attempts. Try again in a few minutes.',
   internal_error: 'The server has a problem. Try again shortly.',

@@ -13,6 +13,27 @@ export const sync = {
       title: '{{rejectedCount, plural(noun: change)}} rejected',
       message: 'The server did not save these. Read why, then send them again or discard them.',
     },
+    restored: {
+      title: 'Server restored from a backup',
+      message:
+        'The server may lack your latest work, so syncing has stopped. When you continue, a copy of this phone’s records is kept, waiting changes are sent, and the shop is downloaded again.',
+    },
+  },
+  restart: 'Keep a copy and sync',
+  archive: {
+    title: 'Records before the restore',
+    ownerMessage:
+      'Work done after the backup may exist only in this copy. Export it, compare, and enter what is missing again.',
+    technicianMessage:
+      'Work done after the backup may exist only in this copy. The owner can sign in on this phone and export it.',
+    export: 'Export',
+    fileName: 'Pre-restore {{exportName}}',
+    deletion: {
+      action: 'Delete',
+      title: 'Delete this copy?',
+      message: 'Records that exist only in this copy cannot be recovered. Export it first.',
+      confirm: 'Delete the copy',
+    },
   },
   firstSync: {
     title: 'Getting your shop ready',

@@ -12,6 +12,7 @@ export const errors: Record<AppErrorCode, string> = {
   forbidden: 'Bu işlemi yalnızca dükkan sahibi yapabilir.',
   not_found: 'İlgili kayıt bulunamadı.',
   already_exists: 'Bu kayıt zaten var.',
+  epoch_changed: 'Sunucu yedekten geri yüklendi.',
   payload_too_large: 'Gönderilen veri çok büyük.',
   rate_limited: 'Çok fazla deneme yapıldı. Birkaç dakika sonra tekrar deneyin.',
   internal_error: 'Sunucuda bir sorun var. Biraz sonra tekrar deneyin.',

@@ -13,6 +13,27 @@ export const sync = {
       title: '{{rejectedCount}} kayıt reddedildi',
       message: 'Sunucu bunları kaydetmedi. Nedenine bakıp yeniden gönderin veya silin.',
     },
+    restored: {
+      title: 'Sunucu yedekten geri yüklendi',
+      message:
+        'Son işlemleriniz sunucuda olmayabilir, bu yüzden eşitleme durdu. Devam ettiğinizde bu telefondaki kayıtların bir kopyası saklanır, bekleyen kayıtlar gönderilir ve dükkan yeniden indirilir.',
+    },
+  },
+  restart: 'Kopyayı sakla ve eşitle',
+  archive: {
+    title: 'Geri yükleme öncesi kayıtlar',
+    ownerMessage:
+      'Yedekten sonra yapılan işlemler yalnızca bu kopyada olabilir. Dışa aktarıp karşılaştırın, eksikleri yeniden girin.',
+    technicianMessage:
+      'Yedekten sonra yapılan işlemler yalnızca bu kopyada olabilir. Dükkan sahibi bu telefonda giriş yapıp kopyayı dışa aktarabilir.',
+    export: 'Dışa aktar',
+    fileName: 'Geri yükleme öncesi {{exportName}}',
+    deletion: {
+      action: 'Sil',
+      title: 'Bu kopya silinsin mi?',
+      message: 'Yalnızca bu kopyada olan kayıtlar geri getirilemez. Silmeden önce dışa aktarın.',
+      confirm: 'Kopyayı sil',
+    },
   },
   firstSync: {
     title: 'Dükkanınız hazırlanıyor',

@@ -5,7 +5,7 @@ import { formatError, joinParts } from '../../i18n/format';
 import type { SyncStatus } from '../../store/sync.slice';
 import type { Tone } from '../../theme/tokens';
 
-export type SyncCondition = 'rejected' | 'offline' | 'failed' | 'pending' | 'synced';
+export type SyncCondition = 'restored' | 'rejected' | 'offline' | 'failed' | 'pending' | 'synced';
 
 export interface SyncView {
   condition: SyncCondition;
@@ -17,6 +17,7 @@ export interface SyncView {
 }
 
 const TONE_BY_CONDITION: Record<SyncCondition, Tone> = {
+  restored: 'danger',
   rejected: 'danger',
   offline: 'warning',
   failed: 'warning',
@@ -27,6 +28,7 @@ const TONE_BY_CONDITION: Record<SyncCondition, Tone> = {
 type SyncFacts = OutboxCounts & Pick<SyncStatus, 'errorCode'>;
 
 function getCondition({ pendingCount, rejectedCount, errorCode }: SyncFacts): SyncCondition {
+  if (errorCode === 'epoch_changed') return 'restored';
   if (rejectedCount > 0) return 'rejected';
   if (errorCode) return isConnectionError(errorCode) ? 'offline' : 'failed';
   return pendingCount > 0 ? 'pending' : 'synced';
