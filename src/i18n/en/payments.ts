@@ -17,6 +17,7 @@ export const payments = {
     settled: 'They will owe nothing',
   },
   void: {
+    shortAction: 'Void',
     message:
       'The cash box and the customer’s account get a reversing entry. This cannot be undone.',
     payment: {

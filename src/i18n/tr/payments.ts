@@ -16,6 +16,7 @@ export const payments = {
     settled: 'Borcu kalmayacak',
   },
   void: {
+    shortAction: 'İptal et',
     message: 'Kasaya ve müşterinin hesabına ters kayıt işlenir. Bu işlem geri alınamaz.',
     payment: {
       title: '{{amount}} ödeme iptal edilsin mi?',

@@ -8,7 +8,7 @@ import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
 import { useShop } from '../../../store/shopContext';
 import { ICON_BY_PAY_METHOD } from '../../payments/payment.view';
-import { VoidPaymentButton } from '../../payments/VoidPaymentButton';
+import { PaymentRow } from '../../payments/PaymentRow';
 import { toPaymentRowView } from './saleDetail.view';
 
 /** The payments and refunds of `sale`, and what it left on the customer's account. */
@@ -22,11 +22,7 @@ export function SalePaymentsCard({ sale }: { sale: SaleDetail }): ReactNode {
       <CardHeader icon={Wallet} title={t('sales.payment')} />
       <Column>
         {sale.payments.map((payment) => (
-          <ListRow
-            key={payment.id}
-            {...toPaymentRowView(payment, today)}
-            trailing={<VoidPaymentButton payment={payment} />}
-          />
+          <PaymentRow key={payment.id} payment={payment} {...toPaymentRowView(payment, today)} />
         ))}
         {accountAmount > 0 && (
           <ListRow

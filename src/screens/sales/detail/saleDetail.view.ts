@@ -26,10 +26,12 @@ export function toPaymentRowView(payment: Payment, today: ShopDay): ListRowProps
       payment.kind === 'refund' && t('sales.refund'),
       t(`common.payMethods.${payment.method}`),
     ),
-    subtitle: formatRelativeDateTime(payment.at, today),
+    subtitle: joinParts(
+      formatRelativeDateTime(payment.at, today),
+      isVoided && t('sales.detail.voided'),
+    ),
     value: formatAmount(getReceivedAmount(payment)),
     valueColor: tone,
-    valueCaption: isVoided ? t('sales.detail.voided') : undefined,
   };
 }
 
