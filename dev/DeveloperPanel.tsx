@@ -6,8 +6,10 @@ import { ChipSelector, SwitchRow, type Option } from '../src/components/forms';
 import { Sheet } from '../src/components/layout';
 import { useRequestSync, useServices } from '../src/store/hooks';
 import { useShop } from '../src/store/shopContext';
-import { devSwitches, STORE_ANSWERS } from './devSwitches';
+import { devHttp, devSwitches, STORE_ANSWERS } from './devSwitches';
 import { setEntitlement } from './fakeBilling';
+
+const INTEGRATOR_ANSWERS = ['accept', 'reject', 'keep_processing', 'stall'];
 
 function toOptions<Value extends string>(values: readonly Value[]): Option<Value>[] {
   return values.map((value) => ({ value, label: value }));
@@ -15,14 +17,20 @@ function toOptions<Value extends string>(values: readonly Value[]): Option<Value
 
 function DeveloperSwitches(): ReactNode {
   const { api } = useServices();
-  const { entitlement } = useShop();
+  const { business, entitlement } = useShop();
   const requestSync = useRequestSync();
   const [switches, setSwitches] = useState({ ...devSwitches });
+  const [integratorAnswer, setIntegratorAnswer] = useState<string | null>(null);
 
   function changeSwitches(change: Partial<typeof devSwitches>): void {
     setSwitches({ ...Object.assign(devSwitches, change) });
     void requestSync();
   }
+
+  const [changeIntegratorAnswer] = useAction(async (mode: string) => {
+    await devHttp.post('/integrator', { businessId: business.id, mode });
+    setIntegratorAnswer(mode);
+  });
 
   const [changeEntitlement] = useAction(async (status: Entitlement['status']) => {
     await setEntitlement(api, status);
@@ -42,6 +50,12 @@ function DeveloperSwitches(): ReactNode {
         options={toOptions(STORE_ANSWERS)}
         value={switches.storeAnswer}
         onChange={(storeAnswer) => changeSwitches({ storeAnswer })}
+      />
+      <ChipSelector
+        label="Answer to an invoice"
+        options={toOptions(INTEGRATOR_ANSWERS)}
+        value={integratorAnswer}
+        onChange={changeIntegratorAnswer}
       />
       <SwitchRow
         label="Offline mode"
