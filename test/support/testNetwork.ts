@@ -1,6 +1,5 @@
-import { AxiosError, getAdapter } from 'axios';
-
-const sendOverHttp = getAdapter('http');
+import { AxiosError } from 'axios';
+import { sendOverHttp } from './testServer';
 
 /** One phone's connection to the test server. */
 export function createTestNetwork({ isOnline = true } = {}) {
