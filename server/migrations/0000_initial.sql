@@ -1,3 +1,10 @@
+CREATE TABLE "attachment_files" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "attachment_files_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "refresh_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -58,6 +65,8 @@ CREATE TABLE "businesses" (
 	"e_invoice_prefix" text NOT NULL,
 	"expense_limit" bigint,
 	"prices_include_vat" boolean NOT NULL,
+	"receipt_terms" text,
+	"warranty_months" integer NOT NULL,
 	"trial_start" timestamp (3) with time zone NOT NULL,
 	"subscription_end" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -328,6 +337,27 @@ CREATE TABLE "stock_moves" (
 	CONSTRAINT "stock_moves_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"member_id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"deleted" boolean NOT NULL,
+	CONSTRAINT "attachments_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "screen_locks" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"credential" jsonb,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "screen_locks_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "work_order_events" (
 	"business_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -369,6 +399,9 @@ CREATE TABLE "work_orders" (
 	"discount" jsonb,
 	"total" bigint NOT NULL,
 	"paid" bigint NOT NULL,
+	"tracking_token" text,
+	"warranty_of_id" uuid,
+	"warranty_months" integer,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
@@ -410,6 +443,14 @@ CREATE TABLE "mutation_results" (
 	CONSTRAINT "mutation_results_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "tracking_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"business_id" uuid,
+	"work_order_id" uuid NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "attachment_files" ADD CONSTRAINT "attachment_files_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachment_files" ADD CONSTRAINT "attachment_files_id_fk" FOREIGN KEY ("business_id","id") REFERENCES "public"."attachments"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrator_keys" ADD CONSTRAINT "integrator_keys_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_series" ADD CONSTRAINT "invoice_series_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -441,6 +482,9 @@ ALTER TABLE "sales" ADD CONSTRAINT "sales_customer_id_fk" FOREIGN KEY ("business
 ALTER TABLE "stock_items" ADD CONSTRAINT "stock_items_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_stock_item_id_fk" FOREIGN KEY ("business_id","stock_item_id") REFERENCES "public"."stock_items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_work_order_id_fk" FOREIGN KEY ("business_id","work_order_id") REFERENCES "public"."work_orders"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "screen_locks" ADD CONSTRAINT "screen_locks_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_order_events" ADD CONSTRAINT "work_order_events_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_order_events" ADD CONSTRAINT "work_order_events_work_order_id_fk" FOREIGN KEY ("business_id","work_order_id") REFERENCES "public"."work_orders"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -452,6 +496,7 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_business_count
 ALTER TABLE "subscription_orders" ADD CONSTRAINT "subscription_orders_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_syncs" ADD CONSTRAINT "member_syncs_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracking_links" ADD CONSTRAINT "tracking_links_business_id_business_counters_business_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."business_counters"("business_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_user_id_session_id_index" ON "refresh_tokens" USING btree ("user_id","session_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_expires_at_index" ON "rate_limits" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "businesses_business_id_version_index" ON "businesses" USING btree ("business_id","version");--> statement-breakpoint
@@ -495,6 +540,9 @@ CREATE INDEX "stock_items_business_id_barcode_key_index" ON "stock_items" USING 
 CREATE INDEX "stock_moves_business_id_version_index" ON "stock_moves" USING btree ("business_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "stock_moves_business_id_reversal_of_id_index" ON "stock_moves" USING btree ("business_id","reversal_of_id") WHERE reversal_of_id is not null;--> statement-breakpoint
 CREATE INDEX "stock_moves_business_id_stock_item_id_index" ON "stock_moves" USING btree ("business_id","stock_item_id");--> statement-breakpoint
+CREATE INDEX "attachments_business_id_version_index" ON "attachments" USING btree ("business_id","version");--> statement-breakpoint
+CREATE INDEX "attachments_business_id_work_order_id_index" ON "attachments" USING btree ("business_id","work_order_id");--> statement-breakpoint
+CREATE INDEX "screen_locks_business_id_version_index" ON "screen_locks" USING btree ("business_id","version");--> statement-breakpoint
 CREATE INDEX "work_order_events_business_id_version_index" ON "work_order_events" USING btree ("business_id","version");--> statement-breakpoint
 CREATE INDEX "work_order_events_business_id_work_order_id_index" ON "work_order_events" USING btree ("business_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "work_order_notes_business_id_version_index" ON "work_order_notes" USING btree ("business_id","version");--> statement-breakpoint
@@ -504,4 +552,5 @@ CREATE INDEX "work_orders_business_id_customer_id_index" ON "work_orders" USING 
 CREATE INDEX "work_orders_business_id_device_id_index" ON "work_orders" USING btree ("business_id","device_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "work_orders_business_id_number_index" ON "work_orders" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_business_id_email_index" ON "invitations" USING btree ("business_id","email");--> statement-breakpoint
-CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "tracking_links_business_id_index" ON "tracking_links" USING btree ("business_id");

@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 import { LoggerModule } from 'nestjs-pino';
 import { AccountModule } from './account/account.module.js';
+import { AttachmentModule } from './attachments/attachment.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { BusinessModule } from './business/business.module.js';
 import { CONFIG, type Config } from './config/config.js';
@@ -20,6 +21,7 @@ import { VoiceModule } from './voice/voice.module.js';
   imports: [
     DatabaseModule,
     AccountModule,
+    AttachmentModule,
     AuthModule,
     BusinessModule,
     HealthModule,

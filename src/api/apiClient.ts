@@ -5,6 +5,7 @@ import {
   type AxiosAdapter,
   type AxiosError,
   type AxiosInstance,
+  type AxiosResponse,
 } from 'axios';
 import { AppError, type AppErrorCode } from '../errors';
 import type { SessionStore } from './sessionStore';
@@ -27,13 +28,26 @@ interface Request {
   path?: Record<string, string>;
   query?: unknown;
   body?: unknown;
+  responseType?: 'arraybuffer';
   timeoutMs?: number;
   signal?: AbortSignal;
 }
 
-function getFailureCode({ code, response }: AxiosError<Partial<Schemas['Error']>>): AppErrorCode {
+/** A request for a file receives even its JSON error as bytes. */
+function getErrorBody({
+  data,
+  headers,
+  config,
+}: AxiosResponse): Partial<Schemas['Error']> | undefined {
+  const isEncodedJson =
+    config?.responseType === 'arraybuffer' && String(headers['content-type']).includes('json');
+  return isEncodedJson ? JSON.parse(new TextDecoder().decode(new Uint8Array(data))) : data;
+}
+
+function getFailureCode({ code, response }: AxiosError): AppErrorCode {
   if (!response) return code === 'ETIMEDOUT' ? 'timeout' : 'network_unavailable';
-  if (isErrorCode(response.data?.code)) return response.data.code;
+  const serverCode = getErrorBody(response)?.code;
+  if (isErrorCode(serverCode)) return serverCode;
   if (response.status === 401) return 'unauthorized';
   return response.status === 429 ? 'rate_limited' : 'internal_error';
 }
@@ -109,7 +123,13 @@ export class ApiClient {
         data: request.body,
         timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
         signal: request.signal,
-        headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+        responseType: request.responseType,
+        headers: {
+          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+          ...(request.body instanceof ArrayBuffer && {
+            'Content-Type': 'application/octet-stream',
+          }),
+        },
       });
       return response.data;
     } catch (error) {

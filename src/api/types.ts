@@ -14,14 +14,19 @@ type Operation<Method extends HttpMethod, Path extends keyof paths> = paths[Path
 
 type BodyOption<Content> = Content extends { 'multipart/form-data': unknown }
   ? { body: FormData | (Content extends { 'application/json': infer Json } ? Json : never) }
-  : { body: Content[keyof Content] };
+  : {
+      body: Content extends { 'application/octet-stream': unknown }
+        ? ArrayBuffer
+        : Content[keyof Content];
+    };
 
 export type RequestOptions<Method extends HttpMethod, Path extends keyof paths> = {
   timeoutMs?: number;
   signal?: AbortSignal;
-} & (Operation<Method, Path> extends { requestBody: { content: infer Content } }
-  ? BodyOption<Content>
-  : unknown) &
+} & (ResponseBody<Method, Path> extends ArrayBuffer ? { responseType: 'arraybuffer' } : unknown) &
+  (Operation<Method, Path> extends { requestBody: { content: infer Content } }
+    ? BodyOption<Content>
+    : unknown) &
   (Operation<Method, Path> extends { parameters: infer Parameters }
     ? Omit<Parameters, 'header' | 'cookie'>
     : unknown);
@@ -29,7 +34,9 @@ export type RequestOptions<Method extends HttpMethod, Path extends keyof paths> 
 type SuccessBody<Responses> = Responses[Exclude<keyof Responses, 'default'>] extends {
   content: infer Content;
 }
-  ? Content[keyof Content]
+  ? Content extends { 'image/*': unknown }
+    ? ArrayBuffer
+    : Content[keyof Content]
   : void;
 
 export type ResponseBody<Method extends HttpMethod, Path extends keyof paths> =

@@ -6,10 +6,17 @@ import { invoices } from './tables/invoice.tables';
 import { lines } from './tables/line.tables';
 import { saleReturns, sales } from './tables/sale.tables';
 import { stockItems, stockMoves } from './tables/stock.tables';
-import { workOrderEvents, workOrderNotes, workOrders } from './tables/workOrder.tables';
+import {
+  attachments,
+  screenLocks,
+  workOrderEvents,
+  workOrderNotes,
+  workOrders,
+} from './tables/workOrder.tables';
 
 /** The synced tables. The type check fails unless their rows are domain records. */
 export const RECORD_TABLES = {
+  attachments,
   businesses,
   cashBoxes,
   cashCategories,
@@ -25,6 +32,7 @@ export const RECORD_TABLES = {
   payments,
   saleReturns,
   sales,
+  screenLocks,
   stockItems,
   stockMoves,
   workOrderEvents,

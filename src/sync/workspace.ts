@@ -3,6 +3,7 @@ import { Database } from '../database/database';
 import { getSyncState, putClockFloor } from '../database/queries/syncState.queries';
 import type { Sqlite } from '../platform/sqlite';
 import { Clock } from './clock';
+import { loadFile, uploadPendingFiles } from './fileTransfer';
 import { runSync } from './runSync';
 import { discardMutation, retryMutation, saveMutations } from './saveMutations';
 import type { SyncContext } from './syncContext';
@@ -21,6 +22,8 @@ export function getDatabaseName(memberId: string): string {
 /** A member's local copy of their business: its database, its queue and its sync. */
 export class Workspace {
   readonly scheduler: SyncScheduler;
+  /** Uploads files after each sync of the records, which never waits for it. */
+  readonly uploadScheduler: SyncScheduler;
   private readonly context: SyncContext;
   private readonly abortController = new AbortController();
 
@@ -31,6 +34,10 @@ export class Workspace {
   ) {
     this.context = { ...options, database, clock, signal: this.abortController.signal };
     this.scheduler = new SyncScheduler(() => this.runSyncOrKeepTime(), options);
+    // Each file stores the result of its own upload, so a run has nothing to report.
+    this.uploadScheduler = new SyncScheduler(() => uploadPendingFiles(this.context), {
+      onSyncEnded: () => undefined,
+    });
   }
 
   static async open(options: WorkspaceOptions): Promise<Workspace> {
@@ -56,10 +63,14 @@ export class Workspace {
     return discardMutation(this.context, id);
   }
 
+  loadFile(attachmentId: string): Promise<Uint8Array> {
+    return loadFile(this.context, attachmentId);
+  }
+
   async close(): Promise<void> {
-    const schedulerStop = this.scheduler.stop();
+    const schedulerStops = [this.scheduler.stop(), this.uploadScheduler.stop()];
     this.abortController.abort();
-    await schedulerStop;
+    await Promise.all(schedulerStops);
     await this.database.close();
   }
 
@@ -67,6 +78,7 @@ export class Workspace {
   private async runSyncOrKeepTime(): Promise<void> {
     try {
       await runSync(this.context);
+      void this.uploadScheduler.requestSync();
     } catch (error) {
       await this.database.write((executor) => putClockFloor(executor, this.clock.getNow()));
       throw error;

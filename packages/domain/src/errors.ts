@@ -36,6 +36,11 @@ const STATUS_BY_ERROR_CODE = {
   void_not_allowed: 403,
   not_voidable: 409,
 
+  too_many_photos: 422,
+  file_too_large: 413,
+  not_an_image: 415,
+  file_not_uploaded: 404,
+
   customer_has_invoice: 409,
   order_invoiced: 409,
   already_invoiced: 409,

@@ -13,3 +13,6 @@ export const MAX_RECORDING_SECONDS = 60;
 export const MAX_RECORDING_BYTES = 5 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_PHOTO_COUNT = 10;
+export const MAX_ATTACHMENT_BYTES = 2 * 1024 * 1024;
+export const MAX_WARRANTY_MONTHS = 60;

@@ -1,4 +1,10 @@
-import { DISCOUNT_KINDS, LINE_KINDS, VAT_RATES, type TableName } from '@tezgah/domain';
+import {
+  DISCOUNT_KINDS,
+  LINE_KINDS,
+  SCREEN_LOCK_KINDS,
+  VAT_RATES,
+  type TableName,
+} from '@tezgah/domain';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { getRecordFields, TABLE_NAMES } from './recordTables.js';
@@ -46,6 +52,7 @@ const invoiceLineSchema = z
 const SCHEMA_BY_COLUMN: Record<string, z.ZodType> = {
   'vatRate integer': z.literal(VAT_RATES),
   'discount jsonb': z.object({ kind: z.enum(DISCOUNT_KINDS), value: z.int() }),
+  'credential jsonb': z.object({ kind: z.enum(SCREEN_LOCK_KINDS), secret: z.string() }),
   'customerSnapshot jsonb': invoicePartySchema,
   'sellerSnapshot jsonb': invoicePartySchema,
   'lines jsonb': z.array(invoiceLineSchema),

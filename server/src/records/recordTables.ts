@@ -8,7 +8,13 @@ import { flags } from './tables/flag.tables.js';
 import { invoices } from './tables/invoice.tables.js';
 import { lines, saleReturns, sales } from './tables/sale.tables.js';
 import { stockItems, stockMoves } from './tables/stock.tables.js';
-import { workOrderEvents, workOrderNotes, workOrders } from './tables/workOrder.tables.js';
+import {
+  attachments,
+  screenLocks,
+  workOrderEvents,
+  workOrderNotes,
+  workOrders,
+} from './tables/workOrder.tables.js';
 
 /** The synced tables, each after those that it refers to. Their rows must be domain records. */
 export const RECORD_TABLES = {
@@ -19,6 +25,8 @@ export const RECORD_TABLES = {
   workOrders,
   workOrderEvents,
   workOrderNotes,
+  attachments,
+  screenLocks,
   stockItems,
   stockMoves,
   sales,

@@ -21,6 +21,7 @@ export function createSampleInputs() {
   const workOrder = { id: createId(), customerId, deviceId: device.id, fault: 'Ekran kırık' };
   const { id } = workOrder;
   const line = { ...createLine(), workOrderId: id };
+  const attachment = { id: createId(), workOrderId: id, kind: 'photo' };
   const stockItem = {
     id: createId(),
     name: 'Ekran',
@@ -63,6 +64,9 @@ export function createSampleInputs() {
     updateWorkOrderLine: line,
     setWorkOrderDiscount: { id, discount: { kind: 'amount', value: 100 } },
     removeWorkOrderLine: line,
+    addAttachment: attachment,
+    removeAttachment: attachment,
+    setScreenLock: { workOrderId: id, credential: { kind: 'pin', secret: '482916' } },
     deliverWorkOrder: { id, expectedTotal: 0, shouldPostRemainder: true },
     cancelWorkOrder: { id },
     createStockItem: stockItem,

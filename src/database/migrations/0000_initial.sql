@@ -11,6 +11,8 @@ CREATE TABLE `businesses` (
 	`e_invoice_prefix` text NOT NULL,
 	`expense_limit` integer,
 	`prices_include_vat` integer NOT NULL,
+	`receipt_terms` text,
+	`warranty_months` integer NOT NULL,
 	`trial_start` text NOT NULL,
 	`subscription_end` text,
 	`created_at` text NOT NULL,
@@ -291,6 +293,32 @@ CREATE TABLE `sync_states` (
 	`public_url` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `attachment_files` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`is_uploaded` integer NOT NULL,
+	`error_code` text,
+	`bytes` blob NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `attachment_files_id_unique` ON `attachment_files` (`id`);--> statement-breakpoint
+CREATE INDEX `attachment_files_by_upload` ON `attachment_files` (`is_uploaded`);--> statement-breakpoint
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`at` text NOT NULL,
+	`member_id` text NOT NULL,
+	`deleted` integer NOT NULL,
+	`work_order_id` text NOT NULL,
+	`kind` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_by_order` ON `attachments` (`work_order_id`);--> statement-breakpoint
+CREATE TABLE `screen_locks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`credential` text,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `work_order_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`at` text NOT NULL,
@@ -326,6 +354,9 @@ CREATE TABLE `work_orders` (
 	`discount` text,
 	`total` integer NOT NULL,
 	`paid` integer NOT NULL,
+	`tracking_token` text,
+	`warranty_of_id` text,
+	`warranty_months` integer,
 	`created_by` text NOT NULL,
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL
@@ -334,4 +365,5 @@ CREATE TABLE `work_orders` (
 CREATE INDEX `work_orders_by_creation` ON `work_orders` (`created_at`);--> statement-breakpoint
 CREATE INDEX `work_orders_by_status` ON `work_orders` (`status`,`status_changed_at`);--> statement-breakpoint
 CREATE INDEX `work_orders_by_customer` ON `work_orders` (`customer_id`);--> statement-breakpoint
-CREATE INDEX `work_orders_by_device` ON `work_orders` (`device_id`);
+CREATE INDEX `work_orders_by_device` ON `work_orders` (`device_id`);--> statement-breakpoint
+CREATE INDEX `work_orders_by_tracking_token` ON `work_orders` (`tracking_token`);

@@ -1,4 +1,4 @@
-import { asc, count, eq, isNotNull, isNull } from 'drizzle-orm';
+import { asc, count, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Schemas } from '../../api/types';
 import { insertRows, isOneOf } from '../bulkStatements';
 import type { Executor } from '../database';
@@ -11,6 +11,9 @@ export interface OutboxCounts {
   pendingCount: number;
   rejectedCount: number;
 }
+
+/** An entry's mutation without the screen lock that a `setScreenLock` carries. */
+export const REDACTED_MUTATION = sql`json_replace(${outbox.mutation}, '$.input.credential', null)`;
 
 export async function enqueueMutations(
   executor: Executor,
@@ -56,7 +59,10 @@ export async function storePushResults(
   const acceptedIds = results.filter(({ error }) => !error).map(({ id }) => id);
   await executor.delete(outbox).where(isOneOf(outbox.id, acceptedIds));
   for (const { id, error } of results) {
-    if (error)
-      await executor.update(outbox).set({ errorCode: error.code }).where(eq(outbox.id, id));
+    if (!error) continue;
+    await executor
+      .update(outbox)
+      .set({ errorCode: error.code, mutation: REDACTED_MUTATION })
+      .where(eq(outbox.id, id));
   }
 }

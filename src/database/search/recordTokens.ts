@@ -1,4 +1,4 @@
-import type { RecordByTable, TableName } from '@tezgah/domain';
+import { getWorkOrderCode, type RecordByTable, type TableName } from '@tezgah/domain';
 import { getCodeTokens, getTextTokens } from './searchTerms';
 
 function getNumberTokens({ number }: { number: number | null }): string[] {
@@ -12,7 +12,7 @@ export const TOKENIZERS: { [Table in TableName]?: (record: RecordByTable[Table])
     ...getTextTokens(`${brand} ${model} ${serial ?? ''}`),
     ...getCodeTokens(serial ?? ''),
   ],
-  workOrders: getNumberTokens,
+  workOrders: (order) => [...getNumberTokens(order), getWorkOrderCode(order.id).toLowerCase()],
   stockItems: ({ name, barcode }) => [
     ...getTextTokens(`${name} ${barcode ?? ''}`),
     ...getCodeTokens(barcode ?? ''),

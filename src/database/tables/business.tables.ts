@@ -15,6 +15,8 @@ export const businesses = sqliteTable('businesses', {
   eInvoicePrefix: text().notNull(),
   expenseLimit: integer(),
   pricesIncludeVat: integer({ mode: 'boolean' }).notNull(),
+  receiptTerms: text(),
+  warrantyMonths: integer().notNull(),
   trialStart: text().notNull(),
   subscriptionEnd: text(),
   createdAt: text().notNull(),

@@ -1,6 +1,13 @@
-import { WORK_ORDER_EVENT_KINDS, WORK_ORDER_STATUSES, type Discount } from '@tezgah/domain';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { authoredColumns, idColumn } from './columns';
+import {
+  ATTACHMENT_KINDS,
+  WORK_ORDER_EVENT_KINDS,
+  WORK_ORDER_STATUSES,
+  type Discount,
+  type ScreenLockCredential,
+} from '@tezgah/domain';
+import { customType, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { AppErrorCode } from '../../errors';
+import { authoredColumns, deletedColumn, idColumn } from './columns';
 
 export const workOrders = sqliteTable(
   'work_orders',
@@ -19,6 +26,9 @@ export const workOrders = sqliteTable(
     discount: text({ mode: 'json' }).$type<Discount>(),
     total: integer().notNull(),
     paid: integer().notNull(),
+    trackingToken: text(),
+    warrantyOfId: text(),
+    warrantyMonths: integer(),
     createdBy: text().notNull(),
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
@@ -28,6 +38,7 @@ export const workOrders = sqliteTable(
     index('work_orders_by_status').on(table.status, table.statusChangedAt),
     index('work_orders_by_customer').on(table.customerId),
     index('work_orders_by_device').on(table.deviceId),
+    index('work_orders_by_tracking_token').on(table.trackingToken),
   ],
 );
 
@@ -47,4 +58,39 @@ export const workOrderNotes = sqliteTable(
   'work_order_notes',
   { ...authoredColumns, workOrderId: text().notNull(), text: text().notNull() },
   (table) => [index('work_order_notes_by_order').on(table.workOrderId)],
+);
+
+export const screenLocks = sqliteTable('screen_locks', {
+  ...idColumn,
+  credential: text({ mode: 'json' }).$type<ScreenLockCredential>(),
+  updatedAt: text().notNull(),
+});
+
+export const attachments = sqliteTable(
+  'attachments',
+  {
+    ...authoredColumns,
+    ...deletedColumn,
+    workOrderId: text().notNull(),
+    kind: text({ enum: ATTACHMENT_KINDS }).notNull(),
+  },
+  (table) => [index('attachments_by_order').on(table.workOrderId)],
+);
+
+/** Drizzle's own `blob` column needs Node's `Buffer`, which Hermes lacks. */
+const byteArray = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
+
+/** The files that this phone has yet to upload, and a cache of those that the server has. */
+export const attachmentFiles = sqliteTable(
+  'attachment_files',
+  {
+    sequence: integer().primaryKey(),
+    /** The id of the attachment. */
+    id: text().notNull().unique(),
+    isUploaded: integer({ mode: 'boolean' }).notNull(),
+    /** Why the last upload failed. */
+    errorCode: text().$type<AppErrorCode>(),
+    bytes: byteArray().notNull(),
+  },
+  (table) => [index('attachment_files_by_upload').on(table.isUploaded)],
 );

@@ -42,6 +42,11 @@ export const errors = {
   void_not_allowed: 'You can void only your own entries from today.',
   not_voidable: 'This entry cannot be voided on its own.',
 
+  too_many_photos: 'A work order can have at most 10 photos.',
+  file_too_large: 'The file is too large (2 MB at most). Take the photo again.',
+  not_an_image: 'This file is not a photo. Take the photo again.',
+  file_not_uploaded: 'The phone that added this file has not uploaded it yet.',
+
   customer_has_invoice: 'A customer with an invoice cannot be deleted.',
   order_invoiced: 'This work order has an invoice. Cancel the invoice before changing it.',
   already_invoiced: 'This document already has an invoice.',

@@ -1,6 +1,7 @@
 import type { tr } from '../tr';
 import { accounts } from './accounts';
 import { assistant } from './assistant';
+import { attachments } from './attachments';
 import { auth } from './auth';
 import { cash } from './cash';
 import { common } from './common';
@@ -31,6 +32,7 @@ import { workOrders } from './workOrders';
 export const en: typeof tr = {
   accounts,
   assistant,
+  attachments,
   auth,
   cash,
   common,

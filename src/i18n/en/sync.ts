@@ -55,6 +55,8 @@ export const sync = {
     },
   },
   resend: 'Send again',
+  screenLockErased:
+    'For safety, the screen lock was not kept. Enter it on the order again if needed.',
   discard: {
     action: 'Discard',
     title: 'Discard this change?',
@@ -82,6 +84,9 @@ export const sync = {
     updateWorkOrderLine: 'Line edit',
     removeWorkOrderLine: 'Line removal',
     setWorkOrderDiscount: 'Discount',
+    addAttachment: 'Photo or signature',
+    removeAttachment: 'Photo or signature removal',
+    setScreenLock: 'Screen lock',
     createStockItem: 'New item',
     updateStockItem: 'Item edit',
     deleteStockItem: 'Item deletion',

@@ -43,6 +43,11 @@ export const errors: Record<AppErrorCode, string> = {
   void_not_allowed: 'Yalnızca bugün kendi girdiğiniz kayıtları iptal edebilirsiniz.',
   not_voidable: 'Bu kayıt tek başına iptal edilemez.',
 
+  too_many_photos: 'Bir iş emrine en fazla 10 fotoğraf eklenebilir.',
+  file_too_large: 'Dosya çok büyük (en fazla 2 MB). Fotoğrafı yeniden çekin.',
+  not_an_image: 'Bu dosya bir fotoğraf değil. Fotoğrafı yeniden çekin.',
+  file_not_uploaded: 'Bu dosya, eklendiği telefondan henüz yüklenmedi.',
+
   customer_has_invoice: 'Faturası olan müşteri silinemez.',
   order_invoiced: 'Bu iş emrinin faturası kesilmiş. Değiştirmek için önce faturayı iptal edin.',
   already_invoiced: 'Bu belgenin faturası zaten kesilmiş.',

@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { assistant } from './assistant';
+import { attachments } from './attachments';
 import { auth } from './auth';
 import { cash } from './cash';
 import { common } from './common';
@@ -29,6 +30,7 @@ import { workOrders } from './workOrders';
 export const tr = {
   accounts,
   assistant,
+  attachments,
   auth,
   cash,
   common,

@@ -55,6 +55,7 @@ export const sync = {
     },
   },
   resend: 'Yeniden gönder',
+  screenLockErased: 'Ekran kilidi güvenlik için saklanmadı. Gerekirse iş emrinde yeniden girin.',
   discard: {
     action: 'Sil',
     title: 'Bu kayıt silinsin mi?',
@@ -82,6 +83,9 @@ export const sync = {
     updateWorkOrderLine: 'Satır düzenleme',
     removeWorkOrderLine: 'Satır silme',
     setWorkOrderDiscount: 'İndirim',
+    addAttachment: 'Fotoğraf veya imza',
+    removeAttachment: 'Fotoğraf veya imza silme',
+    setScreenLock: 'Ekran kilidi',
     createStockItem: 'Yeni ürün',
     updateStockItem: 'Ürün düzenleme',
     deleteStockItem: 'Ürün silme',

@@ -80,8 +80,26 @@ function createWorkOrderEventSheet(source: ExportSource): Sheet {
   ]);
 }
 
+function createAttachmentSheet(source: ExportSource): Sheet {
+  const attachments = source.records.attachments.filter(({ deleted }) => !deleted);
+  return createSheet(t('attachments.sheetName'), attachments, [
+    defineDateColumn(),
+    defineColumn(t('spreadsheets.columns.document'), 'text', (row) =>
+      source.formatDocument(row.workOrderId),
+    ),
+    defineColumn(t('spreadsheets.columns.kind'), 'text', (row) =>
+      t(`attachments.kinds.${row.kind}`),
+    ),
+    defineAuthorColumn(source),
+    defineIdColumn(),
+  ]);
+}
+
 /** The sheets of the tables whose records belong to a work order. */
 export const WORK_ORDER_DETAIL_SHEET_FACTORIES = {
   workOrderNotes: createWorkOrderNoteSheet,
   workOrderEvents: createWorkOrderEventSheet,
+  attachments: createAttachmentSheet,
+  // A screen lock is never exported.
+  screenLocks: (): Sheet[] => [],
 };

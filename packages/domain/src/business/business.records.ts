@@ -20,6 +20,10 @@ export interface BusinessSettings {
   pricesIncludeVat: boolean;
   /** The series of e-invoices, which must differ from `invoicePrefix`. */
   eInvoicePrefix: string;
+  /** The terms on an intake receipt; null for the app's standard terms. */
+  receiptTerms: string | null;
+  /** The warranty period that a delivery grants; 0 for none. */
+  warrantyMonths: number;
 }
 
 export interface Business extends BusinessDetails, BusinessSettings {

@@ -6,6 +6,7 @@ import type { BusinessDetails } from './business.records.ts';
 
 /** 1,000 lira, until the owner sets another limit. */
 const DEFAULT_EXPENSE_LIMIT = 100_000;
+const DEFAULT_WARRANTY_MONTHS = 6;
 
 export interface NewBusiness {
   details: BusinessDetails;
@@ -25,6 +26,8 @@ export function initializeBusiness(
     expenseLimit: DEFAULT_EXPENSE_LIMIT,
     pricesIncludeVat: false,
     eInvoicePrefix: getDefaultEInvoicePrefix(details.invoicePrefix),
+    receiptTerms: null,
+    warrantyMonths: DEFAULT_WARRANTY_MONTHS,
     trialStart,
     subscriptionEnd: null,
     createdAt,

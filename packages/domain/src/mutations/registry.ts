@@ -10,6 +10,8 @@ import { saleMutations } from '../sales/sale.mutations.ts';
 import { saleReturnMutations } from '../sales/saleReturn.mutations.ts';
 import { stockItemMutations } from '../stock/stockItem.mutations.ts';
 import { stockMoveMutations } from '../stock/stockMove.mutations.ts';
+import { attachmentMutations } from '../workOrders/attachment.mutations.ts';
+import { screenLockMutations } from '../workOrders/screenLock.mutations.ts';
 import { workOrderMutations } from '../workOrders/workOrder.mutations.ts';
 import { workOrderLineMutations } from '../workOrders/workOrderLine.mutations.ts';
 import { workOrderStatusMutations } from '../workOrders/workOrderStatus.mutations.ts';
@@ -22,6 +24,8 @@ const definitions = {
   ...workOrderMutations,
   ...workOrderStatusMutations,
   ...workOrderLineMutations,
+  ...attachmentMutations,
+  ...screenLockMutations,
   ...stockItemMutations,
   ...stockMoveMutations,
   ...saleMutations,

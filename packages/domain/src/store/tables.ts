@@ -8,6 +8,8 @@ import type { Line } from '../lines/line.records.ts';
 import type { Payment } from '../payments/payment.records.ts';
 import type { Sale, SaleReturn } from '../sales/sale.records.ts';
 import type { StockItem, StockMove } from '../stock/stock.records.ts';
+import type { Attachment } from '../workOrders/attachment.records.ts';
+import type { ScreenLock } from '../workOrders/screenLock.records.ts';
 import type { WorkOrder, WorkOrderEvent, WorkOrderNote } from '../workOrders/workOrder.records.ts';
 
 /** The record type of each synced table. */
@@ -19,6 +21,8 @@ export interface RecordByTable {
   workOrders: WorkOrder;
   workOrderEvents: WorkOrderEvent;
   workOrderNotes: WorkOrderNote;
+  attachments: Attachment;
+  screenLocks: ScreenLock;
   stockItems: StockItem;
   stockMoves: StockMove;
   sales: Sale;
@@ -42,6 +46,7 @@ export type RecordChanges = { [Table in TableName]?: RecordByTable[Table][] };
 interface LookupKeyByTable {
   workOrders: 'customerId' | 'deviceId';
   workOrderEvents: 'workOrderId';
+  attachments: 'workOrderId';
   stockItems: 'barcodeKey';
   stockMoves: 'reversalOfId';
   saleReturns: 'saleId';

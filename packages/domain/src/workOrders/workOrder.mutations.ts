@@ -12,6 +12,8 @@ export interface WorkOrderInput extends Partial<WorkOrderDetails> {
   deviceId: string;
   fault: string;
   assignedMemberId?: string | null;
+  trackingToken?: string | null;
+  warrantyOfId?: string | null;
 }
 
 /** Restores a device that another phone has deleted. */
@@ -29,11 +31,26 @@ async function ensureCustomerDevice(
   if (device.deleted) store.put('devices', { ...device, deleted: false });
 }
 
+async function assertWarrantyDevice(
+  { store }: MutationContext,
+  { deviceId, warrantyOfId }: WorkOrderInput,
+): Promise<void> {
+  if (!warrantyOfId) return;
+  const originalOrder = await requireRecord(store, 'workOrders', warrantyOfId);
+  if (originalOrder.deviceId !== deviceId) {
+    throw new DomainError(
+      'invalid_input',
+      `warrantyOfId ${warrantyOfId} is not an order of deviceId ${deviceId}`,
+    );
+  }
+}
+
 async function createWorkOrder(context: MutationContext, input: WorkOrderInput): Promise<void> {
   const { store, actor, occurredAt } = context;
   await assertUnusedId(store, 'workOrders', input.id);
   await ensureActiveCustomer(context, input.customerId);
   await ensureCustomerDevice(context, input);
+  await assertWarrantyDevice(context, input);
   if (input.assignedMemberId) await requireRecord(store, 'members', input.assignedMemberId);
 
   const workOrder: WorkOrder = {
@@ -51,6 +68,9 @@ async function createWorkOrder(context: MutationContext, input: WorkOrderInput):
     discount: null,
     total: 0,
     paid: 0,
+    trackingToken: input.trackingToken ?? null,
+    warrantyOfId: input.warrantyOfId ?? null,
+    warrantyMonths: null,
     createdBy: actor.id,
     createdAt: occurredAt,
     updatedAt: occurredAt,

@@ -26,6 +26,12 @@ export interface WorkOrder extends WorkOrderDetails {
   total: number;
   /** Payments less refunds. */
   paid: number;
+  /** The secret part of the link to the order's tracking page. */
+  trackingToken: string | null;
+  /** The earlier order under whose warranty this one was opened. */
+  warrantyOfId: string | null;
+  /** The business's warranty period at the time of delivery; null until then. */
+  warrantyMonths: number | null;
   createdBy: string;
   createdAt: Instant;
   /** The time of the last edit of the `WorkOrderDetails`. */

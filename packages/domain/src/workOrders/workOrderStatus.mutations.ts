@@ -4,6 +4,7 @@ import { postLedgerEntry } from '../ledger/ledgerPosting.ts';
 import { listDocumentLines, moveLineStock } from '../lines/documentLines.ts';
 import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
 import { requireRecord } from '../store/recordStore.ts';
+import { eraseScreenLock } from './screenLock.mutations.ts';
 import type { WorkOrder } from './workOrder.records.ts';
 import { putWorkOrderWithEvent } from './workOrderEvents.ts';
 import { assertNotInvoiced, assertOpenWorkOrder } from './workOrderGuards.ts';
@@ -44,12 +45,13 @@ async function setWorkOrderStatus(
 }
 
 async function deliverWorkOrder(context: MutationContext, input: DeliveryInput): Promise<void> {
-  const { store, occurredAt } = context;
+  const { store, business, occurredAt } = context;
   const workOrder = await requireRecord(store, 'workOrders', input.id);
   const { id, customerId, total, paid } = workOrder;
   if (workOrder.status === 'delivered') return;
 
-  changeStatus(context, workOrder, 'delivered');
+  changeStatus(context, { ...workOrder, warrantyMonths: business.warrantyMonths }, 'delivered');
+  await eraseScreenLock(context, id);
   if (!input.shouldPostRemainder && paid < Math.min(input.expectedTotal, total)) {
     throw new DomainError('payment_required', `paid ${paid} is less than the total ${total}`);
   }
@@ -66,6 +68,7 @@ async function cancelWorkOrder(context: MutationContext, { id }: IdInput): Promi
   if (workOrder.status === 'cancelled') return;
 
   changeStatus(context, workOrder, 'cancelled');
+  await eraseScreenLock(context, id);
   await assertNotInvoiced(context.store, id);
   for (const line of await listDocumentLines(context.store, id)) {
     await moveLineStock(context, line, { delta: line.qty, reason: 'work_order', refId: id });

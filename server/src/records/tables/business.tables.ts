@@ -1,6 +1,6 @@
 import { ROLES } from '@tezgah/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../../auth/auth.tables.js';
 import { instant, safeInteger } from '../../database/columns.js';
 import { createRecordKeys, recordColumns } from './recordColumns.js';
@@ -20,6 +20,8 @@ export const businesses = pgTable(
     eInvoicePrefix: text().notNull(),
     expenseLimit: safeInteger(),
     pricesIncludeVat: boolean().notNull(),
+    receiptTerms: text(),
+    warrantyMonths: integer().notNull(),
     trialStart: instant().notNull(),
     subscriptionEnd: instant(),
     createdAt: instant().notNull(),

@@ -1,5 +1,20 @@
-import { WORK_ORDER_EVENT_KINDS, WORK_ORDER_STATUSES, type Discount } from '@tezgah/domain';
-import { date, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  ATTACHMENT_KINDS,
+  WORK_ORDER_EVENT_KINDS,
+  WORK_ORDER_STATUSES,
+  type Discount,
+  type ScreenLockCredential,
+} from '@tezgah/domain';
+import {
+  boolean,
+  date,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, safeInteger } from '../../database/columns.js';
 import { customers, devices } from './customer.tables.js';
 import {
@@ -26,6 +41,9 @@ export const workOrders = pgTable(
     discount: jsonb().$type<Discount>(),
     total: safeInteger().notNull(),
     paid: safeInteger().notNull(),
+    trackingToken: text(),
+    warrantyOfId: uuid(),
+    warrantyMonths: integer(),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
@@ -54,4 +72,25 @@ export const workOrderNotes = pgTable(
   'work_order_notes',
   { ...authoredColumns, workOrderId: uuid().notNull(), text: text().notNull() },
   (table) => [...createRecordKeys(table), ...createReference(table, table.workOrderId, workOrders)],
+);
+
+export const attachments = pgTable(
+  'attachments',
+  {
+    ...authoredColumns,
+    workOrderId: uuid().notNull(),
+    kind: text({ enum: ATTACHMENT_KINDS }).notNull(),
+    deleted: boolean().notNull(),
+  },
+  (table) => [...createRecordKeys(table), ...createReference(table, table.workOrderId, workOrders)],
+);
+
+export const screenLocks = pgTable(
+  'screen_locks',
+  {
+    ...recordColumns,
+    credential: jsonb().$type<ScreenLockCredential>(),
+    updatedAt: instant().notNull(),
+  },
+  createRecordKeys,
 );

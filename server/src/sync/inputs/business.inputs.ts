@@ -1,7 +1,7 @@
-import { FLAG_KINDS } from '@tezgah/domain';
+import { FLAG_KINDS, MAX_WARRANTY_MONTHS } from '@tezgah/domain';
 import { z } from 'zod';
 import { businessDetailsSchema } from '../../business/business.dto.js';
-import { amountSchema, idSchema, nameSchema } from '../../http/fields.dto.js';
+import { amountSchema, idSchema, nameSchema, noteSchema } from '../../http/fields.dto.js';
 
 export const businessInputs = {
   updateBusiness: businessDetailsSchema
@@ -9,6 +9,8 @@ export const businessInputs = {
       expenseLimit: amountSchema.nullable(),
       pricesIncludeVat: z.boolean(),
       eInvoicePrefix: businessDetailsSchema.shape.invoicePrefix,
+      receiptTerms: noteSchema.nullable(),
+      warrantyMonths: z.int().min(0).max(MAX_WARRANTY_MONTHS),
     })
     .partial(),
   updateProfile: z.object({ name: nameSchema }),

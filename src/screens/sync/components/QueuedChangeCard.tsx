@@ -9,7 +9,12 @@ import { requireWorkspace } from '../../../store/services';
 import { useShop } from '../../../store/shopContext';
 import { toQueuedChangeView } from '../queuedChange.view';
 
-function RejectionActions({ mutationId }: { mutationId: string }): ReactNode {
+interface RejectionActionsProps {
+  mutationId: string;
+  canRetry: boolean;
+}
+
+function RejectionActions({ mutationId, canRetry }: RejectionActionsProps): ReactNode {
   const services = useServices();
   const askConfirmation = useConfirmation();
   const [retryChange] = useAction(() => requireWorkspace(services).retryMutation(mutationId));
@@ -32,20 +37,23 @@ function RejectionActions({ mutationId }: { mutationId: string }): ReactNode {
         isFlexible
         onPress={discardChange}
       />
-      <Button
-        variant="secondary"
-        size="compact"
-        label={t('sync.resend')}
-        isWriteAction
-        isFlexible
-        onPress={retryChange}
-      />
+      {canRetry && (
+        <Button
+          variant="secondary"
+          size="compact"
+          label={t('sync.resend')}
+          isWriteAction
+          isFlexible
+          onPress={retryChange}
+        />
+      )}
     </Row>
   );
 }
 
 export function QueuedChangeCard({ change }: { change: QueuedChange }): ReactNode {
   const { title, metadata, enteredValues, reason } = toQueuedChangeView(change, useShop().today);
+  const isScreenLock = change.mutation.name === 'setScreenLock';
   return (
     <Card gap="sm">
       <Column>
@@ -58,7 +66,8 @@ export function QueuedChangeCard({ change }: { change: QueuedChange }): ReactNod
       {reason !== null && (
         <>
           <Banner tone="danger" icon={CircleAlert} message={reason} />
-          <RejectionActions mutationId={change.id} />
+          {isScreenLock && <Text variant="metadata">{t('sync.screenLockErased')}</Text>}
+          <RejectionActions mutationId={change.id} canRetry={!isScreenLock} />
         </>
       )}
     </Card>

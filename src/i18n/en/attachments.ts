@@ -1,0 +1,4 @@
+export const attachments = {
+  sheetName: 'Photos and signatures',
+  kinds: { photo: 'Photo', signature: 'Signature' },
+};

@@ -1,0 +1,4 @@
+export const attachments = {
+  sheetName: 'Fotoğraflar ve imzalar',
+  kinds: { photo: 'Fotoğraf', signature: 'İmza' },
+};
