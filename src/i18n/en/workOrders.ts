@@ -86,7 +86,6 @@ export const workOrders = {
     deposit: 'Deposit taken',
     overpaid: 'Overpaid',
     refund: 'Refund',
-    void: 'Void',
     voided: 'Voided',
     postedToAccount: 'Posted to the account',
     keptAsAdvance: 'Kept as an advance',

@@ -86,7 +86,6 @@ export const workOrders = {
     deposit: 'Alınan kapora',
     overpaid: 'Fazla ödenen',
     refund: 'İade',
-    void: 'İptal et',
     voided: 'İptal edildi',
     postedToAccount: 'Veresiye yazıldı',
     keptAsAdvance: 'Avans olarak kaldı',

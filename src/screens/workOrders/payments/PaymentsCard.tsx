@@ -2,37 +2,17 @@ import { isOpenStatus, type Payment } from '@tezgah/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, CardHeader, Column, Text, ValueRow } from '../../../components/common';
-import { ListRow } from '../../../components/list';
+import { Card, CardHeader, Column, Text, ValueRow } from '../../../components/common';
 import { t } from '../../../i18n';
 import { useShop } from '../../../store/shopContext';
-import { useVoidPayment } from '../../payments/useVoidPayment';
+import { PaymentRow } from '../../payments/PaymentRow';
 import type { OrderProps } from '../orderProps';
 import { DepositSheet } from './DepositSheet';
 import { toAccountPostingView, toPaymentRow } from './settlement.view';
 
-function PaymentRow({ payment }: { payment: Payment }): ReactNode {
-  const { today } = useShop();
-  const { canVoidPayment, voidPayment } = useVoidPayment();
-  const { value, color, ...texts } = toPaymentRow(payment, today);
-  const amountColumn = (
-    <Column align="flex-end">
-      <Text variant="rowTitle" color={color} isStruckThrough={payment.voidedAt !== null} isNumeric>
-        {value}
-      </Text>
-      {canVoidPayment(payment) && (
-        <Button
-          variant="text"
-          size="inline"
-          label={t('workOrders.payments.void')}
-          accessibleLabel={`${t(`payments.void.${payment.kind}.action`)}: ${value}`}
-          onPress={() => voidPayment(payment)}
-          isWriteAction
-        />
-      )}
-    </Column>
-  );
-  return <ListRow {...texts} trailing={amountColumn} />;
+function OrderPaymentRow({ payment }: { payment: Payment }): ReactNode {
+  const { color, ...texts } = toPaymentRow(payment, useShop().today);
+  return <PaymentRow payment={payment} valueColor={color} {...texts} />;
 }
 
 export function PaymentsCard({ order }: OrderProps): ReactNode {
@@ -58,7 +38,7 @@ export function PaymentsCard({ order }: OrderProps): ReactNode {
       {payments.length > 0 && (
         <Column>
           {payments.map((payment) => (
-            <PaymentRow key={payment.id} payment={payment} />
+            <OrderPaymentRow key={payment.id} payment={payment} />
           ))}
         </Column>
       )}
