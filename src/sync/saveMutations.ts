@@ -6,7 +6,9 @@ import {
 } from '@tezgah/domain';
 import type { Executor } from '../database/database';
 import { putOptimisticChanges } from '../database/optimisticWrites';
+import { insertFile, type AttachmentFile } from '../database/queries/attachment.queries';
 import { deleteOutboxEntries, enqueueMutations } from '../database/queries/outbox.queries';
+import { eraseScreenLockCopies } from '../database/queries/screenLock.queries';
 import { putClockFloor } from '../database/queries/syncState.queries';
 import { SqliteRecordReader } from '../database/recordReader';
 import { createId } from '../platform/createId';
@@ -27,15 +29,21 @@ async function applyAndEnqueue(
   const changes = store.getChanges();
   await putOptimisticChanges(executor, changes);
   await enqueueMutations(executor, mutations);
+  await eraseScreenLockCopies(executor, mutations);
   await putClockFloor(executor, occurredAt);
   return [...changes.map(({ table }) => table), 'outbox'];
 }
 
-/** Applies `drafts` to the phone's records and queues them, all in one transaction or not at all. */
-export async function saveMutations(context: SyncContext, drafts: MutationDraft[]): Promise<void> {
-  const tables = await context.database.write((executor) =>
-    applyAndEnqueue(context, executor, drafts),
-  );
+/** Applies `drafts` to the phone's records and queues them with their `files`, in one transaction. */
+export async function saveMutations(
+  context: SyncContext,
+  drafts: MutationDraft[],
+  files: AttachmentFile[],
+): Promise<void> {
+  const tables = await context.database.write(async (executor) => {
+    for (const file of files) await insertFile(executor, { ...file, isUploaded: false });
+    return applyAndEnqueue(context, executor, drafts);
+  });
   context.onTablesChanged(tables);
 }
 

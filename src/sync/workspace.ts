@@ -1,5 +1,6 @@
 import type { MutationDraft } from '@tezgah/domain';
 import { Database } from '../database/database';
+import type { AttachmentFile } from '../database/queries/attachment.queries';
 import { getSyncState, putClockFloor } from '../database/queries/syncState.queries';
 import type { Sqlite } from '../platform/sqlite';
 import { Clock } from './clock';
@@ -49,8 +50,8 @@ export class Workspace {
   }
 
   /** Resolves once the change is on the phone; it reaches the server in the background. */
-  async saveMutations(drafts: MutationDraft[]): Promise<void> {
-    await saveMutations(this.context, drafts);
+  async saveMutations(drafts: MutationDraft[], files: AttachmentFile[] = []): Promise<void> {
+    await saveMutations(this.context, drafts, files);
     void this.scheduler.requestSync();
   }
 

@@ -1,12 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import { applyMutation, DomainError, type Instant, type MutationEnvironment } from '@tezgah/domain';
+import {
+  applyMutation,
+  DomainError,
+  type Instant,
+  type Mutation,
+  type MutationEnvironment,
+} from '@tezgah/domain';
 import { v7 as createId } from 'uuid';
+import { deleteRemovedFiles } from '../attachments/attachment.repository.js';
 import type { Membership } from '../auth/user.repository.js';
 import { Database } from '../database/database.js';
 import { InvoiceQueue } from '../invoices/invoiceQueue.js';
 import { writeRecords } from '../records/writeRecords.js';
+import { claimTrackingLinks } from '../tracking/tracking.repository.js';
 import { parseMutation } from './mutation.dto.js';
 import { findMutationResults, insertMutationResults } from './mutationResult.repository.js';
+import { resendScreenLock } from './resendScreenLock.js';
 import type { MutationResultDto, PushEnvelopeDto, PushResponseDto } from './sync.dto.js';
 
 async function processMutation(
@@ -15,13 +24,15 @@ async function processMutation(
   now: Instant,
 ): Promise<MutationResultDto> {
   const { id } = unvalidatedMutation;
+  let mutation: Mutation | undefined;
   try {
-    const mutation = parseMutation(unvalidatedMutation);
+    mutation = parseMutation(unvalidatedMutation);
     const occurredAt = mutation.occurredAt < now ? mutation.occurredAt : now;
     await applyMutation(environment, { ...mutation, occurredAt });
     return { id, status: 200 };
   } catch (error) {
     if (!(error instanceof DomainError)) throw error;
+    if (mutation) await resendScreenLock(environment.store, mutation);
     return { id, status: error.status, error: { code: error.code, message: error.message } };
   }
 }
@@ -53,7 +64,10 @@ export class PushService {
           newResults.push(result);
         }
         await insertMutationResults(transaction, businessId, newResults);
-        await this.invoiceQueue.addJobsForDrafts(transaction, businessId, store.getChanges());
+        const changes = store.getChanges();
+        await this.invoiceQueue.addJobsForDrafts(transaction, businessId, changes);
+        await claimTrackingLinks(transaction, businessId, changes);
+        await deleteRemovedFiles(transaction, businessId, changes);
         return { results: mutationIds.flatMap((id) => resultsById.get(id) ?? []) };
       }),
     );
