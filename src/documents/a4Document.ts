@@ -2,7 +2,7 @@ import type { BusinessDetails } from '@tezgah/domain';
 import { getLanguage, t } from '../i18n';
 import { formatPhone, joinParts } from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
-import { A4_SIZE, A4_STYLES } from './a4Styles';
+import { A4_MARGIN, A4_SIZE, A4_STYLES } from './a4Styles';
 import { html, toMarkup, type Html, type HtmlContent } from './html';
 import { formatAddress, formatTaxIdLabel } from './parties';
 import { renderFacts, type Fact } from './parts';
@@ -53,5 +53,10 @@ export function createA4Document(source: A4Document): PrintableDocument {
         ${renderLetterhead(source)}${source.content}
       </body>
     </html>`;
-  return { fileName: `${name}.pdf`, html: toMarkup(page), pageSize: A4_SIZE };
+  return {
+    fileName: `${name}.pdf`,
+    html: toMarkup(page),
+    pageSize: A4_SIZE,
+    pageMargin: A4_MARGIN,
+  };
 }

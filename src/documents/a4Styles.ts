@@ -3,7 +3,7 @@ import { html } from './html';
 
 /** In points. */
 export const A4_SIZE = { width: 595, height: 842 };
-const A4_MARGIN = 40;
+export const A4_MARGIN = 40;
 
 const colors = COLORS_BY_SCHEME.light;
 

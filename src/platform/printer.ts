@@ -4,6 +4,8 @@ export interface PrintableDocument {
   html: string;
   /** In points, at 72 per inch. */
   pageSize: { width: number; height: number };
+  /** In points, on each side. iOS takes it from here, and Android from the `@page` rule. */
+  pageMargin: number;
 }
 
 export interface Printer {

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import type { PrintableDocument, Printer } from '../printer';
 import { expoFiles } from './expoFiles';
 
@@ -8,19 +8,24 @@ function isPreviewClosed(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
 }
 
-async function printDocument({ html, pageSize }: PrintableDocument): Promise<void> {
+function toPrintOptions({ html, pageSize, pageMargin }: PrintableDocument): FilePrintOptions {
+  const margins = { top: pageMargin, right: pageMargin, bottom: pageMargin, left: pageMargin };
+  return { html, ...pageSize, margins };
+}
+
+async function printDocument(source: PrintableDocument): Promise<void> {
   try {
-    await printAsync({ html, ...pageSize });
+    await printAsync(toPrintOptions(source));
   } catch (error) {
     if (!isPreviewClosed(error)) throw error;
   }
 }
 
-async function sharePdf({ fileName, html, pageSize }: PrintableDocument): Promise<void> {
-  const file = new File((await printToFileAsync({ html, ...pageSize })).uri);
+async function sharePdf(source: PrintableDocument): Promise<void> {
+  const file = new File((await printToFileAsync(toPrintOptions(source))).uri);
   const bytes = await file.bytes();
   file.delete();
-  await expoFiles.shareFile({ name: fileName, mimeType: 'application/pdf', bytes });
+  await expoFiles.shareFile({ name: source.fileName, mimeType: 'application/pdf', bytes });
 }
 
 export const expoPrinter: Printer = { printDocument, sharePdf };
