@@ -1,6 +1,6 @@
 /** Starts the dev server and Expo, for `npm run dev` and for the tests. */
 const { execSync, fork, spawn } = require('node:child_process');
-const { once } = require('node:events');
+const events = require('node:events');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
@@ -15,23 +15,23 @@ async function startServer(entry) {
   const child = fork(path.join(serverDirectory, 'dev/dist/dev', entry), {
     execArgv: ['--enable-source-maps'],
   });
-  const url = await new Promise((resolve, reject) => {
-    child.once('message', (message) => resolve(message.url));
+  const addresses = await new Promise((resolve, reject) => {
+    child.once('message', resolve);
     child.once('exit', (exitCode) =>
       reject(Object.assign(new Error(`the server exited with code ${exitCode}`), { exitCode })),
     );
   });
-  return { child, url };
+  return { child, ...addresses };
 }
 
 /** Starts the server on a temporary database, which `stopServer` drops. */
 async function startTemporaryServer() {
-  const { child, url } = await startServer('commands/runTemporaryServer.js');
+  const { child, url, databaseUrl } = await startServer('commands/runTemporaryServer.js');
   async function stopServer() {
     child.disconnect();
-    await once(child, 'exit');
+    await events.once(child, 'exit');
   }
-  return { url, stopServer };
+  return { url, databaseUrl, stopServer };
 }
 
 /** Starts Expo on the dev entry, with no request to Expo's own services. */

@@ -1,6 +1,6 @@
 /**
  * Runs the dev server on a free port and a temporary database, for tests in a parent process. It
- * sends `{ url }` when ready, and cleans up when the parent disconnects.
+ * sends `{ url, databaseUrl }` when ready, and cleans up when the parent disconnects.
  */
 import { once } from 'node:events';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';
@@ -15,7 +15,7 @@ try {
   const server = await startDevServer({
     environment: { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0' },
   });
-  process.send?.({ url: server.url });
+  process.send?.({ url: server.url, databaseUrl });
   await disconnection;
   await server.close();
 } finally {
