@@ -155,6 +155,7 @@ CREATE TABLE "payments" (
 --> statement-breakpoint
 CREATE TABLE "business_counters" (
 	"business_id" uuid PRIMARY KEY NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"last_version" bigint DEFAULT 0 NOT NULL,
 	"last_work_order_number" integer DEFAULT 0 NOT NULL,
 	"last_sale_number" integer DEFAULT 0 NOT NULL

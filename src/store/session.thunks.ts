@@ -1,6 +1,7 @@
 import type { Schemas } from '../api/types';
 import { getSyncState } from '../database/queries/syncState.queries';
 import { toErrorCode, type AppErrorCode } from '../errors';
+import { moveRecordsToArchive } from '../sync/archives';
 import { Workspace } from '../sync/workspace';
 import { dataApi } from './dataApi';
 import { requireWorkspace } from './services';
@@ -98,6 +99,31 @@ export function updateAccount(account: Account): AppThunk {
 export function reloadAccount(): AppThunk {
   return async (dispatch, _getState, { api }) => {
     await dispatch(updateAccount(await api.request('get', '/auth/account', {})));
+  };
+}
+
+/** Follows a restored server: archives the phone's records, and syncs afresh with its queue. */
+export function restartSync(account: Account): AppThunk {
+  return async (dispatch, getState, services) => {
+    const { database, clock, scheduler, uploadScheduler } = requireWorkspace(services);
+    // The records go only when no transfer is under way, and the server has just answered.
+    await uploadScheduler.requestSync();
+    await scheduler.requestSync();
+    if (getState().sync.errorCode !== 'epoch_changed' || !account.membership) return;
+
+    const { syncedAt } = getState().sync;
+    dispatch(resetSync({ syncedAt }));
+    dispatch(setSession({ status: 'firstSync', account }));
+    try {
+      const details = { ...account.membership, createdAt: clock.getNow() };
+      await moveRecordsToArchive(services.platform.sqlite, database, details);
+      dispatch(dataApi.util.resetApiState());
+    } catch (error) {
+      dispatch(setSession({ status: 'ready', account }));
+      throw error;
+    } finally {
+      await scheduler.requestSync();
+    }
   };
 }
 

@@ -32,6 +32,10 @@ export async function lockCounters(transaction: Executor, businessId: string): P
   return requireCounters(rows, businessId);
 }
 
+export function lockAllCounters(transaction: Executor): Promise<Counters[]> {
+  return transaction.select().from(businessCounters).for('no key update');
+}
+
 export async function updateCounters(transaction: Executor, counters: Counters): Promise<void> {
   await transaction
     .update(businessCounters)

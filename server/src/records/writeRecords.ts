@@ -27,12 +27,15 @@ function assignCounters(
 export async function writeRecords<Result>(
   transaction: Executor,
   businessId: string,
-  changeRecords: (store: BufferedRecordStore) => Promise<Result> | Result,
+  changeRecords: (
+    store: BufferedRecordStore,
+    counters: Readonly<Counters>,
+  ) => Promise<Result> | Result,
 ): Promise<Result> {
   const counters = await lockCounters(transaction, businessId);
   const repository = new RecordRepository(transaction, businessId);
   const store = new BufferedRecordStore(new CachedRecordReader(repository));
-  const result = await changeRecords(store);
+  const result = await changeRecords(store, counters);
 
   const changes = store
     .getChanges()

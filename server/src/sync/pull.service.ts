@@ -4,6 +4,7 @@ import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import { readCounters } from '../records/counter.repository.js';
 import { RecordRepository } from '../records/record.repository.js';
+import { formatCursor, requireCursorVersion } from './cursor.js';
 import { recordMemberSync } from './memberSync.repository.js';
 import type { PullQueryDto, PullResponseDto } from './sync.dto.js';
 
@@ -27,12 +28,13 @@ export class PullService {
   private readPage(businessId: string, { since }: PullQueryDto): Promise<PullResponseDto> {
     return this.database.orm.transaction(
       async (transaction) => {
-        const { lastVersion } = await readCounters(transaction, businessId);
-        const sinceVersion = Number(since ?? 0);
+        const counters = await readCounters(transaction, businessId);
+        const { epoch, lastVersion } = counters;
+        const sinceVersion = requireCursorVersion(since, counters);
         const cursorVersion = Math.min(sinceVersion + VERSIONS_PER_PAGE, lastVersion);
         const repository = new RecordRepository(transaction, businessId);
         return {
-          cursor: String(cursorVersion),
+          cursor: formatCursor(epoch, cursorVersion),
           hasMore: cursorVersion < lastVersion,
           progress: cursorVersion / lastVersion,
           changes: await repository.listChanges(sinceVersion, cursorVersion),

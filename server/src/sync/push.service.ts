@@ -13,6 +13,7 @@ import { Database } from '../database/database.js';
 import { InvoiceQueue } from '../invoices/invoiceQueue.js';
 import { writeRecords } from '../records/writeRecords.js';
 import { claimTrackingLinks } from '../tracking/tracking.repository.js';
+import { requireCursorVersion } from './cursor.js';
 import { parseMutation } from './mutation.dto.js';
 import { findMutationResults, insertMutationResults } from './mutationResult.repository.js';
 import { resendScreenLock } from './resendScreenLock.js';
@@ -47,10 +48,11 @@ export class PushService {
   /** Applies each mutation once: its result commits with its effects, and answers any resend. */
   pushMutations(
     { id: memberId, businessId }: Pick<Membership, 'id' | 'businessId'>,
-    { mutations }: PushEnvelopeDto,
+    { cursor, mutations }: PushEnvelopeDto,
   ): Promise<PushResponseDto> {
     return this.database.orm.transaction((transaction) =>
-      writeRecords(transaction, businessId, async (store) => {
+      writeRecords(transaction, businessId, async (store, counters) => {
+        requireCursorVersion(cursor, counters);
         const environment = { store, businessId, memberId, createId };
         const now = new Date().toISOString();
         const mutationIds = mutations.map(({ id }) => id);

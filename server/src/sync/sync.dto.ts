@@ -3,15 +3,20 @@ import { z } from 'zod';
 import { errorSchema } from '../http/error.dto.js';
 import { idSchema } from '../http/fields.dto.js';
 import { recordChangesSchema } from '../records/record.dto.js';
+import { cursorSchema } from './cursor.js';
 import { mutationSchema } from './mutation.dto.js';
 
 /** What a well-formed push looks like, for the OpenAPI file. */
 export const pushRequestSchema = z
-  .object({ mutations: z.array(mutationSchema).max(MAX_PUSH_MUTATION_COUNT) })
+  .object({
+    cursor: cursorSchema.optional(),
+    mutations: z.array(mutationSchema).max(MAX_PUSH_MUTATION_COUNT),
+  })
   .meta({ id: 'PushRequest' });
 
 /** What a push must hold to be answered. Each mutation is validated, and refused, on its own. */
 export const pushEnvelopeSchema = z.object({
+  cursor: cursorSchema.optional(),
   mutations: z.array(z.looseObject({ id: idSchema })).max(MAX_PUSH_MUTATION_COUNT),
 });
 
@@ -23,12 +28,7 @@ export const pushResponseSchema = z
   .object({ results: z.array(mutationResultSchema) })
   .meta({ id: 'PushResponse' });
 
-export const pullQuerySchema = z.object({
-  since: z
-    .string()
-    .regex(/^\d{0,15}$/, 'must be the cursor of an earlier pull')
-    .optional(),
-});
+export const pullQuerySchema = z.object({ since: cursorSchema.optional() });
 
 export const pullResponseSchema = z
   .object({

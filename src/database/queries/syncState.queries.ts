@@ -18,11 +18,18 @@ const INITIAL_STATE: SyncState = {
   publicUrl: '',
 };
 
+/** A cursor is `<epoch>.<version>`. It keeps its epoch, so that a restore is still noticed. */
+function restartCursor(cursor: string): string {
+  return cursor.replace(/\.\d+$/, '.0');
+}
+
 /** After an upgrade that adds a table or a column, the cursor restarts, to pull what was ignored. */
 export async function getSyncState(executor: Executor): Promise<SyncState> {
   const [row] = await executor.select().from(syncStates);
   if (!row) return INITIAL_STATE;
-  return row.schemaSignature === SCHEMA_SIGNATURE ? row : { ...row, cursor: INITIAL_STATE.cursor };
+  return row.schemaSignature === SCHEMA_SIGNATURE
+    ? row
+    : { ...row, cursor: restartCursor(row.cursor) };
 }
 
 export async function putSyncState(executor: Executor, state: SyncState): Promise<void> {

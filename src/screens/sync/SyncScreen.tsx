@@ -11,16 +11,20 @@ import {
   useOutboxCountsQuery,
   useQueuedChangesInfiniteQuery,
 } from '../../store/endpoints/outbox.endpoints';
-import { useAppSelector, useRequestSync } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useRequestSync } from '../../store/hooks';
+import { restartSync } from '../../store/session.thunks';
 import { useShop } from '../../store/shopContext';
+import { ArchiveCards } from './components/ArchiveCards';
 import { QueuedChangeCard } from './components/QueuedChangeCard';
 import { useSyncView } from './useSyncView';
 
 function SyncStatusCard(): ReactNode {
-  const { today } = useShop();
-  const { icon, tone, title, message } = useSyncView();
+  const dispatch = useAppDispatch();
+  const { account, today } = useShop();
+  const { condition, icon, tone, title, message } = useSyncView();
   const syncedAt = useAppSelector(({ sync }) => sync.syncedAt);
   const [syncNow, isSyncing] = useAction(useRequestSync());
+  const [syncAfresh, isRestarting] = useAction(() => dispatch(restartSync(account)));
   return (
     <Card>
       <Row gap="md">
@@ -35,12 +39,16 @@ function SyncStatusCard(): ReactNode {
         </Column>
       </Row>
       <Text color="textSecondary">{message}</Text>
-      <Button
-        variant="secondary"
-        label={t('sync.syncNow')}
-        isLoading={isSyncing}
-        onPress={syncNow}
-      />
+      {condition === 'restored' ? (
+        <Button label={t('sync.restart')} isLoading={isRestarting} onPress={syncAfresh} />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('sync.syncNow')}
+          isLoading={isSyncing}
+          onPress={syncNow}
+        />
+      )}
     </Card>
   );
 }
@@ -57,6 +65,7 @@ export function SyncScreen(): ReactNode {
         header={
           <>
             <SyncStatusCard />
+            <ArchiveCards />
             <ChipSelector
               options={[
                 { value: 'pending', label: t('sync.lists.pending.label'), count: pendingCount },

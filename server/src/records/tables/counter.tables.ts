@@ -7,6 +7,8 @@ import { safeInteger } from '../../database/columns.js';
  */
 export const businessCounters = pgTable('business_counters', {
   businessId: uuid().primaryKey(),
+  /** Identifies the history that the versions belong to. It is renewed after a restore. */
+  epoch: uuid().notNull().defaultRandom(),
   lastVersion: safeInteger().notNull().default(0),
   lastWorkOrderNumber: integer().notNull().default(0),
   lastSaleNumber: integer().notNull().default(0),
