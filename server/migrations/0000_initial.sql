@@ -93,6 +93,8 @@ CREATE TABLE "cash_boxes" (
 	"cash" bigint NOT NULL,
 	"card" bigint NOT NULL,
 	"transfer" bigint NOT NULL,
+	"count_adjustment" bigint NOT NULL,
+	"counted_at" timestamp (3) with time zone,
 	CONSTRAINT "cash_boxes_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint

@@ -7,6 +7,8 @@ export const MAX_NOTE_LENGTH = 4000;
 export const MAX_AMOUNT = 10_000_000_000;
 /** 1,000,000 units, in thousandths. */
 export const MAX_QUANTITY = 1_000_000_000;
+/** For a running sum of amounts or quantities. A few of them still add up to less than 2^53. */
+export const MAX_BALANCE = 1_000_000_000_000_000;
 export const MIN_PASSWORD_LENGTH = 8;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const MAX_RECORDING_SECONDS = 60;

@@ -2,6 +2,7 @@ import {
   isE164Phone,
   isStorableText,
   MAX_AMOUNT,
+  MAX_BALANCE,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_QUANTITY,
@@ -21,6 +22,8 @@ export const phoneSchema = z.string().refine(isE164Phone, 'must be an E.164 phon
 export const signedAmountSchema = z.int().min(-MAX_AMOUNT).max(MAX_AMOUNT);
 export const amountSchema = z.int().min(0).max(MAX_AMOUNT);
 export const positiveAmountSchema = z.int().min(1).max(MAX_AMOUNT);
+/** A sum of amounts, which can exceed the limit of one. */
+export const balanceSchema = z.int().min(-MAX_BALANCE).max(MAX_BALANCE);
 export const signedQuantitySchema = z.int().min(-MAX_QUANTITY).max(MAX_QUANTITY);
 export const quantitySchema = z.int().min(0).max(MAX_QUANTITY);
 export const positiveQuantitySchema = z.int().min(1).max(MAX_QUANTITY);

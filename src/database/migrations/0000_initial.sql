@@ -43,7 +43,9 @@ CREATE TABLE `cash_boxes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`cash` integer NOT NULL,
 	`card` integer NOT NULL,
-	`transfer` integer NOT NULL
+	`transfer` integer NOT NULL,
+	`count_adjustment` integer NOT NULL,
+	`counted_at` text
 );
 --> statement-breakpoint
 CREATE TABLE `cash_categories` (

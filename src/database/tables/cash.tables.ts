@@ -35,6 +35,8 @@ export const cashBoxes = sqliteTable('cash_boxes', {
   cash: integer().notNull(),
   card: integer().notNull(),
   transfer: integer().notNull(),
+  countAdjustment: integer().notNull(),
+  countedAt: text(),
 });
 
 export const cashCategories = sqliteTable('cash_categories', {

@@ -20,6 +20,11 @@ export const flags = {
       message:
         'Another phone had changed the total at delivery. The difference is on the customer’s account.',
     },
+    paid_changed: {
+      label: 'Payment changed',
+      message:
+        'Another phone had changed the payments at delivery. The difference is on the customer’s account.',
+    },
     customer_restored: {
       label: 'Restored',
       message: 'This customer had been deleted, and was restored by a new entry.',

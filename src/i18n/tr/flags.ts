@@ -18,6 +18,11 @@ export const flags = {
       label: 'Tutar değişti',
       message: 'Teslim sırasında tutar başka bir telefonda değişmişti. Fark müşterinin hesabında.',
     },
+    paid_changed: {
+      label: 'Ödeme değişti',
+      message:
+        'Teslim sırasında ödemeler başka bir telefonda değişmişti. Fark müşterinin hesabında.',
+    },
     customer_restored: {
       label: 'Geri geldi',
       message: 'Bu müşteri silinmişti. Yeni bir işlemi olduğu için geri getirildi.',

@@ -40,7 +40,14 @@ export function initializeBusiness(
     active: true,
     updatedAt: createdAt,
   });
-  store.put('cashBoxes', { id: businessId, cash: 0, card: 0, transfer: 0 });
+  store.put('cashBoxes', {
+    id: businessId,
+    cash: 0,
+    card: 0,
+    transfer: 0,
+    countAdjustment: 0,
+    countedAt: null,
+  });
   for (const category of DEFAULT_CASH_CATEGORIES) {
     store.put('cashCategories', { ...category, id: createId(), deleted: false });
   }

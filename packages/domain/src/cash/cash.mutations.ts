@@ -1,5 +1,6 @@
 import { assertCanVoidEntry, assertWithinExpenseLimit } from '../business/technicianLimits.ts';
 import { DomainError } from '../errors.ts';
+import { addToBalance } from '../money/balance.ts';
 import { isEntryVoided } from '../mutations/entries.ts';
 import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
 import type { PaymentMethod } from '../payments/payment.records.ts';
@@ -19,6 +20,8 @@ export interface CashEntryInput {
 export interface DayCloseInput {
   id: string;
   expectedCash: number;
+  /** The cash box's `countAdjustment` that `expectedCash` includes. */
+  expectedAdjustment?: number;
   countedCash: number;
   note?: string | null;
 }
@@ -46,12 +49,29 @@ async function voidCashEntry(context: MutationContext, { id }: IdInput): Promise
   await reverseCashMove(context, move);
 }
 
-async function closeDay(context: MutationContext, input: DayCloseInput): Promise<void> {
-  const { store, actor, occurredAt } = context;
+/**
+ * The latest count wins. It deducts what closes on other phones have posted meanwhile, and an
+ * earlier count that arrives after it posts nothing, so that no difference is posted twice.
+ */
+async function closeDay(
+  context: MutationContext,
+  { expectedAdjustment, ...input }: DayCloseInput,
+): Promise<void> {
+  const { store, business, actor, occurredAt } = context;
   const note = input.note ?? null;
   await insertRecord(store, 'dayCloses', { ...input, note, at: occurredAt, memberId: actor.id });
 
-  const difference = getCountDifference(input);
+  const cashBox = await requireRecord(store, 'cashBoxes', business.id);
+  const { countAdjustment, countedAt } = cashBox;
+  if (countedAt !== null && occurredAt < countedAt) return;
+
+  const unseenAdjustment = countAdjustment - (expectedAdjustment ?? countAdjustment);
+  const difference = getCountDifference(input) - unseenAdjustment;
+  store.put('cashBoxes', {
+    ...cashBox,
+    countAdjustment: addToBalance(countAdjustment, difference),
+    countedAt: occurredAt,
+  });
   if (difference === 0) return;
   await postCashMove(context, {
     amount: Math.abs(difference),

@@ -76,6 +76,10 @@ export interface CashMove extends Entry {
 /** The sum of all cash moves by method. Its id is the business's. */
 export interface CashBox extends Record<PaymentMethod, number> {
   id: string;
+  /** The part of `cash` that day closes have posted. */
+  countAdjustment: number;
+  /** The time of the latest day close. */
+  countedAt: Instant | null;
 }
 
 export interface DayClose {

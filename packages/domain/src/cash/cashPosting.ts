@@ -1,5 +1,7 @@
+import { addToBalance } from '../money/balance.ts';
 import type { MutationContext } from '../mutations/mutationContext.ts';
 import { createEntryFields, type EntryDraft } from '../mutations/entries.ts';
+import type { PaymentMethod } from '../payments/payment.records.ts';
 import { requireRecord } from '../store/recordStore.ts';
 import type { CashBox, CashMove } from './cash.records.ts';
 
@@ -7,7 +9,7 @@ export function getSignedAmount(move: Pick<CashMove, 'amount' | 'direction'>): n
   return move.direction === 'in' ? move.amount : -move.amount;
 }
 
-export function getCashBalance(cashBox: Omit<CashBox, 'id'>): number {
+export function getCashBalance(cashBox: Pick<CashBox, PaymentMethod>): number {
   return cashBox.cash + cashBox.card + cashBox.transfer;
 }
 
@@ -20,7 +22,7 @@ export async function postCashMove(
   context.store.put('cashMoves', { ...draft, ...createEntryFields(context, draft) });
   context.store.put('cashBoxes', {
     ...cashBox,
-    [draft.method]: cashBox[draft.method] + getSignedAmount(draft),
+    [draft.method]: addToBalance(cashBox[draft.method], getSignedAmount(draft)),
   });
 }
 

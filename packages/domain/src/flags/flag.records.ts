@@ -5,6 +5,7 @@ export const FLAG_KINDS = [
   'payment_without_order',
   'excess_refund',
   'total_changed',
+  'paid_changed',
   'customer_restored',
   'excess_return',
   'negative_stock',

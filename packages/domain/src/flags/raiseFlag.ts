@@ -6,6 +6,7 @@ const REF_TYPE_BY_KIND: Record<FlagKind, Flag['refType']> = {
   payment_without_order: 'customer',
   excess_refund: 'work_order',
   total_changed: 'work_order',
+  paid_changed: 'work_order',
   customer_restored: 'customer',
   excess_return: 'sale',
   negative_stock: 'stock_item',

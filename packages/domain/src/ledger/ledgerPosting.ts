@@ -1,4 +1,5 @@
 import { ensureActiveCustomer } from '../customers/customerDeletion.ts';
+import { addToBalance } from '../money/balance.ts';
 import type { MutationContext } from '../mutations/mutationContext.ts';
 import { createEntryFields, type EntryDraft } from '../mutations/entries.ts';
 import type { LedgerEntry } from './ledger.records.ts';
@@ -20,7 +21,10 @@ export async function postLedgerEntry(
     ...createEntryFields(context, draft),
     isOpeningBalance: draft.isOpeningBalance ?? false,
   });
-  context.store.put('customers', { ...customer, balance: customer.balance + draft.amount });
+  context.store.put('customers', {
+    ...customer,
+    balance: addToBalance(customer.balance, draft.amount),
+  });
 }
 
 export async function reverseLedgerEntry(

@@ -3,6 +3,7 @@ import { reverseCashMove } from '../cash/cashPosting.ts';
 import { DomainError } from '../errors.ts';
 import { raiseFlag } from '../flags/raiseFlag.ts';
 import { reverseLedgerEntry } from '../ledger/ledgerPosting.ts';
+import { addToBalance } from '../money/balance.ts';
 import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
 import { getPayMethod } from '../sales/payMethod.ts';
 import { requireRecord } from '../store/recordStore.ts';
@@ -37,7 +38,7 @@ async function postCustomerPayment(
     if (input.workOrderId) await raiseFlag(context, 'payment_without_order', input.customerId);
     return;
   }
-  const paid = workOrder.paid + getReceivedAmount(input);
+  const paid = addToBalance(workOrder.paid, getReceivedAmount(input));
   store.put('workOrders', { ...workOrder, paid });
   if (paid < 0) await raiseFlag(context, 'excess_refund', workOrder.id);
   if (input.kind === 'payment' && !isOpenStatus(workOrder.status)) {
@@ -57,7 +58,7 @@ async function subtractFromDocument(context: MutationContext, payment: Payment):
   const { store } = context;
   if (payment.workOrderId) {
     const workOrder = await requireRecord(store, 'workOrders', payment.workOrderId);
-    const paid = workOrder.paid - getReceivedAmount(payment);
+    const paid = addToBalance(workOrder.paid, -getReceivedAmount(payment));
     store.put('workOrders', { ...workOrder, paid });
     if (paid < 0) await raiseFlag(context, 'excess_refund', workOrder.id);
   }

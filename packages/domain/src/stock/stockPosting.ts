@@ -1,4 +1,5 @@
 import { raiseFlag } from '../flags/raiseFlag.ts';
+import { addToBalance } from '../money/balance.ts';
 import type { MutationContext } from '../mutations/mutationContext.ts';
 import { createEntryFields, type EntryDraft } from '../mutations/entries.ts';
 import { requireRecord } from '../store/recordStore.ts';
@@ -13,7 +14,7 @@ export async function postStockMove(
   if (draft.delta === 0) return;
 
   context.store.put('stockMoves', { ...draft, ...createEntryFields(context, draft) });
-  const qty = item.qty + draft.delta;
+  const qty = addToBalance(item.qty, draft.delta);
   context.store.put('stockItems', { ...item, qty });
   if (qty < 0 && item.qty >= 0) await raiseFlag(context, 'negative_stock', item.id);
 }

@@ -75,6 +75,27 @@ describe('deliverWorkOrder', () => {
     await expect(deliverAsPaid(120_000)).rejects.toMatchObject({ code: 'payment_required' });
   });
 
+  it.each([
+    ['voided', (payment) => shop.saveMutation('voidPayment', { id: payment.id }), 120_000],
+    ['partly refunded', () => refundWorkOrder(shop, workOrder, 20_000), 20_000],
+    ['taken again', () => payWorkOrder(shop, workOrder, 120_000), -120_000],
+  ])(
+    'stands with a flag when its payment was %s on another phone',
+    async (_change, changePayment, expectedBalance) => {
+      await addWorkOrderLine(shop, workOrder);
+      await changePayment(await payWorkOrder(shop, workOrder, 120_000));
+
+      await saveOnOrder('deliverWorkOrder', {
+        expectedTotal: 120_000,
+        expectedPaid: 120_000,
+        shouldPostRemainder: false,
+      });
+
+      expect(await getCustomerBalance(shop, workOrder.customerId)).toBe(expectedBalance);
+      expect(await listFlagKinds(shop)).toEqual(['paid_changed']);
+    },
+  );
+
   it('posts the remainder to the account once however often it is repeated', async () => {
     await addWorkOrderLine(shop, workOrder);
 

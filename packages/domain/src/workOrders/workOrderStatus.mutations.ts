@@ -14,6 +14,8 @@ export interface DeliveryInput {
   id: string;
   /** The total that the person saw when handing the device over. */
   expectedTotal: number;
+  /** The paid amount that the person saw, with the payments taken at the handover. */
+  expectedPaid?: number;
   /** Whether the person agreed to leave the unpaid amount on the customer's account. */
   shouldPostRemainder: boolean;
 }
@@ -44,6 +46,7 @@ async function setWorkOrderStatus(
   changeStatus(context, workOrder, status);
 }
 
+/** The device has left the shop, so figures that another phone changed raise a flag and reject nothing. */
 async function deliverWorkOrder(context: MutationContext, input: DeliveryInput): Promise<void> {
   const { store, business, occurredAt } = context;
   const workOrder = await requireRecord(store, 'workOrders', input.id);
@@ -52,14 +55,17 @@ async function deliverWorkOrder(context: MutationContext, input: DeliveryInput):
 
   changeStatus(context, { ...workOrder, warrantyMonths: business.warrantyMonths }, 'delivered');
   await eraseScreenLock(context, id);
-  if (!input.shouldPostRemainder && paid < Math.min(input.expectedTotal, total)) {
+  const { expectedTotal, expectedPaid = paid } = input;
+  const isPaid = Math.max(expectedPaid, paid) >= Math.min(expectedTotal, total);
+  if (!isPaid && !input.shouldPostRemainder) {
     throw new DomainError('payment_required', `paid ${paid} is less than the total ${total}`);
   }
   for (const line of await listDocumentLines(store, id)) {
     store.put('lines', { ...line, postedAt: occurredAt });
   }
   await postLedgerEntry(context, { customerId, amount: total, refType: 'work_order', refId: id });
-  if (total !== input.expectedTotal) await raiseFlag(context, 'total_changed', id);
+  if (total !== expectedTotal) await raiseFlag(context, 'total_changed', id);
+  if (paid !== expectedPaid) await raiseFlag(context, 'paid_changed', id);
 }
 
 /** A deposit stays on the account as an advance, unless a `recordRefund` accompanies this. */

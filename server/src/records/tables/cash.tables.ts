@@ -48,6 +48,8 @@ export const cashBoxes = pgTable(
     cash: safeInteger().notNull(),
     card: safeInteger().notNull(),
     transfer: safeInteger().notNull(),
+    countAdjustment: safeInteger().notNull(),
+    countedAt: instant(),
   },
   createRecordKeys,
 );

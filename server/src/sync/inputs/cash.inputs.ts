@@ -2,10 +2,10 @@ import { CASH_ENTRY_KINDS } from '@tezgah/domain';
 import { z } from 'zod';
 import {
   amountSchema,
+  balanceSchema,
   idSchema,
   nameSchema,
   noteSchema,
-  signedAmountSchema,
 } from '../../http/fields.dto.js';
 import { idInput, paymentInput } from './common.inputs.js';
 
@@ -26,7 +26,8 @@ export const cashInputs = {
   }),
   voidCashEntry: idInput,
   closeDay: idInput.extend({
-    expectedCash: signedAmountSchema,
+    expectedCash: balanceSchema,
+    expectedAdjustment: balanceSchema.optional(),
     countedCash: amountSchema,
     note: noteSchema.nullish(),
   }),

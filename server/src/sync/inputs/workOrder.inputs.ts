@@ -6,7 +6,13 @@ import {
   TRACKING_TOKEN_PATTERN,
 } from '@tezgah/domain';
 import { z } from 'zod';
-import { amountSchema, daySchema, idSchema, noteSchema } from '../../http/fields.dto.js';
+import {
+  amountSchema,
+  balanceSchema,
+  daySchema,
+  idSchema,
+  noteSchema,
+} from '../../http/fields.dto.js';
 import { discountInput, idInput, lineInput } from './common.inputs.js';
 
 const workOrderInput = idInput.extend({
@@ -38,6 +44,7 @@ export const workOrderInputs = {
   setWorkOrderStatus: idInput.extend({ status: z.enum(OPEN_STATUSES) }),
   deliverWorkOrder: idInput.extend({
     expectedTotal: amountSchema,
+    expectedPaid: balanceSchema.optional(),
     shouldPostRemainder: z.boolean(),
   }),
   cancelWorkOrder: idInput,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { useToast } from '../../../components/feedback';
 import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
 import { allowEmpty, amountSchema, noteSchema } from '../../../components/forms/schemas';
+import type { CashDaySummary } from '../../../database/queries/cash.queries';
 import { t } from '../../../i18n';
 import { createId } from '../../../platform/createId';
 import { useSaveMutations } from '../../../store/hooks';
@@ -9,7 +10,7 @@ import { useSaveMutations } from '../../../store/hooks';
 const schema = z.object({ countedCash: amountSchema, note: allowEmpty(noteSchema) });
 
 export function useDayCloseForm(
-  expectedCash: number,
+  { expectedCash, expectedAdjustment }: CashDaySummary,
   onSaved: () => void,
 ): ValidatedForm<z.input<typeof schema>> {
   const saveMutations = useSaveMutations();
@@ -18,7 +19,10 @@ export function useDayCloseForm(
     schema,
     defaultValues: { countedCash: '', note: '' },
     onSubmit: async (count) => {
-      await saveMutations({ name: 'closeDay', input: { ...count, id: createId(), expectedCash } });
+      await saveMutations({
+        name: 'closeDay',
+        input: { ...count, id: createId(), expectedCash, expectedAdjustment },
+      });
       showToast(t('cash.dayClose.saved'));
       onSaved();
     },

@@ -14,7 +14,10 @@ it('records each part of a split payment before the delivery', () => {
     [
       { name: 'recordPayment', input: { workOrderId: 'order', method: 'cash', amount: 20_000 } },
       { name: 'recordPayment', input: { workOrderId: 'order', method: 'card', amount: 70_000 } },
-      { name: 'deliverWorkOrder', input: { expectedTotal: 120_000, shouldPostRemainder: true } },
+      {
+        name: 'deliverWorkOrder',
+        input: { expectedTotal: 120_000, expectedPaid: 90_000, shouldPostRemainder: true },
+      },
     ],
   );
 });

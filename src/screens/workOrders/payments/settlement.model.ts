@@ -1,6 +1,7 @@
 import {
   getOverpaidAmount,
   PAYMENT_METHODS,
+  sumBy,
   type MutationDraft,
   type WorkOrder,
 } from '@tezgah/domain';
@@ -35,10 +36,13 @@ export function toSurplusFormValues({
 }
 
 function toDeliveryMutation(
-  { id, total }: SettledOrder,
+  { id, total, paid }: SettledOrder,
   shouldPostRemainder: boolean,
 ): MutationDraft {
-  return { name: 'deliverWorkOrder', input: { id, expectedTotal: total, shouldPostRemainder } };
+  return {
+    name: 'deliverWorkOrder',
+    input: { id, expectedTotal: total, expectedPaid: paid, shouldPostRemainder },
+  };
 }
 
 /** Returns the mutations that take `tender` and deliver `order`. */
@@ -51,7 +55,8 @@ export function toTenderMutations(
     name: 'recordPayment',
     input: { ...payment, id: createId(), customerId: order.customerId, workOrderId: order.id },
   }));
-  return [...paymentDrafts, toDeliveryMutation(order, tender.shouldPostRemainder)];
+  const paid = order.paid + sumBy(tender.payments, (payment) => payment.amount);
+  return [...paymentDrafts, toDeliveryMutation({ ...order, paid }, tender.shouldPostRemainder)];
 }
 
 /** Returns the mutations that close an `order` with nothing to collect, and settle its surplus. */
