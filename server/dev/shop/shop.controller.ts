@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller, Param, Post } from '@nestjs/common';
 import { z } from 'zod';
 import { Access } from '../../src/auth/access.decorator.js';
+import type { SessionDto } from '../../src/auth/auth.dto.js';
+import { idSchema } from '../../src/http/fields.dto.js';
 import { ShopSeeder, type SeededShop } from './shopSeeder.js';
 
 const shopRequestSchema = z.object({
@@ -26,5 +28,11 @@ export class DevShopController {
       ownerEmail: `usta@${domain}`,
       technicianEmail: `kalfa@${domain}`,
     });
+  }
+
+  @Post(':id/technicians')
+  @Access('public')
+  addTechnician(@Param('id', { schema: idSchema }) businessId: string): Promise<SessionDto> {
+    return this.seeder.seedTechnician(businessId, `cirak@${randomUUID()}.test`);
   }
 }

@@ -69,6 +69,12 @@ export class ShopSeeder {
     };
   }
 
+  async seedTechnician(businessId: string, email: string): Promise<SessionDto> {
+    const user = await this.createUser(email, new Date().toISOString());
+    const technician = await this.createTechnician(user, businessId);
+    return this.getProvider(SessionService).startSession(technician);
+  }
+
   private async createUser(email: string, createdAt: Instant): Promise<User> {
     const user = { id: createId(), email, createdAt, passwordHash: await this.passwordHash };
     await this.database.orm.insert(users).values(user);
