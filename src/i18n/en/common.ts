@@ -9,6 +9,7 @@ export const common = {
   close: 'Close',
   back: 'Back',
   done: 'Done',
+  next: 'Next',
   retry: 'Try again',
   moreActions: 'More actions',
   loading: 'Loading',

@@ -9,6 +9,7 @@ export const common = {
   close: 'Kapat',
   back: 'Geri',
   done: 'Tamam',
+  next: 'Sonraki',
   retry: 'Tekrar dene',
   moreActions: 'Diğer işlemler',
   loading: 'Yükleniyor',
