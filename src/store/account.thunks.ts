@@ -1,5 +1,6 @@
 import type { Schemas } from '../api/types';
 import { AppError } from '../errors';
+import { deleteArchives } from '../sync/archives';
 import { getDatabaseName } from '../sync/workspace';
 import { endSession, reloadAccount, updateAccount } from './session.thunks';
 import type { AppThunk } from './store';
@@ -31,5 +32,6 @@ export function deleteAccount(code: string): AppThunk {
     await api.request('post', '/account/deletion', { body: { code } });
     await dispatch(endSession({ hasExpired: false }));
     if (memberId) await platform.sqlite.deleteDatabase(getDatabaseName(memberId));
+    await deleteArchives(platform.sqlite, (archive) => archive.memberId === memberId);
   };
 }
