@@ -1,5 +1,6 @@
 export const invoices = {
   invoice: 'Invoice',
+  draftTitle: 'Draft invoice',
   create: 'Issue invoice',
   createHint: 'e-Invoice or e-Archive',
   kinds: { e_invoice: 'e-Invoice', e_archive: 'e-Archive' },

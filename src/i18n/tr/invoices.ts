@@ -1,5 +1,6 @@
 export const invoices = {
   invoice: 'Fatura',
+  draftTitle: 'Fatura taslağı',
   create: 'Fatura kes',
   createHint: 'e-Fatura veya e-Arşiv',
   kinds: { e_invoice: 'e-Fatura', e_archive: 'e-Arşiv' },
@@ -29,7 +30,7 @@ export const invoices = {
     title: 'Neyin faturası kesilecek?',
     sales: 'Tüm satışlar',
     workOrders: 'Tüm işler',
-    recent: 'Son 7 günün faturasızları',
+    recent: 'Faturası kesilmemiş · son 7 gün',
     empty: 'Son 7 günde faturası kesilmemiş satış veya teslimat yok.',
     daysLeft: '{{dayCount}} gün kaldı',
     lastDay: 'Son gün',

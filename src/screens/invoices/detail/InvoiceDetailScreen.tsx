@@ -10,7 +10,7 @@ import { useInvoiceQuery } from '../../../store/endpoints/invoice.endpoints';
 import { useRequestSync } from '../../../store/hooks';
 import { BuyerCard } from '../components/BuyerCard';
 import { InvoiceLinesCard } from '../components/InvoiceLinesCard';
-import { getInvoiceKindText, getInvoiceNumberText } from '../invoice.view';
+import { getInvoiceKindText } from '../invoice.view';
 import { BuyerFormSheet } from './BuyerFormSheet';
 import { InvoiceFooter } from './InvoiceFooter';
 import { InvoiceMenu } from './InvoiceMenu';
@@ -29,9 +29,9 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
 
   return (
     <Screen
-      title={getInvoiceNumberText(invoice)}
+      title={invoice.number ?? t('invoices.draftTitle')}
       subtitle={joinParts(
-        getInvoiceKindText(invoice),
+        invoice.kind && getInvoiceKindText(invoice),
         formatDateTime(invoice.issuedAt ?? invoice.createdAt),
       )}
       actions={

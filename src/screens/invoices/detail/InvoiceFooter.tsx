@@ -35,6 +35,23 @@ export function InvoiceFooter({ invoice, actions, onEditBuyer }: InvoiceFooterPr
     editBuyer: { icon: Pencil, onPress: onEditBuyer, isWriteAction: true },
     openSettings: { icon: Settings, onPress: () => navigation.navigate('InvoiceSettings') },
   };
+
+  if (actions.runningMenuAction) {
+    const onPress =
+      actions.runningMenuAction === 'cancel' ? actions.confirmCancellation : actions.shareXml;
+    return (
+      <ScreenFooter>
+        <Button
+          label={t(`invoices.actions.${actions.runningMenuAction}`)}
+          variant="secondary"
+          onPress={onPress}
+          isLoading
+          isDisabled
+          isFlexible
+        />
+      </ScreenFooter>
+    );
+  }
   return (
     <ScreenFooter>
       {footerActions.map((action) => (

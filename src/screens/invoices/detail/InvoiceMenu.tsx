@@ -21,7 +21,7 @@ export function InvoiceMenu({ invoice, actions, onClose }: InvoiceMenuProps): Re
     useShop().hasPermission('cancelInvoice') && canCancelInvoice(invoice);
   return (
     <MenuSheet
-      title={invoice.number ?? t('invoices.statuses.draft')}
+      title={invoice.number ?? t('invoices.draftTitle')}
       onClose={onClose}
       items={[
         { icon: Eye, title: t('invoices.actions.viewPdf'), onPress: actions.viewPdf },
@@ -40,7 +40,7 @@ export function InvoiceMenu({ invoice, actions, onClose }: InvoiceMenuProps): Re
           tone: 'danger',
           title: t('invoices.actions.cancel'),
           isWriteAction: true,
-          onPress: actions.cancelInvoice,
+          onPress: actions.confirmCancellation,
         },
       ]}
     />

@@ -16,7 +16,9 @@ export interface InvoiceActions {
   sendInvoice: () => void;
   isSending: boolean;
   discardDraft: () => void;
-  cancelInvoice: () => void;
+  confirmCancellation: () => void;
+  /** The menu's action that is waiting for the server. */
+  runningMenuAction: 'shareXml' | 'cancel' | false;
   /** The integrator's reason for refusing the last cancellation. */
   refusalReason: string | null;
 }
@@ -36,7 +38,7 @@ export function useInvoiceActions(invoice: Invoice): InvoiceActions {
     platform.printer.sharePdf(createInvoiceDocument(invoice)),
   );
 
-  const [shareXml] = useAction(async () => {
+  const [shareXml, isSharingXml] = useAction(async () => {
     const xml = await api.request('get', '/invoices/{id}/xml', { path: { id } });
     const bytes = new TextEncoder().encode(xml);
     await platform.files.shareFile({ name: `${number}.xml`, mimeType: 'text/xml', bytes });
@@ -50,7 +52,15 @@ export function useInvoiceActions(invoice: Invoice): InvoiceActions {
     if (errorCode) showToast(formatError(errorCode), 'error');
   });
 
-  const [cancelInvoice] = useAction(async () => {
+  const [cancelInvoice, isCancelling] = useAction(async () => {
+    const result = await api.request('post', '/invoices/{id}/cancel', { path: { id } });
+    setRefusalReason(result.status === 'refused' ? result.reason : null);
+    if (result.status === 'refused') return showToast(t('invoices.cancellation.refused'), 'error');
+    await requestSync();
+    showToast(t('invoices.cancellation.done'));
+  });
+
+  const [confirmCancellation] = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: t('invoices.cancellation.title'),
       message: t('invoices.cancellation.message'),
@@ -58,13 +68,7 @@ export function useInvoiceActions(invoice: Invoice): InvoiceActions {
       cancelLabel: t('invoices.cancellation.keep'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-
-    const result = await api.request('post', '/invoices/{id}/cancel', { path: { id } });
-    setRefusalReason(result.status === 'refused' ? result.reason : null);
-    if (result.status === 'refused') return showToast(t('invoices.cancellation.refused'), 'error');
-    await requestSync();
-    showToast(t('invoices.cancellation.done'));
+    if (isConfirmed) cancelInvoice();
   });
 
   function discardDraft(): void {
@@ -86,7 +90,8 @@ export function useInvoiceActions(invoice: Invoice): InvoiceActions {
     sendInvoice,
     isSending,
     discardDraft,
-    cancelInvoice,
+    confirmCancellation,
+    runningMenuAction: isCancelling ? 'cancel' : isSharingXml && 'shareXml',
     refusalReason,
   };
 }
