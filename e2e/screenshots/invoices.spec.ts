@@ -57,6 +57,7 @@ test('a shop with no integrator key', async ({ app }) => {
   const { owner } = await createServerShop({ hasDemoData: true, hasIntegratorKey: false });
   await openInvoices(app, owner);
   await app.pressControl(t('common.new'));
+  await expect(app.getText(t('invoices.picker.lastDay'))).toBeVisible();
   await app.captureScreen('invoice-picker');
   await app.pressText('Şule Güneş');
   await expect(app.getText(t('invoices.form.noIntegrator'))).toBeVisible();

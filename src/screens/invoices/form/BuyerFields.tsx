@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Row } from '../../../components/common';
 import { TextField, type InputProps, type ValidatedForm } from '../../../components/forms';
 import { t } from '../../../i18n';
 import type { BuyerField, BuyerFormValues } from './buyerForm.model';
@@ -21,6 +22,9 @@ function getInputProps(field: BuyerField): InputProps {
         autoCapitalize: 'none',
         autoCorrect: false,
       };
+    case 'district':
+    case 'city':
+      return { autoCapitalize: 'words', isFlexible: true };
     default:
       return { autoCapitalize: 'words' };
   }
@@ -28,15 +32,33 @@ function getInputProps(field: BuyerField): InputProps {
 
 /** The last return key only closes the keyboard, because an issued invoice cannot be edited. */
 export function BuyerFields({ form, fields }: BuyerFieldsProps): ReactNode {
-  return fields.map((field) => (
-    <TextField
-      key={field}
-      control={form.control}
-      name={field}
-      label={t(`customers.form.${field}`)}
-      autoComplete="off"
-      {...(field === fields.at(-1) && { returnKeyType: 'done' })}
-      {...getInputProps(field)}
-    />
-  ));
+  function renderField(field: BuyerField): ReactNode {
+    if (!fields.includes(field)) return null;
+    return (
+      <TextField
+        control={form.control}
+        name={field}
+        label={t(`customers.form.${field}`)}
+        autoComplete="off"
+        {...(field === fields.at(-1) && { returnKeyType: 'done' })}
+        {...getInputProps(field)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderField('name')}
+      {renderField('taxId')}
+      {renderField('taxOffice')}
+      {renderField('address')}
+      {(fields.includes('district') || fields.includes('city')) && (
+        <Row gap="md" align="flex-start">
+          {renderField('district')}
+          {renderField('city')}
+        </Row>
+      )}
+      {renderField('email')}
+    </>
+  );
 }
