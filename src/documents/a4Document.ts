@@ -1,9 +1,8 @@
-import type { BusinessDetails } from '@tezgah/domain';
+import { html, toMarkup, type BusinessDetails, type Html, type HtmlContent } from '@tezgah/domain';
 import { getLanguage, t } from '../i18n';
 import { formatPhone, joinParts } from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
 import { A4_MARGIN, A4_SIZE, A4_STYLES } from './a4Styles';
-import { html, toMarkup, type Html, type HtmlContent } from './html';
 import { formatAddress, formatTaxIdLabel } from './parties';
 import { renderFacts, type Fact } from './parts';
 

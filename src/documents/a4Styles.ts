@@ -1,5 +1,5 @@
+import { html } from '@tezgah/domain';
 import { COLORS_BY_SCHEME } from '../theme/tokens';
-import { html } from './html';
 
 /** In points. */
 export const A4_SIZE = { width: 595, height: 842 };

@@ -1,12 +1,15 @@
 import {
   createInvoiceQrPayload,
   getNetDiscount,
+  html,
   isIssuedInvoice,
   PROFILE_ID_BY_INVOICE_KIND,
   sumByVatRate,
   sumNetBeforeDiscount,
   sumNetDiscounts,
   toDecimalNetUnitPrice,
+  type Html,
+  type HtmlContent,
   type Invoice,
   type InvoiceLine,
 } from '@tezgah/domain';
@@ -22,7 +25,6 @@ import {
 import type { PrintableDocument } from '../platform/printer';
 import { COLORS_BY_SCHEME } from '../theme/tokens';
 import { createA4Document } from './a4Document';
-import { html, type Html, type HtmlContent } from './html';
 import { formatAddress, formatTaxIdLabel } from './parties';
 import {
   renderFacts,

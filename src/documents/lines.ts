@@ -1,14 +1,15 @@
 import {
+  html,
   sumByVatRate,
-  sumLineAmounts,
   sumGrossBeforeDiscount,
+  sumLineAmounts,
+  type Html,
   type Line,
   type LineAmounts,
   type LinePricing,
 } from '@tezgah/domain';
 import { t } from '../i18n';
 import { formatAmount, formatPercent, formatQuantity } from '../i18n/format';
-import { html, type Html } from './html';
 import { renderTable, type TotalRow } from './parts';
 
 /** A line without its cost. */

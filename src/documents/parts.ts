@@ -1,5 +1,5 @@
+import { html, type Html, type HtmlContent } from '@tezgah/domain';
 import { toUpperCase } from '../i18n/format';
-import { html, type Html, type HtmlContent } from './html';
 
 /** A fact with no value is left out. */
 export interface Fact {

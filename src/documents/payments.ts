@@ -2,12 +2,13 @@ import {
   getAmountDue,
   getOverpaidAmount,
   getReceivedAmount,
+  html,
   toShopDay,
+  type HtmlContent,
   type Payment,
 } from '@tezgah/domain';
 import { t } from '../i18n';
 import { formatAmount, formatDay, formatPaymentTitle } from '../i18n/format';
-import { html, type HtmlContent } from './html';
 import { renderHeading, type TotalRow } from './parts';
 
 export function renderPayments(payments: readonly Payment[]): HtmlContent {

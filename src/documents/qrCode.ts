@@ -1,5 +1,5 @@
+import { html, type Html } from '@tezgah/domain';
 import { create } from 'qrcode';
-import { html, type Html } from './html';
 
 /** The blank border, in modules, that ISO/IEC 18004 requires. */
 const QUIET_ZONE = 4;

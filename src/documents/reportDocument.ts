@@ -1,3 +1,4 @@
+import type { Html } from '@tezgah/domain';
 import type { Report } from '../database/queries/report.queries';
 import { t } from '../i18n';
 import { formatAmount, formatDay, formatDayRange, formatQuantity } from '../i18n/format';
@@ -5,7 +6,6 @@ import type { PrintableDocument } from '../platform/printer';
 import { toReportTables, type ReportRow, type ReportTable } from '../spreadsheets/reportTables';
 import { createA4Document } from './a4Document';
 import type { DocumentContext } from './documentContext';
-import type { Html } from './html';
 import { renderFooter, renderSection, renderTable, type TableColumn } from './parts';
 
 const FORMATTER_BY_TYPE = { money: formatAmount, quantity: formatQuantity, number: String };

@@ -1,11 +1,10 @@
-import { toShopDay } from '@tezgah/domain';
+import { toShopDay, type HtmlContent } from '@tezgah/domain';
 import type { SaleDetail } from '../database/queries/sale.queries';
 import { t } from '../i18n';
 import { formatAmount, formatDateTime, formatDocumentNumber, formatQuantity } from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
 import { createA4Document } from './a4Document';
 import type { DocumentContext } from './documentContext';
-import type { HtmlContent } from './html';
 import { renderLinesTable, toLineTotals, type PrintedLine } from './lines';
 import { toCustomerParty } from './parties';
 import { renderFooter, renderParties, renderSection, renderTable, renderTotals } from './parts';

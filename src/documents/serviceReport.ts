@@ -1,3 +1,4 @@
+import type { HtmlContent } from '@tezgah/domain';
 import type { WorkOrderAggregate } from '../database/queries/workOrderDetail.queries';
 import { t } from '../i18n';
 import {
@@ -9,7 +10,6 @@ import {
 import type { PrintableDocument } from '../platform/printer';
 import { createA4Document } from './a4Document';
 import type { DocumentContext } from './documentContext';
-import type { HtmlContent } from './html';
 import { renderLinesTable, toLineTotals } from './lines';
 import { toCustomerParty } from './parties';
 import {

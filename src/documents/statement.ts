@@ -1,11 +1,10 @@
-import { sumBy, toShopDay, type ShopDay } from '@tezgah/domain';
+import { sumBy, toShopDay, type HtmlContent, type ShopDay } from '@tezgah/domain';
 import type { StatementRecords } from '../database/queries/document.queries';
 import { t } from '../i18n';
 import { formatAmount, formatDay, formatLedgerEntry } from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
 import { createA4Document } from './a4Document';
 import type { DocumentContext } from './documentContext';
-import type { HtmlContent } from './html';
 import { toCustomerParty } from './parties';
 import { renderFooter, renderParties, renderSection, renderTable, renderTotals } from './parts';
 

@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import { createMemoryStorage } from './memoryStorage';
 import { createNodeSqlite } from './nodeSqlite';
+import { createTestCamera } from './testCamera';
 
 /** Device features that record their calls. The scanner and the calendar take typed text. */
 export function createTestPlatform(network) {
@@ -11,12 +12,7 @@ export function createTestPlatform(network) {
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => {}) },
     printer: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
-    camera: {
-      requestPermission: jest.fn(async () => true),
-      ScannerView: ({ onDetect }) => (
-        <TextInput aria-label="Scanned code" onChangeText={onDetect} />
-      ),
-    },
+    camera: createTestCamera(),
     playHaptic: jest.fn(),
     subscribeToReconnection: network.subscribeToReconnection,
     subscribeToBackButton: (listener) => {

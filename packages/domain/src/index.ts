@@ -41,6 +41,7 @@ export * from './stock/stock.records.ts';
 export * from './store/bufferedRecordStore.ts';
 export * from './store/recordStore.ts';
 export * from './store/tables.ts';
+export * from './text/html.ts';
 export * from './text/identifiers.ts';
 export * from './text/storableText.ts';
 export * from './text/turkishText.ts';

@@ -1,4 +1,4 @@
-import { html, toMarkup } from './html';
+import { html, toMarkup } from './html.ts';
 
 describe('html', () => {
   it('escapes text', () => {
