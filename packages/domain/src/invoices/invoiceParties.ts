@@ -18,11 +18,6 @@ export function toSellerParty(business: BusinessDetails): InvoiceParty {
   return { name, taxId, taxOffice, address, district, city, phone, email: null };
 }
 
-/** The seller's key travels in an HTTP header, which holds only visible ASCII characters. */
-export function isValidIntegratorKey(text: string): boolean {
-  return /^[!-~]{8,500}$/.test(text);
-}
-
 export function getCustomerBuyerDetails(customer: Customer | null): BuyerDetails {
   if (!customer) return {};
   const { name, taxIdOrNationalId, taxOffice, address, district, city, phone, email } = customer;

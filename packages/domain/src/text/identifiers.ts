@@ -38,6 +38,11 @@ export function isValidInvoicePrefix(text: string): boolean {
   return /^[A-Z]{3}$/.test(text);
 }
 
+/** The key travels in an HTTP header, which holds only visible ASCII characters. */
+export function isValidIntegratorKey(text: string): boolean {
+  return /^[!-~]{8,500}$/.test(text);
+}
+
 export function isE164Phone(text: string): boolean {
   return /^\+[1-9]\d{6,14}$/.test(text);
 }
