@@ -3,6 +3,7 @@ import type { PlatformAdapters } from '../../src/platform/adapters';
 import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserPrinter } from './browserFiles';
+import { browserRecorder } from './browserRecorder';
 
 /** Replaces the device features that a browser lacks. */
 export function createBrowserStandIns(): Partial<PlatformAdapters> {
@@ -20,6 +21,7 @@ export function createBrowserStandIns(): Partial<PlatformAdapters> {
     files: browserFiles,
     printer: browserPrinter,
     camera: browserCamera,
+    recorder: browserRecorder,
     playHaptic: () => undefined,
     subscribeToReconnection: (listener) => {
       addEventListener('online', listener);

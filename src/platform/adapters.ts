@@ -4,6 +4,7 @@ import type { Camera } from './camera';
 import type { DatePickerProps } from './datePicker';
 import type { Files } from './files';
 import type { Printer } from './printer';
+import type { Recorder } from './recorder';
 import type { Sqlite } from './sqlite';
 
 export interface SecureStorage {
@@ -28,6 +29,7 @@ export interface PlatformAdapters {
   files: Files;
   printer: Printer;
   camera: Camera;
+  recorder: Recorder;
   playHaptic: (kind: HapticKind) => void;
   /** Calls `listener` whenever the server becomes reachable. Returns the unsubscribe function. */
   subscribeToReconnection: (listener: () => void) => () => void;

@@ -4,6 +4,7 @@ import { deleteArchives } from '../sync/archives';
 import { getDatabaseName } from '../sync/workspace';
 import { endSession, reloadAccount, updateAccount } from './session.thunks';
 import type { AppThunk } from './store';
+import { deleteQueuedRecordings } from './voice.thunks';
 
 export function createBusiness(body: Schemas['BusinessSetup']): AppThunk {
   return async (dispatch, _getState, { api }) => {
@@ -30,6 +31,7 @@ export function deleteAccount(code: string): AppThunk {
   return async (dispatch, _getState, { api, platform, sessionStore }) => {
     const memberId = sessionStore.getSession()?.account.membership?.memberId;
     await api.request('post', '/account/deletion', { body: { code } });
+    await dispatch(deleteQueuedRecordings());
     await dispatch(endSession({ hasExpired: false }));
     if (memberId) await platform.sqlite.deleteDatabase(getDatabaseName(memberId));
     await deleteArchives(platform.sqlite, (archive) => archive.memberId === memberId);

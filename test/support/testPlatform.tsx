@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import { createMemoryStorage } from './memoryStorage';
 import { createNodeSqlite } from './nodeSqlite';
 import { createTestCamera } from './testCamera';
+import { createTestRecorder } from './testRecorder';
 
 /** Device features that record their calls. The scanner and the calendar take typed text. */
 export function createTestPlatform(network) {
@@ -13,6 +14,7 @@ export function createTestPlatform(network) {
     files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => {}) },
     printer: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     camera: createTestCamera(),
+    recorder: createTestRecorder(),
     playHaptic: jest.fn(),
     subscribeToReconnection: network.subscribeToReconnection,
     subscribeToBackButton: (listener) => {

@@ -7,6 +7,7 @@ import { expoCamera } from './expoCamera';
 import { expoFiles } from './expoFiles';
 import { playHaptic } from './expoHaptics';
 import { expoPrinter } from './expoPrinter';
+import { expoRecorder } from './expoRecorder';
 import { expoSqlite } from './expoSqlite';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeLinks } from './nativeLinks';
@@ -28,6 +29,7 @@ export function createExpoAdapters(apiUrl: string): PlatformAdapters {
     files: expoFiles,
     printer: expoPrinter,
     camera: expoCamera,
+    recorder: expoRecorder,
     playHaptic,
     subscribeToReconnection,
     subscribeToBackButton,

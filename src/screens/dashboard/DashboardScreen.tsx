@@ -9,6 +9,7 @@ import type { TabScreenProps } from '../../routes';
 import { useDashboardQuery } from '../../store/endpoints/dashboard.endpoints';
 import { useRequestSync } from '../../store/hooks';
 import { useShop } from '../../store/shopContext';
+import { PendingCommandBanners } from '../assistant/components/PendingCommandBanners';
 import { TrialBanner } from '../subscription/components/TrialBanner';
 import { SyncButton } from '../sync/components/SyncButton';
 import { AttentionCard } from './components/AttentionCard';
@@ -42,6 +43,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
       >
         <ScreenContent onRefresh={requestSync}>
           <TrialBanner />
+          <PendingCommandBanners />
           <QueryContent query={dashboardQuery}>
             {(dashboard) => (
               <>

@@ -1,0 +1,40 @@
+import Mic from 'lucide-react-native/icons/mic';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { Badge, IconButton, Row } from '../../../components/common';
+import { useAction } from '../../../components/feedback';
+import { t } from '../../../i18n';
+import { useAppDispatch } from '../../../store/hooks';
+import { discardCommand } from '../../../store/voice.thunks';
+import type { CommandProps } from '../commandProps';
+import { TranscriptCard } from '../transcript/TranscriptCard';
+import { useAssistantNavigation } from '../useAssistantNavigation';
+
+/** The transcript of a command that awaits confirmation, with the ways to drop it. */
+export function ConfirmationHeader({ command }: CommandProps): ReactNode {
+  const navigation = useAssistantNavigation();
+  const dispatch = useAppDispatch();
+  const [discardAndLeave] = useAction(async (leaveScreen: () => void) => {
+    await dispatch(discardCommand(command));
+    leaveScreen();
+  });
+  return (
+    <TranscriptCard command={command}>
+      <Row justify="space-between" isWrapping>
+        <Badge tone="warning" label={t('assistant.transcript.unsaved')} />
+        <Row>
+          <IconButton
+            icon={Mic}
+            label={t('assistant.speakAgain')}
+            onPress={() => discardAndLeave(() => navigation.replace('Assistant'))}
+          />
+          <IconButton
+            icon={Trash}
+            label={t('assistant.discard')}
+            onPress={() => discardAndLeave(() => navigation.goBack())}
+          />
+        </Row>
+      </Row>
+    </TranscriptCard>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { CustomerForm } from '../../customers/form/CustomerFormScreen';
+import type { CommandProps } from '../commandProps';
+import { useAssistantNavigation } from '../useAssistantNavigation';
+import { ConfirmationHeader } from './ConfirmationHeader';
+import { useCommandConfirmation } from './useCommandConfirmation';
+
+export function CustomerConfirmation({ command }: CommandProps<'new_customer'>): ReactNode {
+  const navigation = useAssistantNavigation();
+  const markConfirmed = useCommandConfirmation(command.id);
+  return (
+    <CustomerForm
+      draft={{ name: command.fields.customerName, phone: command.fields.phone }}
+      header={<ConfirmationHeader command={command} />}
+      onSaved={(id) => {
+        markConfirmed(id);
+        navigation.replace('CustomerDetail', { id });
+      }}
+    />
+  );
+}

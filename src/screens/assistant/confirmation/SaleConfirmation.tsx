@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { t } from '../../../i18n';
+import { SaleForm } from '../../sales/form/SaleForm';
+import type { CommandProps } from '../commandProps';
+import { CustomerResolver } from '../matching/CustomerResolver';
+import { ItemResolver } from '../matching/ItemResolver';
+import { useAssistantNavigation } from '../useAssistantNavigation';
+import { ConfirmationHeader } from './ConfirmationHeader';
+import { toSaleDraft } from './drafts.model';
+import { useCommandConfirmation } from './useCommandConfirmation';
+
+export function SaleConfirmation({ command }: CommandProps<'new_sale'>): ReactNode {
+  const navigation = useAssistantNavigation();
+  const markConfirmed = useCommandConfirmation(command.id);
+  const { fields } = command;
+  const header = <ConfirmationHeader command={command} />;
+
+  function openReceipt(id: string, change: number): void {
+    markConfirmed(id);
+    navigation.replace('SaleReceipt', { id, change });
+  }
+
+  return (
+    <CustomerResolver
+      spokenCustomer={fields}
+      header={header}
+      skipLabel={t('assistant.customerChoice.noCustomer')}
+      shouldSkipIfUnmatched={!fields.customerName}
+    >
+      {(customerId) => (
+        <ItemResolver
+          itemNames={fields.items?.map(({ name }) => name) ?? []}
+          header={header}
+          skipLabel={t('assistant.itemChoice.skip')}
+        >
+          {(stockItems) => (
+            <SaleForm
+              draft={toSaleDraft(fields, customerId, stockItems)}
+              header={header}
+              onSaved={openReceipt}
+            />
+          )}
+        </ItemResolver>
+      )}
+    </CustomerResolver>
+  );
+}
