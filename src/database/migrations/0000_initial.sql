@@ -295,6 +295,21 @@ CREATE TABLE `sync_states` (
 	`public_url` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `voice_commands` (
+	`id` text PRIMARY KEY NOT NULL,
+	`audio_path` text,
+	`transcript` text NOT NULL,
+	`intent` text NOT NULL,
+	`fields` text NOT NULL,
+	`status` text NOT NULL,
+	`at` text NOT NULL,
+	`language` text NOT NULL,
+	`error_code` text,
+	`failed_at` text,
+	`record_id` text
+);
+--> statement-breakpoint
+CREATE INDEX `voice_commands_by_status` ON `voice_commands` (`status`,`id`);--> statement-breakpoint
 CREATE TABLE `attachment_files` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

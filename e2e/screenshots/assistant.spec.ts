@@ -1,0 +1,106 @@
+import { getLanguage, t } from '../../src/i18n';
+import { refuseMicrophone, removeMicrophone, typeCommand } from '../support/assistantActions';
+import { createServerShop, expect, test } from '../support/fixtures';
+
+const SENTENCES = {
+  collection: { tr: 'Mehmet Temir’den 2.500 lira havale geldi', en: 'Mehmet Temir paid 2,500 lira by transfer' },
+  topItems: { tr: 'Bu ay en çok ne sattık?', en: 'Top selling items this month' },
+  receivables: { tr: 'Toplam alacağım ne kadar?', en: 'What are my total receivables?' },
+  stockLevel: { tr: 'Stokta kaç tane iPhone 13 ekran var?', en: 'How many iPhone 13 ekran in stock?' },
+  unknown: { tr: 'Yarın hava nasıl olacak?', en: 'Play some jazz' },
+};
+
+function typeSentence(app, name) {
+  return typeCommand(app, SENTENCES[name][getLanguage()]);
+}
+
+async function captureState(app, name, messageKey) {
+  await expect(app.getText(t(messageKey))).toBeVisible();
+  await app.captureScreen(`assistant-${name}`);
+}
+
+test('recording and the queue', async ({ app }) => {
+  await removeMicrophone(app);
+  await app.page.clock.install();
+  await app.open((await createServerShop()).technician);
+  await app.pressControl(t('dashboard.voiceCommand'));
+  await app.pressControl(t('common.cancel'));
+  await captureState(app, 'idle', 'assistant.recording.idle.title');
+  await app.pressControl(t('assistant.history.title'));
+  await captureState(app, 'history-empty', 'assistant.history.emptyTitle');
+  await app.pressControl(t('common.back'));
+
+  await app.disconnect();
+  await app.pressControl(t('assistant.speak'));
+  await app.page.getByText(/^0:0[23]/).waitFor();
+  await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 1000));
+  await captureState(app, 'listening', 'assistant.recording.listening.title');
+  await app.page.clock.resume();
+  await captureState(app, 'queued', 'assistant.queue.offlineTitle');
+  await app.pressControl(t('common.close'));
+  await app.reconnect();
+  await captureState(app, 'dashboard', 'assistant.pending.review');
+  await app.pressControl(t('assistant.pending.review'));
+  await captureState(app, 'new-customer-order', 'intake.submit');
+
+  await app.pressControl(t('assistant.speakAgain'));
+  await typeCommand(app, t('assistant.examples.report_query'));
+  await captureState(app, 'refusal', 'assistant.answer.refusal');
+
+  await app.page.route('**/voice/parse', (route) =>
+    route.fulfill({ status: 503, json: { code: 'speech_unavailable' } }),
+  );
+  await app.pressControl(t('assistant.newCommand'));
+  await captureState(app, 'failed', 'assistant.queue.failedTitle');
+});
+
+test('confirmations, answers and the history', async ({ app }) => {
+  await refuseMicrophone(app);
+  await app.open((await createServerShop({ hasDemoData: true })).owner);
+  await app.pressControl(t('dashboard.voiceCommand'));
+  await captureState(app, 'denied', 'assistant.recording.denied.title');
+
+  await typeCommand(app, t('assistant.examples.new_work_order'));
+  await captureState(app, 'work-order', 'intake.returningCustomer');
+  await app.pressControl(t('intake.submit'));
+  await app.pressControl(t('common.back'));
+
+  await app.pressControl(t('dashboard.voiceCommand'));
+  await typeCommand(app, t('assistant.examples.new_sale'));
+  await captureState(app, 'item-choice', 'assistant.itemChoice.skip');
+  await app.pressText('USB-C kablo 1 m');
+  await captureState(app, 'sale', 'sales.form.submit');
+
+  await app.pressControl(t('assistant.speakAgain'));
+  await typeSentence(app, 'collection');
+  await captureState(app, 'customer-choice', 'assistant.customerChoice.search');
+  await app.pressText('Mehmet Demir');
+  await captureState(app, 'collection', 'accounts.collection.submit');
+
+  await app.pressControl(t('assistant.speakAgain'));
+  await typeCommand(app, t('assistant.examples.cash_entry'));
+  await captureState(app, 'expense', 'cash.entry.category');
+  await app.pressControl(t('common.close'));
+
+  await app.pressControl(t('dashboard.voiceCommand'));
+  await typeCommand(app, t('assistant.examples.report_query'));
+  await captureState(app, 'turnover', 'assistant.answer.links.report');
+  for (const [sentenceName, name, messageKey] of [
+    ['topItems', 'top-items', 'reports.sections.topItems'],
+    ['receivables', 'receivables', 'assistant.answer.links.debtors'],
+    ['stockLevel', 'stock-level', 'assistant.answer.links.item'],
+    ['unknown', 'unknown', 'assistant.unknown.title'],
+  ]) {
+    await app.pressControl(t('assistant.newCommand'));
+    await typeSentence(app, sentenceName);
+    await captureState(app, name, messageKey);
+  }
+  await app.pressControl(t('assistant.transcript.correct'));
+  await captureState(app, 'correction', 'assistant.transcript.correctionTitle');
+  await app.pressControl(t('assistant.send'));
+
+  await app.pressControl(t('assistant.history.title'));
+  await captureState(app, 'history', 'assistant.statuses.parsed');
+  await app.pressText(t('assistant.statuses.confirmed'));
+  await captureState(app, 'confirmed', 'assistant.confirmed.title');
+});

@@ -1,0 +1,90 @@
+import { waitFor } from '@testing-library/react-native';
+import { findVoiceCommand } from '../../src/database/queries/voiceCommand.queries';
+import { LANGUAGES, setLanguage, t } from '../../src/i18n';
+import { deleteAccount } from '../../src/store/account.thunks';
+import { discardCommand, parseCommand, parseDueCommands, submitCommand } from '../../src/store/voice.thunks';
+import { answerWithStatus, passRequest } from '../support/networkFaults';
+import { createOnlinePhone } from '../support/testPhone';
+import { createServerShop, readMailedCode, serverHttp } from '../support/testServer';
+
+afterEach(() => setLanguage('tr'));
+
+async function createOwnerPhone() {
+  return createOnlinePhone((await createServerShop()).owner);
+}
+
+/** Returns the command after the first attempt to parse it. */
+async function submitAndWait(phone, input) {
+  const id = await phone.store.dispatch(submitCommand(input));
+  await waitFor(async () =>
+    expect(await phone.runQuery(findVoiceCommand, id)).not.toMatchObject({ status: 'queued', errorCode: null }),
+  );
+  return phone.runQuery(findVoiceCommand, id);
+}
+
+function submitRecording(phone) {
+  phone.platform.recorder.audioByPath.set('command.m4a', 'kasada ne kadar var');
+  return submitAndWait(phone, { audioPath: 'command.m4a' });
+}
+
+async function queueRecordingOffline(phone) {
+  phone.network.disconnect();
+  const command = await submitRecording(phone);
+  phone.network.reconnect();
+  return command;
+}
+
+it('keeps the recording when the server fails', async () => {
+  const phone = await createOwnerPhone();
+  phone.network.handleRequest = answerWithStatus('/voice/parse', 502);
+
+  const command = await submitRecording(phone);
+
+  expect(command).toMatchObject({ status: 'queued', errorCode: 'internal_error' });
+  expect(phone.platform.recorder.audioByPath.size).toBe(1);
+});
+
+it('uploads a recording once when two triggers coincide', async () => {
+  const phone = await createOwnerPhone();
+  await queueRecordingOffline(phone);
+  phone.network.handleRequest = jest.fn(passRequest);
+
+  await Promise.all([phone.store.dispatch(parseDueCommands()), phone.store.dispatch(parseDueCommands())]);
+
+  expect(phone.network.handleRequest).toHaveBeenCalledTimes(1);
+});
+
+it('leaves a command discarded when its reply arrives afterwards', async () => {
+  const phone = await createOwnerPhone();
+  const command = await queueRecordingOffline(phone);
+  phone.network.handleRequest = async (request, sendRequest) => {
+    await phone.store.dispatch(discardCommand(command));
+    return sendRequest(request);
+  };
+
+  await phone.store.dispatch(parseCommand(command.id));
+
+  expect(await phone.runQuery(findVoiceCommand, command.id)).toMatchObject({ status: 'discarded' });
+});
+
+it('deletes a queued recording with the account', async () => {
+  const { owner } = await createServerShop();
+  const { email } = owner.account;
+  const phone = await createOnlinePhone(owner);
+  await queueRecordingOffline(phone);
+  await serverHttp.post('/auth/code/request', { email });
+
+  await phone.store.dispatch(deleteAccount(await readMailedCode(email)));
+
+  expect(phone.platform.recorder.audioByPath.size).toBe(0);
+});
+
+it.each(LANGUAGES)('understands every example sentence in %s', async (language) => {
+  const phone = await createOwnerPhone();
+  await setLanguage(language);
+
+  for (const intent of ['new_work_order', 'new_sale', 'cash_entry', 'new_customer', 'report_query']) {
+    const transcript = t(`assistant.examples.${intent}`);
+    expect(await submitAndWait(phone, { transcript })).toMatchObject({ transcript, intent });
+  }
+});
