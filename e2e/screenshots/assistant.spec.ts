@@ -3,10 +3,16 @@ import { refuseMicrophone, removeMicrophone, typeCommand } from '../support/assi
 import { createServerShop, expect, test } from '../support/fixtures';
 
 const SENTENCES = {
-  collection: { tr: 'Mehmet Temir’den 2.500 lira havale geldi', en: 'Mehmet Temir paid 2,500 lira by transfer' },
+  collection: {
+    tr: 'Mehmet Temir’den 2.500 lira havale geldi',
+    en: 'Mehmet Temir paid 2,500 lira by transfer',
+  },
   topItems: { tr: 'Bu ay en çok ne sattık?', en: 'Top selling items this month' },
   receivables: { tr: 'Toplam alacağım ne kadar?', en: 'What are my total receivables?' },
-  stockLevel: { tr: 'Stokta kaç tane iPhone 13 ekran var?', en: 'How many iPhone 13 ekran in stock?' },
+  stockLevel: {
+    tr: 'Stokta kaç tane iPhone 13 ekran var?',
+    en: 'How many iPhone 13 ekran in stock?',
+  },
   unknown: { tr: 'Yarın hava nasıl olacak?', en: 'Play some jazz' },
 };
 

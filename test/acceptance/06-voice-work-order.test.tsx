@@ -20,6 +20,7 @@ it('fills in the customer, device and fault of a spoken order, and saves nothing
   expect(await screen.findByDisplayValue('Ayla Kaya')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('iPhone 13')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Ekranı kırık')).toBeOnTheScreen();
+  expect(screen.getByText('Tahmini ücret: ₺4.200,00')).toBeOnTheScreen();
   expect(await phone.listRecords('workOrders')).toEqual([]);
 });
 
@@ -49,6 +50,19 @@ it('fills the form in anew from a corrected transcript', async () => {
 
   expect(await screen.findByDisplayValue('Mehmet Demir')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Şarj almıyor')).toBeOnTheScreen();
+});
+
+it('leaves nothing to confirm when a command is unknown again after its correction', async () => {
+  const phone = await createOwnerPhone();
+  await renderApp(phone);
+  await speakCommand(phone, 'Yarın hava nasıl olacak?');
+
+  await pressControl('Düzelt');
+  await pressControl('Gönder');
+  await waitFor(() => expect(screen.queryByText('Komutu düzelt')).toBeNull());
+  await pressControl('Komut geçmişi');
+
+  expect(await screen.findByText('Vazgeçildi')).toBeOnTheScreen();
 });
 
 it('keeps an offline recording across a restart, and offers it after reconnecting', async () => {

@@ -2,7 +2,12 @@ import { waitFor } from '@testing-library/react-native';
 import { findVoiceCommand } from '../../src/database/queries/voiceCommand.queries';
 import { LANGUAGES, setLanguage, t } from '../../src/i18n';
 import { deleteAccount } from '../../src/store/account.thunks';
-import { discardCommand, parseCommand, parseDueCommands, submitCommand } from '../../src/store/voice.thunks';
+import {
+  discardCommand,
+  parseCommand,
+  parseDueCommands,
+  submitCommand,
+} from '../../src/store/voice.thunks';
 import { answerWithStatus, passRequest } from '../support/networkFaults';
 import { createOnlinePhone } from '../support/testPhone';
 import { createServerShop, readMailedCode, serverHttp } from '../support/testServer';
@@ -17,7 +22,10 @@ async function createOwnerPhone() {
 async function submitAndWait(phone, input) {
   const id = await phone.store.dispatch(submitCommand(input));
   await waitFor(async () =>
-    expect(await phone.runQuery(findVoiceCommand, id)).not.toMatchObject({ status: 'queued', errorCode: null }),
+    expect(await phone.runQuery(findVoiceCommand, id)).not.toMatchObject({
+      status: 'queued',
+      errorCode: null,
+    }),
   );
   return phone.runQuery(findVoiceCommand, id);
 }
@@ -49,7 +57,10 @@ it('uploads a recording once when two triggers coincide', async () => {
   await queueRecordingOffline(phone);
   phone.network.handleRequest = jest.fn(passRequest);
 
-  await Promise.all([phone.store.dispatch(parseDueCommands()), phone.store.dispatch(parseDueCommands())]);
+  await Promise.all([
+    phone.store.dispatch(parseDueCommands()),
+    phone.store.dispatch(parseDueCommands()),
+  ]);
 
   expect(phone.network.handleRequest).toHaveBeenCalledTimes(1);
 });
@@ -83,7 +94,13 @@ it.each(LANGUAGES)('understands every example sentence in %s', async (language) 
   const phone = await createOwnerPhone();
   await setLanguage(language);
 
-  for (const intent of ['new_work_order', 'new_sale', 'cash_entry', 'new_customer', 'report_query']) {
+  for (const intent of [
+    'new_work_order',
+    'new_sale',
+    'cash_entry',
+    'new_customer',
+    'report_query',
+  ]) {
     const transcript = t(`assistant.examples.${intent}`);
     expect(await submitAndWait(phone, { transcript })).toMatchObject({ transcript, intent });
   }

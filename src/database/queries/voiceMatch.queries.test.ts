@@ -46,8 +46,16 @@ describe('matchSpokenCustomer', () => {
     ['a misheard name', { customerName: 'Ali Temir' }, ['Ali Demir']],
     ['a name that may have a suffix', { customerName: 'Aliye' }, ['Ali Demir']],
     ['a customer stored with no surname', { customerName: 'Zeynep Şahin' }, ['Zeynep']],
-    ['a namesake with another number', { customerName: 'Emre', phone: '+905051234567' }, ['Emre Işık']],
-    ['a number’s owner with another name', { customerName: 'Elif', phone: '+905321112202' }, ['Emre Işık']],
+    [
+      'a namesake with another number',
+      { customerName: 'Emre', phone: '+905051234567' },
+      ['Emre Işık'],
+    ],
+    [
+      'a number’s owner with another name',
+      { customerName: 'Elif', phone: '+905321112202' },
+      ['Emre Işık'],
+    ],
   ])('only offers %s', async (_title, spokenCustomer, candidates) => {
     expect(await matchCustomer(spokenCustomer)).toEqual({ selected: null, candidates });
   });
@@ -79,7 +87,7 @@ describe('matchSpokenItems', () => {
   it.each([
     ['ekran', ['iPhone 13 ekran', 'iPhone 11 ekran']],
     ['iPhone 12 ekran', ['iPhone 13 ekran', 'iPhone 11 ekran']],
-    ['şarj kablosu', ['20 W şarj adaptörü', 'USB-C kablo 1 m']],
+    ['şarj kablosu', ['USB-C kablo 1 m', '20 W şarj adaptörü']],
     ['blutooth', ['Bluetooth kulaklık']],
     ['hoparlör', []],
   ])('leaves the choice for "%s" to the user', async (itemName, candidates) => {

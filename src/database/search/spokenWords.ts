@@ -6,7 +6,7 @@ export const SIMILARITY = { none: 0, approximate: 2, inflected: 3, equal: 4 } as
 
 /** The Turkish plural, possessive and case endings without diacritics, or the English plural. */
 const SUFFIX_PATTERN =
-  /^(?:(?:l[ae]r)?(?:s?[iu])?(?:n?[iu]n|[ny]?[aeiu]|n?[dt][ae]n?|y?l[ae])?|e?s)$/;
+  /^(?:(?:l[ae]r)?(?:s?[iu]|[iu]?m(?:[iu]z)?)?(?:n?[iu]n|[ny]?[aeiu]|n?[dt][ae]n?|y?l[ae])?|e?s)$/;
 
 /** A Turkish stem's last consonant is voiced before a vowel: `kulaklık`, `kulaklığı`. */
 const VOICED_CONSONANTS: Record<string, string> = { k: 'g', p: 'b', t: 'd' };
@@ -73,13 +73,19 @@ export function matchesName(
   return compareNames(spokenName, storedName).every((similarity) => similarity >= minSimilarity);
 }
 
+/** The last word counts double, because it is the noun of a compound: `şarj kablosu` is a cable. */
+function scoreName(spokenName: string, storedName: string): number {
+  const similarities = compareNames(spokenName, storedName);
+  return sumBy([...similarities, ...similarities.slice(-1)], (similarity) => similarity);
+}
+
 /** Sorts `records` from the best fit; of two equal fits, the shorter name comes first. */
 export function sortBySimilarity<Named extends { name: string }>(
   spokenName: string,
   records: Named[],
 ): Named[] {
   return records
-    .map((record) => ({ record, score: sumBy(compareNames(spokenName, record.name), Number) }))
+    .map((record) => ({ record, score: scoreName(spokenName, record.name) }))
     .sort((a, b) => b.score - a.score || a.record.name.length - b.record.name.length)
     .map(({ record }) => record);
 }

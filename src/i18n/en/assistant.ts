@@ -46,6 +46,8 @@ export const assistant = {
     correct: 'Correct',
     correctionTitle: 'Correct the command',
     command: 'Command',
+    estimate: 'Estimate: {{amount}}',
+    dueDate: 'Due: {{day}}',
     unsaved: 'Not saved yet',
   },
   customerChoice: {

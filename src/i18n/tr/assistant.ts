@@ -47,6 +47,8 @@ export const assistant = {
     correct: 'Düzelt',
     correctionTitle: 'Komutu düzelt',
     command: 'Komut',
+    estimate: 'Tahmini ücret: {{amount}}',
+    dueDate: 'Teslim: {{day}}',
     unsaved: 'Henüz kaydedilmedi',
   },
   customerChoice: {

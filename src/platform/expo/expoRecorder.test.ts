@@ -89,5 +89,7 @@ it('releases the microphone when the recording cannot start', async () => {
 });
 
 it('reports a missing file as invalid audio', async () => {
-  await expect(expoRecorder.getUploadPart('missing.m4a')).rejects.toMatchObject({ code: 'invalid_audio' });
+  await expect(expoRecorder.getUploadPart('missing.m4a')).rejects.toMatchObject({
+    code: 'invalid_audio',
+  });
 });

@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addLedgerEntry, createCustomer, createSale, createStockItem } from '../../../packages/domain/test/builders';
+import {
+  addLedgerEntry,
+  createCustomer,
+  createSale,
+  createStockItem,
+} from '../../../packages/domain/test/builders';
 import { createOfflinePhone, renderApp } from '../../../test/support/testPhone';
 import { pressControl } from '../../../test/support/userActions';
 import { speakCommand } from '../../../test/support/voiceActions';
@@ -47,26 +52,37 @@ it('collects from the chosen one of two namesakes', async () => {
   const phone = await createOfflinePhone();
   await createCustomer(phone);
   const { id: customerId } = await createCustomer(phone, { name: 'Ayla Demir' });
-  await openParsedCommand(phone, 'cash_entry', { customerName: 'Ayla', amount: 250_000, method: 'transfer' });
+  await openParsedCommand(phone, 'cash_entry', {
+    customerName: 'Ayla',
+    amount: 250_000,
+    method: 'transfer',
+  });
 
   await pressControl(/Ayla Demir/);
   await pressControl('Tahsilatı kaydet');
 
   await screen.findByRole('heading', { name: 'Ayla Demir' });
-  expect(await phone.listRecords('payments')).toMatchObject([{ customerId, amount: 250_000, method: 'transfer' }]);
+  expect(await phone.listRecords('payments')).toMatchObject([
+    { customerId, amount: 250_000, method: 'transfer' },
+  ]);
 });
 
 it('sells the matched items only after the user has skipped the unmatched one', async () => {
   const phone = await createOfflinePhone();
   const { id: stockItemId } = await createStockItem(phone);
-  const items = [{ name: 'kılıf', qty: 1000 }, { name: 'ekranı', qty: 2000 }];
+  const items = [
+    { name: 'kılıf', qty: 1000 },
+    { name: 'ekranı', qty: 2000 },
+  ];
   await openParsedCommand(phone, 'new_sale', { items, payMethod: 'card' });
   await screen.findByText('“kılıf” ürünleriniz arasında yok');
 
   await pressControl('Bu ürünü eklemeden devam et');
   await pressControl('Satışı tamamla');
 
-  await waitFor(async () => expect(await phone.listRecords('lines')).toMatchObject([{ stockItemId, qty: 2000 }]));
+  await waitFor(async () =>
+    expect(await phone.listRecords('lines')).toMatchObject([{ stockItemId, qty: 2000 }]),
+  );
   expect(await phone.listRecords('payments')).toMatchObject([{ amount: 240_000, method: 'card' }]);
 });
 
@@ -125,7 +141,10 @@ it('tells a technician a customer’s balance', async () => {
   const phone = await createOfflinePhone({ role: 'technician' });
   await addLedgerEntry(phone, await createCustomer(phone));
 
-  await openParsedCommand(phone, 'report_query', { metric: 'customer_balance', customerName: 'Ayla' });
+  await openParsedCommand(phone, 'report_query', {
+    metric: 'customer_balance',
+    customerName: 'Ayla',
+  });
 
   await screen.findByText('Borcu var');
   expect(screen.getByText('₺500,00')).toBeOnTheScreen();

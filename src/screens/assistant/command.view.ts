@@ -1,3 +1,4 @@
+import type { ShopDay } from '@tezgah/domain';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -8,7 +9,7 @@ import type { BadgeProps, IconSource } from '../../components/common';
 import type { RecordCardView } from '../../components/list';
 import type { VoiceCommand } from '../../database/queries/voiceCommand.queries';
 import { t } from '../../i18n';
-import { formatTime, joinParts } from '../../i18n/format';
+import { formatAmount, formatRelativeDay, formatTime, joinParts } from '../../i18n/format';
 import type { Tone } from '../../theme/tokens';
 
 export const APPEARANCE_BY_INTENT: Record<
@@ -36,6 +37,17 @@ function getStatusBadge({ intent, status }: VoiceCommand): BadgeProps {
     label: t(`assistant.statuses.${isAnswered ? 'answered' : status}`),
     tone: TONE_BY_STATUS[status],
   };
+}
+
+/** Words a spoken estimate and due date, whose inputs lie too far down the intake form to be seen. */
+export function formatSpokenTerms({ intent, fields }: VoiceCommand, today: ShopDay): string {
+  if (intent !== 'new_work_order') return '';
+  const { estimate, dueDate } = fields;
+  return joinParts(
+    estimate !== undefined &&
+      t('assistant.transcript.estimate', { amount: formatAmount(estimate) }),
+    dueDate && t('assistant.transcript.dueDate', { day: formatRelativeDay(dueDate, today) }),
+  );
 }
 
 export function toCommandCardView(command: VoiceCommand): RecordCardView {

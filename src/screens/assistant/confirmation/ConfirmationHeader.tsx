@@ -1,11 +1,13 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { Badge, IconButton, Row } from '../../../components/common';
+import { Badge, IconButton, Row, Text } from '../../../components/common';
 import { useAction } from '../../../components/feedback';
 import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
+import { useShop } from '../../../store/shopContext';
 import { discardCommand } from '../../../store/voice.thunks';
+import { formatSpokenTerms } from '../command.view';
 import type { CommandProps } from '../commandProps';
 import { TranscriptCard } from '../transcript/TranscriptCard';
 import { useAssistantNavigation } from '../useAssistantNavigation';
@@ -14,12 +16,14 @@ import { useAssistantNavigation } from '../useAssistantNavigation';
 export function ConfirmationHeader({ command }: CommandProps): ReactNode {
   const navigation = useAssistantNavigation();
   const dispatch = useAppDispatch();
+  const spokenTerms = formatSpokenTerms(command, useShop().today);
   const [discardAndLeave] = useAction(async (leaveScreen: () => void) => {
     await dispatch(discardCommand(command));
     leaveScreen();
   });
   return (
     <TranscriptCard command={command}>
+      {spokenTerms !== '' && <Text weight="medium">{spokenTerms}</Text>}
       <Row justify="space-between" isWrapping>
         <Badge tone="warning" label={t('assistant.transcript.unsaved')} />
         <Row>

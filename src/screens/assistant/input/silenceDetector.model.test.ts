@@ -1,7 +1,10 @@
 import { containsSpeech, shouldStopRecording } from './silenceDetector.model';
 
 function createLevels(seconds, level, offsets) {
-  return Array.from({ length: seconds * 10 }, (_value, index) => level + offsets[index % offsets.length]);
+  return Array.from(
+    { length: seconds * 10 },
+    (_value, index) => level + offsets[index % offsets.length],
+  );
 }
 
 const createNoise = (seconds, level) => createLevels(seconds, level, [0, 2, -1, 1, -2]);

@@ -22,7 +22,9 @@ it('highlights the words of each field, without their suffixes', () => {
 });
 
 it('highlights an amount with its separators', () => {
-  expect(markUnderstoodWords('paid 1,250.50 TL', 'cash_entry', { amount: 125_050 }, 'en')).toBe('paid [1,250.50 TL]');
+  expect(markUnderstoodWords('paid 1,250.50 TL', 'cash_entry', { amount: 125_050 }, 'en')).toBe(
+    'paid [1,250.50 TL]',
+  );
 });
 
 it('highlights no number or date that did not become a field', () => {
