@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
+import { MAX_FONT_SCALE } from '../../../components/common/Text';
 import { Field } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { RADII, SPACING, TEXT_VARIANTS, useTheme } from '../../../theme';
@@ -10,7 +11,7 @@ import { appendCodeText } from '../signIn.model';
 
 /** The input for the `code` of the form in the enclosing `FormProvider`. */
 export function CodeField({ onComplete }: { onComplete?: () => void }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const { field, fieldState } = useController<{ code: string }>({ name: 'code' });
   const cellsRef = useRef<OtpTextInput>(null);
   const error = fieldState.error?.message;
@@ -37,6 +38,8 @@ export function CodeField({ onComplete }: { onComplete?: () => void }): ReactNod
         inputCount={SIGN_IN_CODE_LENGTH}
         keyboardType="number-pad"
         autoComplete="one-time-code"
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         caretHidden
         maxLength={undefined}
         onChangeText={handleCellText}
