@@ -15,6 +15,7 @@ import { InvoiceModule } from './invoices/invoice.module.js';
 import { StaffModule } from './staff/staff.module.js';
 import { SubscriptionModule } from './subscription/subscription.module.js';
 import { SyncModule } from './sync/sync.module.js';
+import { TrackingModule } from './tracking/tracking.module.js';
 import { VoiceModule } from './voice/voice.module.js';
 
 @Module({
@@ -29,6 +30,7 @@ import { VoiceModule } from './voice/voice.module.js';
     StaffModule,
     SubscriptionModule,
     SyncModule,
+    TrackingModule,
     VoiceModule,
   ],
   providers: [

@@ -1,10 +1,11 @@
-import { html, toMarkup, type BusinessDetails, type Html, type HtmlContent } from '@tezgah/domain';
-import { getLanguage, t } from '../i18n';
+import { html, type BusinessDetails, type Html, type HtmlContent } from '@tezgah/domain';
+import { t } from '../i18n';
 import { formatPhone, joinParts } from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
 import { A4_MARGIN, A4_SIZE, A4_STYLES } from './a4Styles';
 import { formatAddress, formatTaxIdLabel } from './parties';
 import { renderFacts, type Fact } from './parts';
+import { createPrintableDocument } from './printableDocument';
 
 interface A4Document {
   business: Omit<BusinessDetails, 'invoicePrefix'>;
@@ -40,22 +41,11 @@ function renderLetterhead({ business, title, facts, qrCode }: A4Document): Html 
 
 /** Lays `content` out on A4 pages under the shop's letterhead. */
 export function createA4Document(source: A4Document): PrintableDocument {
-  const name = `${source.title} ${source.reference}`;
-  const page = html`<!doctype html>
-    <html lang="${getLanguage()}">
-      <head>
-        <meta charset="utf-8" />
-        <title>${name}</title>
-        ${A4_STYLES}
-      </head>
-      <body>
-        ${renderLetterhead(source)}${source.content}
-      </body>
-    </html>`;
-  return {
-    fileName: `${name}.pdf`,
-    html: toMarkup(page),
+  return createPrintableDocument({
+    name: `${source.title} ${source.reference}`,
+    styles: A4_STYLES,
+    body: [renderLetterhead(source), source.content],
     pageSize: A4_SIZE,
     pageMargin: A4_MARGIN,
-  };
+  });
 }

@@ -178,9 +178,26 @@ export const A4_STYLES = html`<style>
     break-before: avoid;
   }
   .signature {
-    margin-top: 44pt;
-    padding-top: 4pt;
-    border-top: 0.5pt solid var(--text);
+    height: 56pt;
+    margin-bottom: 4pt;
+    border-bottom: 0.5pt solid var(--text);
+  }
+  .signature svg {
+    height: 100%;
+  }
+  .tracking {
+    display: flex;
+    align-items: center;
+    gap: 8pt;
+    padding: 4pt;
+    border: var(--thin-rule);
+    border-radius: 8pt;
+    break-inside: avoid;
+  }
+  .code {
+    font-size: 22pt;
+    font-weight: 700;
+    letter-spacing: 0.1em;
   }
   .notice {
     margin-top: 16pt;

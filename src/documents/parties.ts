@@ -1,6 +1,11 @@
-import { isValidTaxNumber, type Customer, type OptionalCustomerDetails } from '@tezgah/domain';
+import {
+  isValidTaxNumber,
+  type Customer,
+  type Device,
+  type OptionalCustomerDetails,
+} from '@tezgah/domain';
 import { t } from '../i18n';
-import { formatPhone } from '../i18n/format';
+import { formatDeviceName, formatDeviceType, formatPhone } from '../i18n/format';
 import type { Party } from './parts';
 
 type Address = Pick<Customer, 'address' | 'district' | 'city'>;
@@ -28,6 +33,18 @@ export function toCustomerParty(customer: PrintedCustomer): Party {
       { label: t('customers.form.address'), value: formatAddress(customer) },
       { label: t('customers.form.taxOffice'), value: customer.taxOffice },
       { label: formatTaxIdLabel(taxId ?? ''), value: taxId },
+    ],
+  };
+}
+
+export function toDeviceParty(device: Device, accessories: string): Party {
+  return {
+    title: t('documents.serviceReport.device'),
+    name: formatDeviceName(device),
+    facts: [
+      { label: t('documents.serviceReport.deviceType'), value: formatDeviceType(device.type) },
+      { label: t('documents.serviceReport.serial'), value: device.serial },
+      { label: t('documents.serviceReport.accessories'), value: accessories },
     ],
   };
 }

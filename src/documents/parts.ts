@@ -108,10 +108,14 @@ export function renderTotals(rows: TotalRow[], aside?: HtmlContent): Html {
   </section>`;
 }
 
-export function renderSignatures(signers: { role: string; name: string }[]): Html {
+/** `drawing` is a signature that was given on the screen. */
+export function renderSignatures(
+  signers: { role: string; name: string; drawing?: HtmlContent }[],
+): Html {
   const columns = signers.map(
-    ({ role, name }) =>
-      html`<div class="signature">
+    ({ role, name, drawing }) =>
+      html`<div>
+        <div class="signature">${drawing}</div>
         <p class="muted">${role}</p>
         <p>${name}</p>
       </div>`,

@@ -1,17 +1,18 @@
-import type { HtmlContent } from '@tezgah/domain';
+import {
+  getWarrantyEndDate,
+  getWorkOrderCode,
+  type Business,
+  type HtmlContent,
+  type WorkOrder,
+} from '@tezgah/domain';
 import type { WorkOrderAggregate } from '../database/queries/workOrderDetail.queries';
 import { t } from '../i18n';
-import {
-  formatDateTime,
-  formatDeviceName,
-  formatDeviceType,
-  formatDocumentNumber,
-} from '../i18n/format';
+import { formatDateTime, formatDay, formatDocumentNumber } from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
 import { createA4Document } from './a4Document';
 import type { DocumentContext } from './documentContext';
 import { renderLinesTable, toLineTotals } from './lines';
-import { toCustomerParty } from './parties';
+import { toCustomerParty, toDeviceParty } from './parties';
 import {
   renderFooter,
   renderParagraphs,
@@ -20,13 +21,13 @@ import {
   renderSignatures,
   renderTotals,
   type Fact,
-  type Party,
 } from './parts';
 import { renderPayments, toPaymentTotals } from './payments';
 
 function toOrderFacts(order: WorkOrderAggregate, context: DocumentContext): Fact[] {
   return [
     { label: t('documents.number'), value: formatDocumentNumber(order.number) },
+    { label: t('workOrders.code'), value: getWorkOrderCode(order.id) },
     { label: t('documents.serviceReport.receivedAt'), value: formatDateTime(order.createdAt) },
     order.status === 'delivered'
       ? {
@@ -42,18 +43,6 @@ function toOrderFacts(order: WorkOrderAggregate, context: DocumentContext): Fact
       value: order.assignedMemberId && context.getMemberName(order.assignedMemberId),
     },
   ];
-}
-
-function toDeviceParty({ device, accessories }: WorkOrderAggregate): Party {
-  return {
-    title: t('documents.serviceReport.device'),
-    name: formatDeviceName(device),
-    facts: [
-      { label: t('documents.serviceReport.deviceType'), value: formatDeviceType(device.type) },
-      { label: t('documents.serviceReport.serial'), value: device.serial },
-      { label: t('documents.serviceReport.accessories'), value: accessories },
-    ],
-  };
 }
 
 /** A cancelled order charges nothing, so its lines and totals are left out. */
@@ -73,6 +62,19 @@ function renderWork(order: WorkOrderAggregate): HtmlContent {
   ];
 }
 
+/** Until its delivery fixes the period, an order shows the business's current one. */
+function renderWarranty(order: WorkOrder, business: Business): HtmlContent {
+  const monthCount = order.warrantyMonths ?? business.warrantyMonths;
+  if (monthCount === 0 || order.status === 'cancelled') return null;
+  const endDate = getWarrantyEndDate(order);
+  return renderSection(
+    t('warranty.title'),
+    endDate
+      ? t('warranty.reportTextWithEnd', { monthCount, day: formatDay(endDate) })
+      : t('warranty.reportText', { monthCount }),
+  );
+}
+
 export function createServiceReport(
   order: WorkOrderAggregate,
   context: DocumentContext,
@@ -88,9 +90,10 @@ export function createServiceReport(
     reference: String(order.number ?? customer.name),
     facts: toOrderFacts(order, context),
     content: [
-      renderParties([toCustomerParty(customer), toDeviceParty(order)]),
+      renderParties([toCustomerParty(customer), toDeviceParty(order.device, order.accessories)]),
       renderSection(t('documents.serviceReport.fault'), renderParagraphs(order.fault)),
       renderWork(order),
+      renderWarranty(order, context.business),
       renderFooter(t('documents.notInvoice'), signatures),
     ],
   });

@@ -160,3 +160,7 @@ export function createDemoBarcode(index: number): string {
     .reduce((total, digit, position) => total + Number(digit) * (position % 2 === 0 ? 1 : 3), 0);
   return `${digits}${(10 - (sum % 10)) % 10}`;
 }
+
+export const DEMO_SIGNATURE_PATH =
+  'M110 220L150 130L180 70L192 130L205 215M125 170L230 150L245 190L275 145L268 235L245 255L250 215' +
+  'L310 160L335 85L318 80L315 180L345 185L370 150L355 180L385 175L400 185L490 140';

@@ -17,7 +17,12 @@ export const DEMO_DAY_COUNT = 28;
 const RECENT_WORK_ORDERS: DemoWorkOrder[] = [
   { customerIndex: 2, daysAgo: 9, status: 'ready' },
   { customerIndex: 10, daysAgo: 6, status: 'cancelled', note: 'Müşteri fiyatı yüksek buldu.' },
-  { customerIndex: 1, daysAgo: 4, status: 'repairing' },
+  {
+    customerIndex: 1,
+    daysAgo: 4,
+    status: 'repairing',
+    screenLock: { kind: 'pattern', secret: '14789' },
+  },
   {
     customerIndex: 11,
     daysAgo: 3,
@@ -36,9 +41,11 @@ const RECENT_WORK_ORDERS: DemoWorkOrder[] = [
     status: 'ready',
     deposit: 1000,
     note: 'Dokunmatik ve Face ID denendi.',
+    screenLock: { kind: 'pin', secret: '190734' },
+    isSigned: true,
   },
   { customerIndex: 3, daysAgo: 0, status: 'received' },
-  { customerIndex: 7, daysAgo: 0, status: 'received' },
+  { customerIndex: 7, daysAgo: 0, status: 'received', isUnderWarranty: true },
 ];
 
 type DemoCashEntry = [

@@ -47,6 +47,7 @@ export function getGrossTotal(lines: LineInput[]): number {
 /** Collects the steps of a demo shop's history, and holds the ids that they share. */
 export class DemoScript {
   readonly steps: DemoStep[] = [];
+  readonly deliveredOrderIdByDevice = new Map<string, string>();
   readonly customers: DemoCustomer[] = DEMO_REPAIRS.map((repair) => ({
     ...repair,
     customerId: createId(),

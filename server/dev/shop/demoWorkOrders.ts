@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import {
   PAYMENT_METHODS,
   toKurus,
@@ -5,6 +6,7 @@ import {
   type BuyerDetails,
   type LineInput,
   type MutationDraft,
+  type ScreenLockCredential,
   type WorkOrderStatus,
 } from '@tezgah/domain';
 import { v7 as createId } from 'uuid';
@@ -19,6 +21,10 @@ export interface DemoWorkOrder {
   /** What the delivery leaves on the customer's account. */
   unpaidAmount?: number;
   note?: string;
+  screenLock?: ScreenLockCredential;
+  isSigned?: boolean;
+  /** Opens the order under the warranty of the customer's last delivered order. */
+  isUnderWarranty?: boolean;
   /** Invoices the delivered order this morning, to the customer with these further details. */
   invoiceBuyer?: BuyerDetails;
 }
@@ -71,8 +77,22 @@ export function addDemoWorkOrder(script: DemoScript, order: DemoWorkOrder): void
       estimate: total,
       dueDate: script.getDay(daysAgo - 2),
       assignedMemberId: script.memberIds[role],
+      trackingToken: randomBytes(16).toString('hex'),
+      warrantyOfId: order.isUnderWarranty ? script.deliveredOrderIdByDevice.get(deviceId) : null,
     },
   });
+  if (order.screenLock) {
+    script.addStep('owner', daysAgo, hour + 0.01, {
+      name: 'setScreenLock',
+      input: { workOrderId: id, credential: order.screenLock },
+    });
+  }
+  if (order.isSigned) {
+    script.addStep('owner', daysAgo, hour + 0.01, {
+      name: 'addAttachment',
+      input: { id: createId(), workOrderId: id, kind: 'signature' },
+    });
+  }
   if (deposit > 0) script.addStep('owner', daysAgo, hour + 0.02, createPayment(deposit));
   if (note) {
     script.addStep(role, daysAgo, hour + 1, {
@@ -107,6 +127,7 @@ export function addDemoWorkOrder(script: DemoScript, order: DemoWorkOrder): void
     name: 'deliverWorkOrder',
     input: { id, expectedTotal: total, shouldPostRemainder: unpaidAmount > 0 },
   });
+  script.deliveredOrderIdByDevice.set(deviceId, id);
   if (!order.invoiceBuyer) return;
 
   script.addStep('owner', 0, hour, {

@@ -1,9 +1,10 @@
 import { Injectable, type Type } from '@nestjs/common';
 import { ModuleRef } from '@nestjs/core';
-import type { Instant } from '@tezgah/domain';
+import { encodeSignature, type Instant, type MutationDraft } from '@tezgah/domain';
 import * as argon2 from 'argon2';
 import { subDays } from 'date-fns';
 import { v7 as createId } from 'uuid';
+import { insertFile } from '../../src/attachments/attachment.repository.js';
 import type { SessionDto } from '../../src/auth/auth.dto.js';
 import { users } from '../../src/auth/auth.tables.js';
 import { SessionService } from '../../src/auth/session.service.js';
@@ -12,7 +13,7 @@ import { BusinessService } from '../../src/business/business.service.js';
 import { Database } from '../../src/database/database.js';
 import { writeRecords } from '../../src/records/writeRecords.js';
 import { PushService } from '../../src/sync/push.service.js';
-import { DEMO_BUSINESS } from './demoCatalog.js';
+import { DEMO_BUSINESS, DEMO_SIGNATURE_PATH } from './demoCatalog.js';
 import { createDemoHistory, DEMO_DAY_COUNT } from './demoHistory.js';
 import { completeInvoice, seedIntegratorKey } from './invoiceSeeder.js';
 
@@ -122,11 +123,18 @@ export class ShopSeeder {
       const error = results.find((result) => result.error)?.error;
       if (error) throw new Error(`a demo mutation was rejected: ${error.message}`);
 
-      for (const { name, input } of drafts) {
-        if (name !== 'createInvoice') continue;
-        const key = { businessId: membership.businessId, invoiceId: input.id };
-        await completeInvoice(this.moduleRef, key);
-      }
+      for (const draft of drafts) await this.completeDraft(membership.businessId, draft);
+    }
+  }
+
+  /** Does what follows a mutation in a real shop: an invoice's delivery or a file's upload. */
+  private async completeDraft(businessId: string, { name, input }: MutationDraft): Promise<void> {
+    if (name === 'createInvoice') {
+      await completeInvoice(this.moduleRef, { businessId, invoiceId: input.id });
+    }
+    if (name === 'addAttachment') {
+      const bytes = Buffer.from(encodeSignature(DEMO_SIGNATURE_PATH));
+      await insertFile(this.database.orm, { businessId, id: input.id }, bytes);
     }
   }
 

@@ -14,6 +14,7 @@ import { SqliteRecordReader } from '../recordReader';
 import { cashMoves, payments } from '../tables/cash.tables';
 import { customers, devices } from '../tables/customer.tables';
 import { workOrderEvents, workOrderNotes, workOrders } from '../tables/workOrder.tables';
+import { findTrackingUrl } from './workOrderTracking.queries';
 
 export interface WorkOrderPayment extends Payment {
   /** The member who voided the payment. */
@@ -29,6 +30,9 @@ export interface WorkOrderAggregate extends WorkOrder {
   payments: WorkOrderPayment[];
   events: WorkOrderEvent[];
   notes: WorkOrderNote[];
+  trackingUrl: string | null;
+  /** The order that `warrantyOfId` names. */
+  originalOrder: WorkOrder | undefined;
 }
 
 function listPayments(executor: Executor, workOrderId: string): Promise<WorkOrderPayment[]> {
@@ -52,9 +56,12 @@ export async function findWorkOrderAggregate(
     .where(eq(workOrders.id, id));
   if (!row) return null;
 
+  const reader = new SqliteRecordReader(executor);
   return {
     ...row,
-    lines: await listDocumentLines(new SqliteRecordReader(executor), id),
+    trackingUrl: await findTrackingUrl(executor, row),
+    originalOrder: row.warrantyOfId ? await reader.get('workOrders', row.warrantyOfId) : undefined,
+    lines: await listDocumentLines(reader, id),
     payments: await listPayments(executor, id),
     events: await executor
       .select()

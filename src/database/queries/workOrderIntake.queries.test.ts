@@ -1,6 +1,14 @@
-import { createCustomer, createWorkOrder } from '../../../packages/domain/test/builders';
+import {
+  createCustomer,
+  createWorkOrder,
+  deliverWorkOrder,
+} from '../../../packages/domain/test/builders';
 import { openOfflineClient } from '../../../test/support/testClient';
-import { listRecentFaults, listReturningCustomers } from './workOrderIntake.queries';
+import {
+  listRecentFaults,
+  listReturningCustomers,
+  listWarrantedOrders,
+} from './workOrderIntake.queries';
 
 function lookUpCustomers(client, params) {
   return client.runQuery(listReturningCustomers, { today: '2027-01-08', ...params });
@@ -44,4 +52,17 @@ it('lists recent faults with the type of their device', async () => {
   expect(await client.runQuery(listRecentFaults)).toEqual([
     { fault: 'Şebeke yok', deviceType: 'phone' },
   ]);
+});
+
+it.each([
+  ['2026-09-02', 1],
+  ['2026-09-03', 0],
+])('on %s lists %i warranted orders for a delivery on 2 March', async (today, expectedCount) => {
+  const client = await openOfflineClient();
+  client.setTime('2026-03-02T06:00:00Z');
+  const { deviceId } = await deliverWorkOrder(client, await createWorkOrder(client));
+
+  expect(await client.runQuery(listWarrantedOrders, { deviceId, today })).toHaveLength(
+    expectedCount,
+  );
 });

@@ -1,4 +1,10 @@
-import type { Customer, Device, ShopDay } from '@tezgah/domain';
+import {
+  getWarrantyEndDate,
+  type Customer,
+  type Device,
+  type ShopDay,
+  type WorkOrder,
+} from '@tezgah/domain';
 import { asc, desc, eq } from 'drizzle-orm';
 import type { Executor } from '../database';
 import { devices } from '../tables/customer.tables';
@@ -29,6 +35,10 @@ export interface CustomerLookupParams {
 export interface RecentFault {
   fault: string;
   deviceType: string;
+}
+
+export interface WarrantedOrder extends WorkOrder {
+  warrantyEndDate: ShopDay;
 }
 
 async function addHistory(
@@ -70,4 +80,20 @@ export function listRecentFaults(executor: Executor): Promise<RecentFault[]> {
     .innerJoin(devices, eq(devices.id, workOrders.deviceId))
     .orderBy(desc(workOrders.createdAt))
     .limit(FAULT_SAMPLE_SIZE);
+}
+
+/** Lists the device's orders whose warranty covers `today`, newest first. */
+export async function listWarrantedOrders(
+  executor: Executor,
+  { deviceId, today }: { deviceId: string; today: ShopDay },
+): Promise<WarrantedOrder[]> {
+  const orders = await executor
+    .select()
+    .from(workOrders)
+    .where(eq(workOrders.deviceId, deviceId))
+    .orderBy(desc(workOrders.statusChangedAt));
+  return orders.flatMap((order) => {
+    const warrantyEndDate = getWarrantyEndDate(order);
+    return warrantyEndDate && warrantyEndDate >= today ? [{ ...order, warrantyEndDate }] : [];
+  });
 }

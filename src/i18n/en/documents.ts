@@ -18,6 +18,41 @@ export const documents = {
     overpaid: 'Advance',
     onAccount: 'Put on account',
   },
+  share: 'Share',
+  print: 'Print',
+  orderDocuments: {
+    title: 'Receipt and label',
+    thermalReceipt: {
+      title: '80 mm receipt',
+      hint: 'For a thermal printer',
+    },
+    a4Receipt: {
+      title: 'A4 receipt',
+      hint: 'With your letterhead',
+    },
+    deviceLabel: {
+      title: 'Device label',
+      hint: 'QR code, 50 × 30 mm',
+    },
+  },
+  intakeReceipt: {
+    title: 'Intake receipt',
+    share: 'Share the intake receipt',
+    agreement: 'Price and collection',
+    dueDate: 'Expected by',
+    trackingHint: 'Scan the code to follow your repair.',
+    terms: 'Terms of service',
+    defaultTerms:
+      'The device is returned against this receipt.\nWe ask for your approval if the estimate changes.\nBacking up data is the customer’s responsibility.\nPlease collect your device within 90 days of completion.',
+    shopSignature: 'Received by (stamp, signature)',
+    customerSignature: 'Handed in by (signature)',
+    signatureUnavailable: 'The signature could not be downloaded, so the receipt is unsigned.',
+  },
+  termsSetting: {
+    title: 'Receipt terms',
+    hint: 'Printed on the intake receipt',
+    restore: 'Restore the standard text',
+  },
   serviceReport: {
     title: 'Service report',
     share: 'Share the service report',

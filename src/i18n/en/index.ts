@@ -14,10 +14,12 @@ import { flags } from './flags';
 import { intake } from './intake';
 import { invoices } from './invoices';
 import { lines } from './lines';
+import { messages } from './messages';
 import { navigation } from './navigation';
 import { payments } from './payments';
 import { reports } from './reports';
 import { sales } from './sales';
+import { screenLock } from './screenLock';
 import { settings } from './settings';
 import { setup } from './setup';
 import { spreadsheets } from './spreadsheets';
@@ -26,6 +28,7 @@ import { stock } from './stock';
 import { subscription } from './subscription';
 import { sync } from './sync';
 import { validation } from './validation';
+import { warranty } from './warranty';
 import { workOrders } from './workOrders';
 
 /** Has every key of the Turkish catalogue, or the type check fails. */
@@ -45,10 +48,12 @@ export const en: typeof tr = {
   intake,
   invoices,
   lines,
+  messages,
   navigation,
   payments,
   reports,
   sales,
+  screenLock,
   settings,
   setup,
   spreadsheets,
@@ -57,5 +62,6 @@ export const en: typeof tr = {
   subscription,
   sync,
   validation,
+  warranty,
   workOrders,
 };

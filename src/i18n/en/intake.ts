@@ -17,7 +17,8 @@ export const intake = {
   inThreeDays: 'In 3 days',
   inOneWeek: 'In a week',
   pickFromCalendar: 'Choose from the calendar',
-  extras: 'Deposit',
+  dictate: 'Fill in by voice',
+  extras: 'Deposit, photos, screen lock, signature',
   deposit: 'Deposit amount',
   usualFaults: {
     mobile: 'Broken screen, Not charging, No power, Liquid damage, Weak battery, No sound',

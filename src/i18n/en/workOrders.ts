@@ -21,6 +21,11 @@ export const workOrders = {
     cancelled: 'Cancelled',
   },
   workOrder: 'Work order',
+  code: 'Service code',
+  scan: {
+    title: 'Scan a receipt or label',
+    notFound: 'No work order has this code. If another phone opened it, wait for the sync.',
+  },
   numberedTitle: 'Order #{{number}}',
   edit: 'Edit work order',
   openCustomer: 'Go to the customer',

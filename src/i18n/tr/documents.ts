@@ -18,6 +18,41 @@ export const documents = {
     overpaid: 'Avans',
     onAccount: 'Veresiye yazılan',
   },
+  share: 'Paylaş',
+  print: 'Yazdır',
+  orderDocuments: {
+    title: 'Kabul fişi ve etiket',
+    thermalReceipt: {
+      title: '80 mm fiş',
+      hint: 'Termal yazıcı için',
+    },
+    a4Receipt: {
+      title: 'A4 fiş',
+      hint: 'Antetli, tam sayfa',
+    },
+    deviceLabel: {
+      title: 'Cihaz etiketi',
+      hint: 'Karekodlu, 50 × 30 mm',
+    },
+  },
+  intakeReceipt: {
+    title: 'Cihaz kabul fişi',
+    share: 'Kabul fişini paylaş',
+    agreement: 'Ücret ve teslim',
+    dueDate: 'Tahmini teslim',
+    trackingHint: 'Cihazınızın durumunu görmek için karekodu okutun.',
+    terms: 'Servis koşulları',
+    defaultTerms:
+      'Cihaz bu fiş karşılığında teslim edilir.\nTahmini ücret değişirse onayınız alınır.\nVerilerin yedeklenmesi müşterinin sorumluluğundadır.\nHazır olan cihazınızı lütfen 90 gün içinde teslim alın.',
+    shopSignature: 'Teslim alan (kaşe, imza)',
+    customerSignature: 'Teslim eden (imza)',
+    signatureUnavailable: 'İmza indirilemedi, fiş imzasız hazırlandı.',
+  },
+  termsSetting: {
+    title: 'Fiş koşulları',
+    hint: 'Cihaz kabul fişine basılır',
+    restore: 'Standart metne dön',
+  },
   serviceReport: {
     title: 'Servis raporu',
     share: 'Servis raporunu paylaş',

@@ -13,10 +13,12 @@ import { flags } from './flags';
 import { intake } from './intake';
 import { invoices } from './invoices';
 import { lines } from './lines';
+import { messages } from './messages';
 import { navigation } from './navigation';
 import { payments } from './payments';
 import { reports } from './reports';
 import { sales } from './sales';
+import { screenLock } from './screenLock';
 import { settings } from './settings';
 import { setup } from './setup';
 import { spreadsheets } from './spreadsheets';
@@ -25,6 +27,7 @@ import { stock } from './stock';
 import { subscription } from './subscription';
 import { sync } from './sync';
 import { validation } from './validation';
+import { warranty } from './warranty';
 import { workOrders } from './workOrders';
 
 export const tr = {
@@ -43,10 +46,12 @@ export const tr = {
   intake,
   invoices,
   lines,
+  messages,
   navigation,
   payments,
   reports,
   sales,
+  screenLock,
   settings,
   setup,
   spreadsheets,
@@ -55,5 +60,6 @@ export const tr = {
   subscription,
   sync,
   validation,
+  warranty,
   workOrders,
 };

@@ -17,7 +17,8 @@ export const intake = {
   inThreeDays: '3 gün sonra',
   inOneWeek: '1 hafta sonra',
   pickFromCalendar: 'Takvimden seç',
-  extras: 'Kapora',
+  dictate: 'Konuşarak doldur',
+  extras: 'Kapora, fotoğraf, ekran kilidi, imza',
   deposit: 'Kapora tutarı',
   usualFaults: {
     mobile: 'Ekran kırık, Şarj almıyor, Açılmıyor, Sıvı teması, Batarya zayıf, Ses gelmiyor',

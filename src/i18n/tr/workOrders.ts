@@ -21,6 +21,11 @@ export const workOrders = {
     cancelled: 'İptal edildi',
   },
   workOrder: 'İş emri',
+  code: 'Servis kodu',
+  scan: {
+    title: 'Fiş veya etiket okut',
+    notFound: 'Bu kodla bir iş emri bulunamadı. Başka telefonda açıldıysa eşitlemeyi bekleyin.',
+  },
   numberedTitle: 'İş emri #{{number}}',
   edit: 'İş emrini düzenle',
   openCustomer: 'Müşteriye git',

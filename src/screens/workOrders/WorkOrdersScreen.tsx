@@ -1,8 +1,9 @@
 import { toShopDay } from '@tezgah/domain';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/common';
+import { Button, IconButton } from '../../components/common';
 import { ChipSelector, SearchInput } from '../../components/forms';
 import { Screen } from '../../components/layout';
 import { PagedList } from '../../components/list';
@@ -16,12 +17,14 @@ import {
 } from '../../store/endpoints/workOrderList.endpoints';
 import { useRequestSync } from '../../store/hooks';
 import { useShop } from '../../store/shopContext';
+import { OrderScannerSheet } from './components/OrderScannerSheet';
 import { WorkOrderCard } from './components/WorkOrderCard';
 import { getFilterOptions } from './workOrder.view';
 
 export function WorkOrdersScreen({ navigation, route }: TabScreenProps<'WorkOrders'>): ReactNode {
   const { today } = useShop();
   const [search, setSearch] = useState('');
+  const [isScanning, setIsScanning] = useState(false);
   // Until the user picks a filter, a search also finds the closed orders.
   const filter = route.params?.filter ?? (search === '' ? 'open' : 'all');
   const timeField = getListTimeField(filter);
@@ -55,6 +58,14 @@ export function WorkOrdersScreen({ navigation, route }: TabScreenProps<'WorkOrde
             placeholder={t('workOrders.searchPlaceholder')}
             value={search}
             onChangeText={setSearch}
+            trailing={
+              <IconButton
+                icon={ScanLine}
+                variant="plain"
+                label={t('workOrders.scan.title')}
+                onPress={() => setIsScanning(true)}
+              />
+            }
           />
           <ChipSelector
             options={getFilterOptions(counts)}
@@ -79,6 +90,7 @@ export function WorkOrdersScreen({ navigation, route }: TabScreenProps<'WorkOrde
         onClearFilter={search !== '' || filter !== 'open' ? clearFilter : undefined}
         onRefresh={requestSync}
       />
+      {isScanning && <OrderScannerSheet onClose={() => setIsScanning(false)} />}
     </Screen>
   );
 }

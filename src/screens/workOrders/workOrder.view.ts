@@ -1,5 +1,6 @@
 import {
   countOverdueDays,
+  getWorkOrderCode,
   OPEN_STATUSES,
   type ShopDay,
   type WorkOrder,
@@ -50,13 +51,15 @@ export function toWorkOrderCardView(
   timeText: string,
 ): RecordCardView {
   const dayCount = countOverdueDays(order, today);
+  // Until it has a number, only its code identifies an order.
+  const detail = order.number === null ? getWorkOrderCode(order.id) : timeText;
   return {
     title: order.customerName,
     amount: formatOrderAmount(order),
     subtitle: joinParts(formatShortDeviceName(order.device), order.fault),
     metadata: joinParts(
       formatDocumentNumber(order.number),
-      dayCount > 0 ? t('workOrders.overdueDays', { dayCount }) : timeText,
+      dayCount > 0 ? t('workOrders.overdueDays', { dayCount }) : detail,
     ),
     metadataColor: dayCount > 0 ? 'danger' : undefined,
     badge: getStatusBadge(order.status),

@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@tezgah/domain';
+import { getWarrantyEndDate, getWorkOrderCode, type WorkOrder } from '@tezgah/domain';
 import { t } from '../../i18n';
 import { formatDeviceName, joinParts } from '../../i18n/format';
 import { createSheet, defineColumn, type Column, type Sheet } from '../workbook';
@@ -33,6 +33,7 @@ function formatDevice(source: ExportSource, deviceId: string): string | undefine
 export function createWorkOrderSheet(source: ExportSource): Sheet {
   return createSheet(t('spreadsheets.sheets.workOrders'), source.records.workOrders, [
     defineColumn(t('spreadsheets.columns.number'), 'text', (row) => row.number?.toString()),
+    defineColumn(t('workOrders.code'), 'text', (row) => getWorkOrderCode(row.id)),
     defineColumn(t('spreadsheets.columns.date'), 'instant', (row) => row.createdAt),
     ...defineCustomerReference(source),
     defineColumn(t('devices.device'), 'text', (row) => formatDevice(source, row.deviceId)),
@@ -44,6 +45,8 @@ export function createWorkOrderSheet(source: ExportSource): Sheet {
     defineColumn(t('spreadsheets.columns.estimate'), 'money', (row) => row.estimate),
     defineColumn(t('spreadsheets.columns.total'), 'money', (row) => row.total),
     defineColumn(t('spreadsheets.columns.paid'), 'money', (row) => row.paid),
+    defineColumn(t('warranty.endDate'), 'day', getWarrantyEndDate),
+    defineColumn(t('warranty.order'), 'text', (row) => source.formatDocument(row.warrantyOfId)),
     defineColumn(
       t('spreadsheets.columns.author'),
       'text',

@@ -1,9 +1,12 @@
 import type { Customer } from '@tezgah/domain';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Column, Row, Text } from '../../../components/common';
 import { t } from '../../../i18n';
 import { useAccountSummaryQuery } from '../../../store/endpoints/ledger.endpoints';
 import { useShop } from '../../../store/shopContext';
+import { listDebtMessages } from '../../messages/message.view';
+import { MessageSheet } from '../../messages/MessageSheet';
 import { formatAccountCaption, toBalanceView } from '../account.view';
 import { CollectionSheet } from '../collection/CollectionSheet';
 import { getRefundableAdvance } from '../refund/advanceRefund.model';
@@ -11,8 +14,8 @@ import { AdvanceRefundSheet } from '../refund/AdvanceRefundSheet';
 import { BalanceFigure } from './BalanceFigure';
 
 export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
-  const { today } = useShop();
-  const [sheet, setSheet] = useState<'collection' | 'refund' | null>(null);
+  const { business, today } = useShop();
+  const [sheet, setSheet] = useState<'collection' | 'refund' | 'reminder' | null>(null);
   const { data: summary } = useAccountSummaryQuery(customer.id);
   const refundableAdvance = summary
     ? getRefundableAdvance(customer.balance, summary.openDepositTotal)
@@ -33,6 +36,15 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
           isWriteAction
           isFlexible
         />
+        {customer.balance > 0 && (
+          <Button
+            label={t('messages.remind')}
+            icon={MessageCircle}
+            variant="secondary"
+            onPress={() => setSheet('reminder')}
+            isFlexible
+          />
+        )}
         {refundableAdvance > 0 && (
           <Button
             label={t('accounts.refund.action')}
@@ -44,6 +56,13 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
         )}
       </Row>
       {sheet === 'collection' && <CollectionSheet customer={customer} onClose={closeSheet} />}
+      {sheet === 'reminder' && (
+        <MessageSheet
+          customer={customer}
+          messages={listDebtMessages(customer, business.name)}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'refund' && (
         <AdvanceRefundSheet
           customer={customer}

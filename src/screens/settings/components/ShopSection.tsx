@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
@@ -14,6 +16,8 @@ import { formatAmount } from '../../../i18n/format';
 import { useSaveMutations } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
 import { useExpenseLimitForm } from '../form/useExpenseLimitForm';
+import { ReceiptTermsSheet } from './ReceiptTermsSheet';
+import { WarrantyPeriodSheet } from './WarrantyPeriodSheet';
 
 function ExpenseLimitSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useExpenseLimitForm(onClose);
@@ -35,9 +39,10 @@ function ExpenseLimitSheet({ onClose }: { onClose: () => void }): ReactNode {
 export function ShopSection(): ReactNode {
   const navigation = useNavigation();
   const { business, members, entitlement } = useShop();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [sheet, setSheet] = useState<'expenseLimit' | 'receiptTerms' | 'warranty' | null>(null);
   const [saveMutation] = useAction(useSaveMutations());
-  const { expenseLimit } = business;
+  const { expenseLimit, warrantyMonths } = business;
+  const closeSheet = (): void => setSheet(null);
 
   return (
     <>
@@ -55,6 +60,24 @@ export function ShopSection(): ReactNode {
           onPress={() => navigation.navigate('InvoiceSettings')}
         />
         <ListRow
+          icon={ReceiptText}
+          title={t('documents.termsSetting.title')}
+          subtitle={t('documents.termsSetting.hint')}
+          isWriteAction
+          onPress={() => setSheet('receiptTerms')}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          title={t('warranty.setting.title')}
+          subtitle={
+            warrantyMonths > 0
+              ? t('warranty.setting.period', { monthCount: warrantyMonths })
+              : t('warranty.setting.none')
+          }
+          isWriteAction
+          onPress={() => setSheet('warranty')}
+        />
+        <ListRow
           icon={Users}
           title={t('staff.title')}
           subtitle={t('staff.count', {
@@ -69,7 +92,7 @@ export function ShopSection(): ReactNode {
             expenseLimit === null ? t('settings.expenseLimit.none') : formatAmount(expenseLimit)
           }
           isWriteAction
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => setSheet('expenseLimit')}
         />
         <ListRow
           icon={Tags}
@@ -88,7 +111,9 @@ export function ShopSection(): ReactNode {
           }
         />
       </Card>
-      {isSheetOpen && <ExpenseLimitSheet onClose={() => setIsSheetOpen(false)} />}
+      {sheet === 'expenseLimit' && <ExpenseLimitSheet onClose={closeSheet} />}
+      {sheet === 'receiptTerms' && <ReceiptTermsSheet onClose={closeSheet} />}
+      {sheet === 'warranty' && <WarrantyPeriodSheet onClose={closeSheet} />}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { getWarrantyEndDate, getWorkOrderCode } from '@tezgah/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, CardHeader, Column, Row, Text, ValueRow } from '../../../components/common';
 import { t } from '../../../i18n';
-import { formatAmount } from '../../../i18n/format';
+import { formatAmount, formatDay } from '../../../i18n/format';
 import { useShop } from '../../../store/shopContext';
 import type { OrderProps } from '../orderProps';
 import { AssigneeSheet } from './AssigneeSheet';
@@ -38,6 +39,7 @@ export function DetailsCard({ order }: OrderProps): ReactNode {
   const { id, accessories, estimate, device } = order;
   const navigation = useNavigation();
   const dueDate = toDueDateView(order, useShop().today);
+  const warrantyEndDate = getWarrantyEndDate(order);
   return (
     <Card>
       <CardHeader
@@ -49,6 +51,10 @@ export function DetailsCard({ order }: OrderProps): ReactNode {
           onPress: () => navigation.navigate('WorkOrderEdit', { id }),
         }}
       />
+      <ValueRow label={t('workOrders.code')} value={getWorkOrderCode(id)} />
+      {warrantyEndDate && (
+        <ValueRow label={t('warranty.endDate')} value={formatDay(warrantyEndDate)} />
+      )}
       {dueDate && <ValueRow label={t('workOrders.fields.dueDate')} {...dueDate} />}
       {estimate !== null && (
         <ValueRow label={t('workOrders.fields.estimate')} value={formatAmount(estimate)} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpenStatus, type Customer, type WorkOrderStatus } from '@tezgah/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -9,6 +10,7 @@ import {
   Card,
   Column,
   Icon,
+  IconButton,
   ProgressBar,
   Row,
   Text,
@@ -61,7 +63,12 @@ function StepBar({ status }: { status: WorkOrderStatus }): ReactNode {
   );
 }
 
-function CustomerRow({ customer }: { customer: Customer }): ReactNode {
+interface CustomerRowProps {
+  customer: Customer;
+  onMessage: () => void;
+}
+
+function CustomerRow({ customer, onMessage }: CustomerRowProps): ReactNode {
   const navigation = useNavigation();
   return (
     <Row>
@@ -79,6 +86,7 @@ function CustomerRow({ customer }: { customer: Customer }): ReactNode {
         </Touchable>
       </Column>
       <CallButton phone={customer.phone} />
+      <IconButton icon={MessageCircle} label={t('messages.title')} onPress={onMessage} />
     </Row>
   );
 }
@@ -86,7 +94,8 @@ function CustomerRow({ customer }: { customer: Customer }): ReactNode {
 export function SummaryCard({
   order,
   onPickStatus,
-}: OrderProps & { onPickStatus: () => void }): ReactNode {
+  onMessage,
+}: OrderProps & { onPickStatus: () => void; onMessage: () => void }): ReactNode {
   const navigation = useNavigation();
   return (
     <Card>
@@ -102,7 +111,7 @@ export function SummaryCard({
         <StatusSelect status={order.status} onPress={onPickStatus} />
       </Row>
       <StepBar status={order.status} />
-      <CustomerRow customer={order.customer} />
+      <CustomerRow customer={order.customer} onMessage={onMessage} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isOpenStatus } from '@tezgah/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { MenuSheet } from '../../../components/layout';
@@ -14,9 +15,10 @@ import { formatOrderTitle } from './workOrderDetail.view';
 
 export function WorkOrderMenu({
   order,
+  onPrint,
   onCancelOrder,
   onClose,
-}: OrderSheetProps & { onCancelOrder: () => void }): ReactNode {
+}: OrderSheetProps & { onPrint: () => void; onCancelOrder: () => void }): ReactNode {
   const navigation = useNavigation();
   const { data: invoice } = useLiveInvoiceQuery(order.id);
   return (
@@ -25,6 +27,7 @@ export function WorkOrderMenu({
       subtitle={order.customer.name}
       onClose={onClose}
       items={[
+        { icon: Printer, title: t('documents.orderDocuments.title'), onPress: onPrint },
         {
           icon: Pencil,
           title: t('workOrders.edit'),

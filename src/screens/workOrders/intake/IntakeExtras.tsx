@@ -7,6 +7,7 @@ import { AmountField } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { SPACING } from '../../../theme';
 import { PaymentMethodField } from '../../payments/PaymentMethodField';
+import { ConditionFields } from './ConditionFields';
 import type { IntakeFormValues } from './intake.model';
 
 /** The optional part of an intake. It cannot be collapsed over a deposit that would be saved. */
@@ -30,14 +31,14 @@ export function IntakeExtras(): ReactNode {
       </Touchable>
       {isExpanded && (
         <>
+          <ConditionFields />
           <AmountField
             control={control}
             name="deposit"
             label={t('intake.deposit')}
             returnKeyType="done"
-            autoFocus
           />
-          <PaymentMethodField control={control} name="depositMethod" />
+          {hasDeposit && <PaymentMethodField control={control} name="depositMethod" />}
         </>
       )}
     </Card>

@@ -3,7 +3,11 @@ import { intakeSchema, toIntakeFormValues, toIntakeMutations } from './intake.mo
 function createMutations(draft, overrides = {}) {
   const values = { ...toIntakeFormValues({ fault: 'Ekran kırık', ...draft }), ...overrides };
   let idCount = 0;
-  return toIntakeMutations(intakeSchema.parse(values), 'order', () => `id${(idCount += 1)}`);
+  return toIntakeMutations(
+    intakeSchema.parse(values),
+    { workOrderId: 'order', trackingToken: 'token' },
+    () => `id${(idCount += 1)}`,
+  );
 }
 
 function listInvalidFields(values) {
@@ -42,6 +46,15 @@ it('records no deposit of zero', () => {
   const mutations = createMutations({ customerId: 'ayla' }, { deposit: '0' });
 
   expect(mutations.map(({ name }) => name)).not.toContain('recordPayment');
+});
+
+it('drops the warranty of a device that is no longer selected', () => {
+  const mutations = createMutations(
+    { customerId: 'ayla', deviceId: 'ipad' },
+    { warrantyOf: { id: 'earlier order', deviceId: 'iphone' } },
+  );
+
+  expect(mutations).toMatchObject([{ input: { warrantyOfId: null } }]);
 });
 
 it('reports every missing field of an empty intake at once', () => {

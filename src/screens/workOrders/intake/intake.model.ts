@@ -1,4 +1,5 @@
 import {
+  encodeSignature,
   PAYMENT_METHODS,
   type Device,
   type MutationDraft,
@@ -13,8 +14,11 @@ import {
 } from '../../../components/forms/schemas';
 import { t } from '../../../i18n';
 import { formatPhone } from '../../../i18n/format';
+import { toPhotoBytes } from '../../../platform/photoUri';
+import type { NewAttachment } from '../../attachments/attachment.model';
 import { deviceFormSchema, toDeviceFormValues } from '../../devices/form/deviceForm.model';
 import { toWorkOrderFormValues, workOrderFormSchema } from '../form/workOrderForm.model';
+import { screenLockSchema } from '../screenLock/screenLock.model';
 import { NEW_RECORD } from './intakeSelection.model';
 
 /** The initial values of an intake. An id takes precedence over the fields of a new record. */
@@ -58,6 +62,11 @@ export const intakeSchema = workOrderFormSchema.extend({
   device: deviceFormSchema,
   deposit: allowEmpty(amountSchema),
   depositMethod: z.enum(PAYMENT_METHODS),
+  /** It applies only while its device is the selected one. */
+  warrantyOf: z.object({ id: z.string(), deviceId: z.string() }).nullable(),
+  photos: z.array(z.object({ uri: z.string() })),
+  screenLock: screenLockSchema.nullable(),
+  signaturePath: z.string().nullable(),
 });
 
 export type IntakeFormValues = z.input<typeof intakeSchema>;
@@ -74,16 +83,21 @@ export function toIntakeFormValues(draft: IntakeDraft): IntakeFormValues {
     device: toDeviceFormValues(draft.device ?? {}),
     deposit: '',
     depositMethod: 'cash',
+    warrantyOf: null,
+    photos: [],
+    screenLock: null,
+    signaturePath: null,
   };
 }
 
-/** Returns the mutations that open the order `workOrderId`, with whatever is new in the intake. */
+/** Returns the mutations that open the order, with whatever is new in the intake. */
 export function toIntakeMutations(
   intake: z.output<typeof intakeSchema>,
-  workOrderId: string,
+  { workOrderId, trackingToken }: { workOrderId: string; trackingToken: string },
   createId: () => string,
 ): MutationDraft[] {
-  const { customer, deviceSelection, device, deposit, depositMethod, ...details } = intake;
+  const { customer, deviceSelection, device, deposit, depositMethod, warrantyOf } = intake;
+  const { fault, accessories, estimate, dueDate, screenLock } = intake;
   const customerId = 'id' in customer ? customer.id : createId();
   const deviceId = deviceSelection === NEW_RECORD ? createId() : deviceSelection;
   const drafts: MutationDraft[] = [];
@@ -96,8 +110,21 @@ export function toIntakeMutations(
   }
   drafts.push({
     name: 'createWorkOrder',
-    input: { ...details, id: workOrderId, customerId, deviceId },
+    input: {
+      id: workOrderId,
+      customerId,
+      deviceId,
+      fault,
+      accessories,
+      estimate,
+      dueDate,
+      trackingToken,
+      warrantyOfId: warrantyOf?.deviceId === deviceId ? warrantyOf.id : null,
+    },
   });
+  if (screenLock) {
+    drafts.push({ name: 'setScreenLock', input: { workOrderId, credential: screenLock } });
+  }
   if (deposit) {
     drafts.push({
       name: 'recordPayment',
@@ -105,4 +132,19 @@ export function toIntakeMutations(
     });
   }
   return drafts;
+}
+
+export function toIntakeAttachments(
+  { photos, signaturePath }: z.output<typeof intakeSchema>,
+  workOrderId: string,
+): NewAttachment[] {
+  const attachments = photos.map(({ uri }): NewAttachment => ({
+    workOrderId,
+    kind: 'photo',
+    bytes: toPhotoBytes(uri),
+  }));
+  if (signaturePath) {
+    attachments.push({ workOrderId, kind: 'signature', bytes: encodeSignature(signaturePath) });
+  }
+  return attachments;
 }

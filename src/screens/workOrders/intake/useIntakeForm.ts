@@ -3,9 +3,11 @@ import { useToast } from '../../../components/feedback';
 import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { createId } from '../../../platform/createId';
-import { useSaveMutations } from '../../../store/hooks';
+import { createTrackingToken } from '../../../platform/createTrackingToken';
+import { useSaveAttachments } from '../../attachments/useSaveAttachments';
 import {
   intakeSchema,
+  toIntakeAttachments,
   toIntakeFormValues,
   toIntakeMutations,
   type IntakeDraft,
@@ -16,14 +18,16 @@ export function useIntakeForm(
   draft: IntakeDraft,
   onSaved: (workOrderId: string) => void,
 ): ValidatedForm<IntakeFormValues> {
-  const saveMutations = useSaveMutations();
+  const saveAttachments = useSaveAttachments();
   const showToast = useToast();
   const form = useValidatedForm({
     schema: intakeSchema,
     defaultValues: toIntakeFormValues(draft),
     onSubmit: async (intake) => {
       const workOrderId = createId();
-      await saveMutations(...toIntakeMutations(intake, workOrderId, createId));
+      const trackingToken = createTrackingToken();
+      const drafts = toIntakeMutations(intake, { workOrderId, trackingToken }, createId);
+      await saveAttachments(toIntakeAttachments(intake, workOrderId), drafts);
       showToast(t('intake.saved'));
       onSaved(workOrderId);
     },
