@@ -14,6 +14,7 @@ import {
 import { useAppDispatch, useAppSelector, useRequestSync } from '../../store/hooks';
 import { restartSync } from '../../store/session.thunks';
 import { useShop } from '../../store/shopContext';
+import { UploadNotice } from '../attachments/components/UploadNotice';
 import { ArchiveCards } from './components/ArchiveCards';
 import { QueuedChangeCard } from './components/QueuedChangeCard';
 import { useSyncView } from './useSyncView';
@@ -65,6 +66,7 @@ export function SyncScreen(): ReactNode {
         header={
           <>
             <SyncStatusCard />
+            <UploadNotice />
             <ArchiveCards />
             <ChipSelector
               options={[

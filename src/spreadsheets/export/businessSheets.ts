@@ -15,6 +15,10 @@ export function createBusinessSheet({ records }: ExportSource): Sheet {
     defineColumn(t('spreadsheets.fields.phone'), 'text', (row) => row.phone),
     defineColumn(t('spreadsheets.columns.invoicePrefix'), 'text', (row) => row.invoicePrefix),
     defineColumn(t('spreadsheets.columns.expenseLimit'), 'money', (row) => row.expenseLimit),
+    defineColumn(t('warranty.setting.title'), 'text', (row) =>
+      t('warranty.setting.period', { monthCount: row.warrantyMonths }),
+    ),
+    defineColumn(t('documents.termsSetting.title'), 'text', (row) => row.receiptTerms),
     defineColumn(t('spreadsheets.columns.createdAt'), 'instant', (row) => row.createdAt),
   ]);
 }
