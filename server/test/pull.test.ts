@@ -23,6 +23,15 @@ it('returns only the rows that changed after the cursor', async () => {
   expect(Object.values(changes).flat()).toMatchObject([{ name: 'Sonraki' }]);
 });
 
+it('returns the same cursor and no rows when nothing has changed', async () => {
+  const { owner } = await createShop(server);
+  const { cursor } = await owner.pullPage();
+
+  const page = await owner.pullPage(cursor);
+
+  expect(page).toMatchObject({ cursor, hasMore: false, progress: 1, changes: { businesses: [] } });
+});
+
 it('splits a long history into pages of at most 5,000 rows', async () => {
   const { owner } = await createShop(server);
   await createCustomers(owner, 11);

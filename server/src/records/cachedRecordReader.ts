@@ -1,25 +1,48 @@
 import type { LookupKey, RecordByTable, RecordReader, TableName } from '@tezgah/domain';
+import type { RecordRepository } from './record.repository.js';
 
-/** Reads each record once. It is valid only while the business's lock is held. */
+type RecordsByValue<Table extends TableName> = Map<unknown, RecordByTable[Table][]>;
+
+/**
+ * Answers each lookup from the database once, and is valid only while the business's lock is held.
+ * A lookup of one of `expectedIds` also looks up all the others in that column, so the number of
+ * statements depends on the tables that a push reads, and not on its length.
+ */
 export class CachedRecordReader implements RecordReader {
-  private readonly records = new Map<string, RecordByTable[TableName] | undefined>();
+  private readonly caches = new Map<string, RecordsByValue<TableName>>();
 
-  constructor(private readonly reader: RecordReader) {}
+  constructor(
+    private readonly repository: Pick<RecordRepository, 'listByValues'>,
+    private readonly expectedIds: ReadonlySet<string> = new Set(),
+  ) {}
 
   async get<Table extends TableName>(
     table: Table,
     id: string,
   ): Promise<RecordByTable[Table] | undefined> {
-    const cacheKey = `${table}/${id}`;
-    if (!this.records.has(cacheKey)) this.records.set(cacheKey, await this.reader.get(table, id));
-    return this.records.get(cacheKey) as RecordByTable[Table] | undefined;
+    const [record] = await this.list(table, 'id', id);
+    return record;
   }
 
-  list<Table extends TableName>(
+  async list<Table extends TableName>(
     table: Table,
-    key: LookupKey<Table>,
+    key: LookupKey<Table> | 'id',
     value: string,
   ): Promise<RecordByTable[Table][]> {
-    return this.reader.list(table, key, value);
+    const cache = this.getCache(table, key);
+    if (!cache.has(value)) {
+      const values = this.expectedIds.has(value) ? [...this.expectedIds] : [value];
+      const records = await this.repository.listByValues(table, key, values);
+      for (const readValue of values) cache.set(readValue, []);
+      for (const record of records) cache.get(record[key])?.push(record);
+    }
+    return cache.get(value) ?? [];
+  }
+
+  private getCache<Table extends TableName>(table: Table, key: string): RecordsByValue<Table> {
+    const cacheKey = `${table}.${key}`;
+    if (!this.caches.has(cacheKey)) this.caches.set(cacheKey, new Map());
+    // `list` is the only writer, and it pairs each table with its own record type.
+    return this.caches.get(cacheKey) as RecordsByValue<Table>;
   }
 }

@@ -1,11 +1,5 @@
-import type {
-  LookupKey,
-  RecordByTable,
-  RecordChanges,
-  RecordReader,
-  TableName,
-} from '@tezgah/domain';
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { LookupKey, RecordByTable, RecordReader, TableName } from '@tezgah/domain';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Executor } from '../database/database.js';
@@ -23,6 +17,16 @@ function formatSelectedField(column: PgColumn): string {
 }
 
 /**
+ * With `= any(values)`, the planner takes longer to estimate hundreds of values than to look them
+ * up, and then prefers a scan of the business's rows to the index.
+ */
+function isOneOf(table: TableName, key: string, values: string[]): SQL {
+  const column = getRecordFields(table).find(({ name }) => name === key);
+  if (!column) throw new RangeError(`key must be a field of ${table}; received ${key}`);
+  return sql`${column} in (select unnest(${sql.param(values)}::${sql.raw(column.getSQLType())}[]))`;
+}
+
+/**
  * Reads and writes the synced records of one business. Rows cross the connection as JSON in the
  * domain's shape, so that any number of rows and tables takes one statement.
  */
@@ -36,7 +40,7 @@ export class RecordRepository implements RecordReader {
     table: Table,
     id: string,
   ): Promise<RecordByTable[Table] | undefined> {
-    const [record] = await this.findRecords(table, eq(RECORD_TABLES[table].id, id));
+    const [record] = await this.listByValues(table, 'id', [id]);
     return record;
   }
 
@@ -45,19 +49,31 @@ export class RecordRepository implements RecordReader {
     key: LookupKey<Table>,
     value: string,
   ): Promise<RecordByTable[Table][]> {
-    return this.findRecords(table, sql`${sql.identifier(toSnakeCase(key))} = ${value}`);
+    return this.listByValues(table, key, [value]);
   }
 
-  /** Returns the records of every table with a version in `(afterVersion, lastVersion]`. */
-  async listChanges(afterVersion: number, lastVersion: number): Promise<Required<RecordChanges>> {
+  async listByValues<Table extends TableName>(
+    table: Table,
+    key: LookupKey<Table> | 'id',
+    values: string[],
+  ): Promise<RecordByTable[Table][]> {
+    const condition = isOneOf(table, key, values);
+    const { rows } = await this.executor.execute<{ records: RecordByTable[Table][] }>(
+      sql`select ${this.selectAsJson(table, condition)} as records`,
+    );
+    return requireRow(rows).records;
+  }
+
+  /** Returns the JSON text of the `RecordChanges` with a version in `(afterVersion, lastVersion]`. */
+  async readChangesJson(afterVersion: number, lastVersion: number): Promise<string> {
     const condition = sql`version > ${afterVersion} and version <= ${lastVersion}`;
     const selections = TABLE_NAMES.map(
       (table) => sql`${this.selectAsJson(table, condition)} as ${sql.identifier(table)}`,
     );
-    const { rows } = await this.executor.execute<Required<RecordChanges>>(
-      sql`select ${sql.join(selections, sql`, `)}`,
+    const { rows } = await this.executor.execute<{ json: string }>(
+      sql`select to_json(changes)::text as json from (select ${sql.join(selections, sql`, `)}) as changes`,
     );
-    return requireRow(rows);
+    return requireRow(rows).json;
   }
 
   async upsertRows(tableName: TableName, rows: { id: string; version: number }[]): Promise<void> {
@@ -75,16 +91,6 @@ export class RecordRepository implements RecordReader {
           columns.map(({ name }) => [name, sql.raw(`excluded."${toSnakeCase(name)}"`)]),
         ),
       });
-  }
-
-  private async findRecords<Table extends TableName>(
-    table: Table,
-    condition: SQL,
-  ): Promise<RecordByTable[Table][]> {
-    const { rows } = await this.executor.execute<{ records: RecordByTable[Table][] }>(
-      sql`select ${this.selectAsJson(table, condition)} as records`,
-    );
-    return requireRow(rows).records;
   }
 
   private selectAsJson(table: TableName, condition: SQL): SQL {

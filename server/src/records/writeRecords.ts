@@ -22,7 +22,7 @@ function assignCounters(
 
 /**
  * The only way to change synced records. It holds the business's lock until `transaction` ends, so
- * versions commit in order and numbers have no gaps.
+ * versions commit in order and numbers have no gaps. The records of `expectedIds` are read together.
  */
 export async function writeRecords<Result>(
   transaction: Executor,
@@ -31,10 +31,11 @@ export async function writeRecords<Result>(
     store: BufferedRecordStore,
     counters: Readonly<Counters>,
   ) => Promise<Result> | Result,
+  expectedIds?: ReadonlySet<string>,
 ): Promise<Result> {
   const counters = await lockCounters(transaction, businessId);
   const repository = new RecordRepository(transaction, businessId);
-  const store = new BufferedRecordStore(new CachedRecordReader(repository));
+  const store = new BufferedRecordStore(new CachedRecordReader(repository, expectedIds));
   const result = await changeRecords(store, counters);
 
   const changes = store

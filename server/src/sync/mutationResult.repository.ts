@@ -28,7 +28,7 @@ export async function insertMutationResults(
   results: MutationResultDto[],
 ): Promise<void> {
   if (results.length === 0) return;
-  await executor
-    .insert(mutationResults)
-    .values(results.map((result) => ({ ...result, businessId })));
+  await executor.insert(mutationResults).select(sql`
+    select ${businessId}, id, status, error
+    from json_to_recordset(${JSON.stringify(results)}) as (id uuid, status integer, error jsonb)`);
 }

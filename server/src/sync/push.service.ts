@@ -19,6 +19,13 @@ import { findMutationResults, insertMutationResults } from './mutationResult.rep
 import { resendScreenLock } from './resendScreenLock.js';
 import type { MutationResultDto, PushEnvelopeDto, PushResponseDto } from './sync.dto.js';
 
+const ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+/** Returns the ids in the inputs, which are nearly all that their handlers will look up. */
+function findInputIds(mutations: PushEnvelopeDto['mutations']): Set<string> {
+  return new Set(JSON.stringify(mutations.map(({ input }) => input)).match(ID_PATTERN));
+}
+
 async function processMutation(
   environment: MutationEnvironment,
   unvalidatedMutation: { id: string },
@@ -51,27 +58,32 @@ export class PushService {
     { cursor, mutations }: PushEnvelopeDto,
   ): Promise<PushResponseDto> {
     return this.database.orm.transaction((transaction) =>
-      writeRecords(transaction, businessId, async (store, counters) => {
-        requireCursorVersion(cursor, counters);
-        const environment = { store, businessId, memberId, createId };
-        const now = new Date().toISOString();
-        const mutationIds = mutations.map(({ id }) => id);
-        const resultsById = await findMutationResults(transaction, businessId, mutationIds);
-        const newResults: MutationResultDto[] = [];
+      writeRecords(
+        transaction,
+        businessId,
+        async (store, counters) => {
+          requireCursorVersion(cursor, counters);
+          const environment = { store, businessId, memberId, createId };
+          const now = new Date().toISOString();
+          const mutationIds = mutations.map(({ id }) => id);
+          const resultsById = await findMutationResults(transaction, businessId, mutationIds);
+          const newResults: MutationResultDto[] = [];
 
-        for (const mutation of mutations) {
-          if (resultsById.has(mutation.id)) continue;
-          const result = await processMutation(environment, mutation, now);
-          resultsById.set(result.id, result);
-          newResults.push(result);
-        }
-        await insertMutationResults(transaction, businessId, newResults);
-        const changes = store.getChanges();
-        await this.invoiceQueue.addJobsForDrafts(transaction, businessId, changes);
-        await claimTrackingLinks(transaction, businessId, changes);
-        await deleteRemovedFiles(transaction, businessId, changes);
-        return { results: mutationIds.flatMap((id) => resultsById.get(id) ?? []) };
-      }),
+          for (const mutation of mutations) {
+            if (resultsById.has(mutation.id)) continue;
+            const result = await processMutation(environment, mutation, now);
+            resultsById.set(result.id, result);
+            newResults.push(result);
+          }
+          await insertMutationResults(transaction, businessId, newResults);
+          const changes = store.getChanges();
+          await this.invoiceQueue.addJobsForDrafts(transaction, businessId, changes);
+          await claimTrackingLinks(transaction, businessId, changes);
+          await deleteRemovedFiles(transaction, businessId, changes);
+          return { results: mutationIds.flatMap((id) => resultsById.get(id) ?? []) };
+        },
+        findInputIds(mutations),
+      ),
     );
   }
 }

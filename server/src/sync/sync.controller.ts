@@ -10,7 +10,6 @@ import {
   pushEnvelopeSchema,
   pushResponseSchema,
   type PullQueryDto,
-  type PullResponseDto,
   type PushEnvelopeDto,
   type PushResponseDto,
 } from './sync.dto.js';
@@ -36,11 +35,12 @@ export class SyncController {
   @Get('pull')
   @Access('viewRecords')
   @Header('Cache-Control', 'no-store')
+  @Header('Content-Type', 'application/json')
   @ApiOkResponse({ standardSchema: pullResponseSchema })
   pullChanges(
     @CurrentMembership() membership: Membership,
     @Query({ schema: pullQuerySchema }) query: PullQueryDto,
-  ): Promise<PullResponseDto> {
+  ): Promise<string> {
     return this.pullService.pullChanges(membership, query);
   }
 }

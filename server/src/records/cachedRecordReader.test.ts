@@ -1,0 +1,48 @@
+import { expect, it, vi } from 'vitest';
+import { CachedRecordReader } from './cachedRecordReader.js';
+
+const LINES = [
+  { id: 'screen', refId: 'firstOrder' },
+  { id: 'labour', refId: 'firstOrder' },
+  { id: 'battery', refId: 'secondOrder' },
+];
+
+function createReader(expectedIds) {
+  const listByValues = vi.fn(async (_table, key, values) =>
+    LINES.filter((line) => values.includes(line[key])),
+  );
+  return { reader: new CachedRecordReader({ listByValues }, new Set(expectedIds)), listByValues };
+}
+
+it('answers every expected id from one statement, also an id with no record', async () => {
+  const { reader, listByValues } = createReader(['screen', 'battery', 'unused']);
+  await reader.get('lines', 'screen');
+
+  expect(await reader.get('lines', 'battery')).toEqual({ id: 'battery', refId: 'secondOrder' });
+  expect(await reader.get('lines', 'unused')).toBeUndefined();
+  expect(listByValues).toHaveBeenCalledTimes(1);
+});
+
+it('finds a record whose id was not expected', async () => {
+  const { reader } = createReader(['screen']);
+  await reader.get('lines', 'screen');
+
+  expect(await reader.get('lines', 'labour')).toEqual({ id: 'labour', refId: 'firstOrder' });
+});
+
+it('lists the records of each expected id apart', async () => {
+  const { reader } = createReader(['firstOrder', 'secondOrder']);
+
+  expect(await reader.list('lines', 'refId', 'firstOrder')).toMatchObject([
+    { id: 'screen' },
+    { id: 'labour' },
+  ]);
+  expect(await reader.list('lines', 'refId', 'secondOrder')).toMatchObject([{ id: 'battery' }]);
+});
+
+it('does not answer the lookup of one column from that of another', async () => {
+  const { reader } = createReader(['secondOrder']);
+  await reader.get('lines', 'secondOrder');
+
+  expect(await reader.list('lines', 'refId', 'secondOrder')).toMatchObject([{ id: 'battery' }]);
+});
