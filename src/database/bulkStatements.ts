@@ -19,8 +19,12 @@ export async function insertRows(
   if (rows.length === 0) return;
   const fieldNames = Object.keys(getTableColumns(table));
   const columns = fieldNames.map((name) => `"${toSnakeCase(name)}"`).join(', ');
-  const values = fieldNames.map((name) => `value ->> '$.${name}'`).join(', ');
+  const values = fieldNames.map((_name, index) => `tuple ->> '$[${index}]'`).join(', ');
+  const tuples = rows.map((row) => fieldNames.map((name) => Reflect.get(row, name)));
+  // Arrays that are parsed once, into JSONB, take half the time of reading objects field by field.
   await executor.run(sql`
+    with tuples as materialized (
+      select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}))
     insert or ${sql.raw(onConflict)} into ${table} (${sql.raw(columns)})
-    select ${sql.raw(values)} from json_each(${JSON.stringify(rows)})`);
+    select ${sql.raw(values)} from tuples`);
 }

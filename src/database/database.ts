@@ -52,6 +52,8 @@ export class Database {
     await this.connection.executeScript('pragma journal_mode = wal; pragma synchronous = full');
     // Zeroes the bytes of an erased screen lock, which SQLite would leave in the page's free space.
     await this.connection.executeScript('pragma secure_delete = fast');
+    // 16 MB hold the pages that a transaction of the first sync changes; the default is 2 MB.
+    await this.connection.executeScript('pragma cache_size = -16000');
     const [versionRow] = await this.connection.query('pragma user_version', []);
     const appliedCount = Number(versionRow?.[0]);
     for (const [index, script] of scripts.entries()) {
