@@ -92,6 +92,8 @@ export const spreadsheets = {
     empty: 'This file is empty. Choose the file that holds your list.',
     too_large: 'The file is too large (10 MB at most). Split the list into several files.',
     too_many_rows: 'The file has more than 50,000 rows. Split the list into several files.',
+    too_many_cells:
+      'The file has too many columns, or a filled cell far from the list. Copy only the list into a new file.',
     xls: 'The old Excel format (.xls) cannot be read. Use “Save as” to save the file as XLSX.',
     unsupported: 'This type of file cannot be read. Save the list as XLSX or CSV UTF-8.',
     damaged:

@@ -92,6 +92,8 @@ export const spreadsheets = {
     empty: 'Bu dosya boş. Listenizin bulunduğu dosyayı seçin.',
     too_large: 'Dosya çok büyük (en fazla 10 MB). Listeyi birkaç dosyaya bölün.',
     too_many_rows: 'Dosyada 50.000’den fazla satır var. Listeyi birkaç dosyaya bölün.',
+    too_many_cells:
+      'Dosyada çok fazla sütun veya listeden çok uzakta dolu bir hücre var. Yalnızca listeyi yeni bir dosyaya kopyalayın.',
     xls: 'Eski Excel biçimi (.xls) okunamıyor. Dosyayı “Farklı kaydet” ile XLSX olarak kaydedin.',
     unsupported: 'Bu dosya türü okunamıyor. Listeyi XLSX veya CSV UTF-8 olarak kaydedin.',
     damaged:

@@ -4,6 +4,7 @@ type ImportFileErrorCode =
   | 'empty'
   | 'too_large'
   | 'too_many_rows'
+  | 'too_many_cells'
   | 'xls'
   | 'unsupported'
   | 'damaged'

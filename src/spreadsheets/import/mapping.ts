@@ -2,7 +2,14 @@ import { t } from '../../i18n';
 import { findMaxBy } from './findMaxBy';
 import { findHeaderRow, matchHeaders, type ImportField, type ImportKind } from './headers';
 import { ImportFileError } from './importFileError';
-import { isBlankCell, toCellText, toColumnLetter, type Cell, type Table } from './table';
+import {
+  countColumns,
+  isBlankCell,
+  toCellText,
+  toColumnLetter,
+  type Cell,
+  type Table,
+} from './table';
 
 export const REQUIRED_FIELDS: Record<ImportKind, ImportField[]> = {
   customers: ['name', 'phone'],
@@ -44,7 +51,7 @@ export function chooseTable(kind: ImportKind, tables: Table[]): Table {
 }
 
 function createEmptyHeaders({ rows }: Table): Cell[] {
-  return Array.from({ length: rows.reduce((width, cells) => Math.max(width, cells.length), 0) });
+  return Array.from({ length: countColumns(rows) });
 }
 
 export function detectMapping(kind: ImportKind, table: Table): Mapping {

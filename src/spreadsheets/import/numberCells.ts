@@ -21,7 +21,7 @@ const SINGLE_GROUP = /^[^\d.,]*[1-9]\d{0,2}([.,])\d{3}\D*$/;
 const SHORT_FRACTION = /\d([.,])\d{1,2}\D*$/;
 /** `83,3333` or `99.90000000000001`: a computed number that a program wrote as text. */
 const LONG_FRACTION = /^-?\d+[.,]\d{4,}$/;
-const UNIT_SUFFIX = /\s*(adet|ad|tane|pcs|pieces?)\.?$/i;
+const UNIT_SUFFIX = /(adet|ad|tane|pcs|pieces?)\.?$/i;
 /** Number cells are binary fractions; the digits beyond millionths are noise. */
 const NUMBER_CELL_SCALE = 1_000_000;
 
@@ -99,7 +99,7 @@ export function refuseNegative(parseCell: CellParser<number>): CellParser<number
 /** Takes `20`, `%20`, `20%`, and the `0,2` that a cell formatted as a percentage holds. */
 export function parseVatRateCell(cell: Cell): CellResult<VatRate> {
   const text = toCellText(cell);
-  const digits = /^%?\s*(\d*[.,]?\d+)\s*%?$/.exec(text)?.[1];
+  const digits = /^%?\s*(\d+|\d*[.,]\d+)\s*%?$/.exec(text)?.[1];
   const number = Number(digits?.replace(',', '.'));
   const value = VAT_RATES.find(
     (rate) => number === rate || (number === rate / 100 && !text.includes('%')),

@@ -10,8 +10,18 @@ export interface Table {
   rows: Cell[][];
 }
 
+export function countColumns(rows: Cell[][]): number {
+  return rows.reduce((columnCount, cells) => Math.max(columnCount, cells.length), 0);
+}
+
+/** A spreadsheet shows `###` for a number that is formatted as a date but is none. */
+function formatDateCell(date: Date): string {
+  const year = date.getUTCFullYear();
+  return year >= 1 && year <= 9999 ? formatDay(date.toISOString().slice(0, 10)) : '###';
+}
+
 export function toCellText(cell: Cell): string {
-  if (cell instanceof Date) return formatDay(cell.toISOString().slice(0, 10));
+  if (cell instanceof Date) return formatDateCell(cell);
   return toStorableText(String(cell ?? ''))
     .normalize()
     .trim();
@@ -26,4 +36,10 @@ export function isBlankCell(cell: Cell): boolean {
 export function toColumnLetter(index: number): string {
   const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
   return index < 26 ? letter : toColumnLetter(Math.floor(index / 26) - 1) + letter;
+}
+
+/** The inverse of `toColumnLetter`. */
+export function toColumnIndex(letters: string): number {
+  const digits = Array.from(letters, (letter) => letter.charCodeAt(0) - 'A'.charCodeAt(0));
+  return digits.reduce((index, digit) => (index + 1) * 26 + digit, -1);
 }

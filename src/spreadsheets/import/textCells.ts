@@ -32,7 +32,8 @@ function limitLength(value: string, maxLength: number): CellResult<string> {
 
 /** A name is one line with ordinary spaces, though its cell may be wrapped or pasted. */
 export function parseNameCell(cell: Cell): CellResult<string> {
-  return limitLength(toCellText(cell).replace(/\s*[\t\r\n\u00a0]\s*/g, ' '), MAX_NAME_LENGTH);
+  const name = toCellText(cell).replace(/\s+/g, (gap) => (/[\t\r\n\u00a0]/.test(gap) ? ' ' : gap));
+  return limitLength(name, MAX_NAME_LENGTH);
 }
 
 export function parseNoteCell(cell: Cell): CellResult<string> {
