@@ -89,6 +89,7 @@ describe('matchSpokenItems', () => {
     ['iPhone 12 ekran', ['iPhone 13 ekran', 'iPhone 11 ekran']],
     ['şarj kablosu', ['USB-C kablo 1 m', '20 W şarj adaptörü']],
     ['blutooth', ['Bluetooth kulaklık']],
+    ['USB-A', ['USB-C kablo 1 m']],
     ['hoparlör', []],
   ])('leaves the choice for "%s" to the user', async (itemName, candidates) => {
     expect(await matchItem(itemName)).toEqual({ selected: null, candidates });

@@ -3,7 +3,13 @@ import { and, between, desc, eq, sql } from 'drizzle-orm';
 import { isOneOf } from '../bulkStatements';
 import type { Executor } from '../database';
 import { getQueryTerms } from '../search/searchTerms';
-import { compareWords, matchesName, SIMILARITY, sortBySimilarity } from '../search/spokenWords';
+import {
+  compareWords,
+  matchesName,
+  matchesPersonName,
+  SIMILARITY,
+  sortBySimilarity,
+} from '../search/spokenWords';
 import { customers } from '../tables/customer.tables';
 import { searchTokens } from '../tables/search.tables';
 import { stockItems } from '../tables/stock.tables';
@@ -22,6 +28,8 @@ export interface RecordMatch<Candidate> {
 }
 
 const NAMED_TABLES = { customers, stockItems };
+/** Only people have initials: the C of `USB-C` abbreviates nothing. */
+const MIN_SIMILARITY = { customers: SIMILARITY.initial, stockItems: SIMILARITY.approximate };
 const MAX_COMPARED_COUNT = 50;
 const MAX_CANDIDATE_COUNT = 6;
 
@@ -42,7 +50,10 @@ async function listSimilarTokens(
       ),
     );
   const tokens = rows.map(({ token }) => token);
-  return [word, ...tokens.filter((token) => compareWords(word, token) > SIMILARITY.none)];
+  return [
+    word,
+    ...tokens.filter((token) => compareWords(word, token) >= MIN_SIMILARITY[tableName]),
+  ];
 }
 
 /** Lists the records that have the most words of `spokenName`; an equal word counts double. */
@@ -103,7 +114,7 @@ export async function matchSpokenCustomer(
     const page = { limit: MAX_CANDIDATE_COUNT, offset: 0 };
     const owners = await listCustomers(executor, { search: phone, filter: 'all' }, page);
     const namedOwners = owners.filter(({ name }) =>
-      matchesName(customerName, name, SIMILARITY.approximate),
+      matchesName(customerName, name, MIN_SIMILARITY.customers),
     );
     if (owners.length > 0) return toRecordMatch(namedOwners, owners);
   }
@@ -113,11 +124,11 @@ export async function matchSpokenCustomer(
   // The shop may have stored fewer words than were spoken, such as only a first name.
   const candidates = sortBySimilarity(customerName, rows).filter(
     ({ name }) =>
-      matchesName(customerName, name, SIMILARITY.approximate) ||
-      matchesName(name, customerName, SIMILARITY.approximate),
+      matchesName(customerName, name, MIN_SIMILARITY.customers) ||
+      matchesName(name, customerName, MIN_SIMILARITY.customers),
   );
   return toRecordMatch(
-    candidates.filter(({ name }) => !phone && matchesName(customerName, name, SIMILARITY.equal)),
+    candidates.filter(({ name }) => !phone && matchesPersonName(customerName, name)),
     candidates,
   );
 }

@@ -2,7 +2,7 @@ import { sumBy } from '@tezgah/domain';
 import { getQueryTerms, getTextTokens } from './searchTerms';
 
 /** How well a spoken word fits a stored one. A higher value is a better fit. */
-export const SIMILARITY = { none: 0, approximate: 2, inflected: 3, equal: 4 } as const;
+export const SIMILARITY = { none: 0, initial: 1, approximate: 2, inflected: 3, equal: 4 } as const;
 
 /** The Turkish plural, possessive and case endings without diacritics, or the English plural. */
 const SUFFIX_PATTERN =
@@ -41,7 +41,7 @@ function isWithinEditDistance(first: string, second: string, editCount: number):
 export function compareWords(spoken: string, stored: string): number {
   if (spoken === stored) return SIMILARITY.equal;
   if (/\d/.test(spoken + stored)) return SIMILARITY.none;
-  if (spoken.length === 1) return stored.startsWith(spoken) ? SIMILARITY.equal : SIMILARITY.none;
+  if (spoken.length === 1) return stored.startsWith(spoken) ? SIMILARITY.initial : SIMILARITY.none;
   if (isInflectionOf(spoken, stored) || isInflectionOf(stored, spoken)) return SIMILARITY.inflected;
 
   const length = Math.min(spoken.length, stored.length);
@@ -71,6 +71,13 @@ export function matchesName(
   minSimilarity: number,
 ): boolean {
   return compareNames(spokenName, storedName).every((similarity) => similarity >= minSimilarity);
+}
+
+/** Returns whether every spoken word is a word of `storedName` or its initial, as in `Ayla K.`. */
+export function matchesPersonName(spokenName: string, storedName: string): boolean {
+  return compareNames(spokenName, storedName).every(
+    (similarity) => similarity === SIMILARITY.equal || similarity === SIMILARITY.initial,
+  );
 }
 
 /** The last word counts double, because it is the noun of a compound: `şarj kablosu` is a cable. */

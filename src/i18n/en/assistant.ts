@@ -43,7 +43,7 @@ export const assistant = {
   transcript: {
     title: 'You said',
     empty: 'No text came of this recording.',
-    correct: 'Correct',
+    correct: 'Edit',
     correctionTitle: 'Correct the command',
     command: 'Command',
     estimate: 'Estimate: {{amount}}',
@@ -99,7 +99,7 @@ export const assistant = {
     parsing: 'Working on your command…',
     offlineTitle: 'Command queued',
     offlineMessage:
-      'It is kept on your phone. Once you are back online, you can confirm it from the dashboard.',
+      'It is kept on your phone. Once you are back online, you can confirm it from Overview.',
     failedTitle: 'The command could not be processed',
     failedMessage: '{{reason}} Your command is kept on your phone.',
     deletion: {

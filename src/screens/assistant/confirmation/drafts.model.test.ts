@@ -19,6 +19,12 @@ describe('toIntakeDraft', () => {
     expect(toIntakeDraft({ deviceType: 'phone' }, 'ayla', DEVICES)).toEqual({ customerId: 'ayla' });
   });
 
+  it('does not take a model letter for an initial', () => {
+    const devices = [{ id: 'iphone', type: 'phone', brand: 'Apple', model: 'iPhone XR' }];
+
+    expect(toIntakeDraft({ model: 'iPhone X' }, 'ayla', devices).deviceId).toBeUndefined();
+  });
+
   it('takes another model number for a new device', () => {
     const device = { brand: 'Samsung', model: 'A52' };
 
