@@ -1,11 +1,7 @@
 import { createContext, use, useRef, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutRectangle,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+// Inside a sheet on Android, React Native's own scroll view loses the drag to the sheet.
+import { ScrollView } from 'react-native-gesture-handler';
 import { GUTTER, RADII, SIZES, SPACING, toTint, useTheme } from '../../theme';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';

@@ -39,15 +39,17 @@ export function IconButton({
     >
       <Icon icon={icon} color={variant === 'plain' ? 'textSecondary' : 'textPrimary'} />
       {badgeCount > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors[badgeColor] }]}>
-          <Text
-            variant="label"
-            color="primaryForeground"
-            maxFontSizeMultiplier={1.2}
-            numberOfLines={1}
-          >
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
+        <View style={styles.badgeFrame}>
+          <View style={[styles.badge, { backgroundColor: colors[badgeColor] }]}>
+            <Text
+              variant="label"
+              color="primaryForeground"
+              maxFontSizeMultiplier={1.2}
+              numberOfLines={1}
+            >
+              {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            </Text>
+          </View>
         </View>
       )}
     </Touchable>
@@ -63,10 +65,16 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   large: { width: SIZES.button, height: SIZES.button },
-  badge: {
+  // Wider than the button, whose width would otherwise truncate a long count.
+  badgeFrame: {
     position: 'absolute',
     top: -5,
     right: -5,
+    width: 2 * SIZES.touchTarget,
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  },
+  badge: {
     minWidth: 20,
     minHeight: 20,
     paddingHorizontal: SPACING.xs,

@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { RADII, SPACING, useTheme } from '../../theme';
 import { Button, Column, Text } from '../common';
@@ -27,6 +28,8 @@ function Dialog({
   onAnswer,
 }: DialogProps): ReactNode {
   const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const safeArea = { paddingTop: top + SPACING.xl, paddingBottom: bottom + SPACING.xl };
   return (
     <Modal
       transparent
@@ -36,7 +39,11 @@ function Dialog({
       aria-label={title}
       onRequestClose={() => onAnswer(false)}
     >
-      <Column isFlexible justify="center" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ backgroundColor: colors.scrim }}
+        contentContainerStyle={[styles.scrim, safeArea]}
+      >
         <Column
           gap="xl"
           style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
@@ -60,7 +67,7 @@ function Dialog({
             />
           </Column>
         </Column>
-      </Column>
+      </ScrollView>
     </Modal>
   );
 }
@@ -69,6 +76,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   const [dialog, setDialog] = useState<DialogProps | null>(null);
 
   const askConfirmation = useCallback<AskConfirmation>(async (question) => {
+    Keyboard.dismiss();
     const isConfirmed = await new Promise<boolean>((resolve) =>
       setDialog({ ...question, onAnswer: resolve }),
     );
@@ -92,6 +100,6 @@ export function useConfirmation(): AskConfirmation {
 }
 
 const styles = StyleSheet.create({
-  scrim: { padding: SPACING.xl },
+  scrim: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xl },
   dialog: { padding: SPACING.xl, borderRadius: RADII.sheet, borderWidth: 1 },
 });

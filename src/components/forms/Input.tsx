@@ -1,11 +1,20 @@
-import { use, useState, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { t } from '../../i18n';
 import { usePlatform } from '../../platform/adapters';
 import { RADII, SIZES, SPACING, TEXT_VARIANTS, useTheme } from '../../theme';
 import { Icon, Row, Text, type IconSource } from '../common';
 import { MAX_FONT_SCALE } from '../common/Text';
-import { InsideSheetContext } from '../layout';
+import { SheetFocusContext } from '../layout/useSheetKeyboard';
 import { Field, type FieldProps } from './Field';
 
 interface InputFrameProps {
@@ -62,6 +71,8 @@ export function Input({
   icon,
   prefix,
   trailing,
+  ref,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -69,14 +80,24 @@ export function Input({
   const { colors, scheme } = useTheme();
   const { SheetTextInput } = usePlatform();
   const [isFocused, setIsFocused] = useState(false);
-  const NativeInput = use(InsideSheetContext) ? SheetTextInput : TextInput;
+  const inputRef = useRef<TextInput>(null);
+  const sheetFocus = use(SheetFocusContext);
+  const shouldFocusInSheet = autoFocus && sheetFocus?.canAutoFocus;
+  const NativeInput = sheetFocus ? SheetTextInput : TextInput;
   const hasOwnReturnKey =
     inputProps.multiline || inputProps.onSubmitEditing || inputProps.returnKeyType;
   const nextKeyProps: TextInputProps = {
     returnKeyType: 'next',
+    // iOS gives a number pad a button in place of the key, in English unless it has a label.
+    inputAccessoryViewButtonLabel: t('common.next'),
     submitBehavior: 'submit',
     onSubmitEditing: () => KeyboardController.setFocusTo('next'),
   };
+
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  useEffect(() => {
+    if (shouldFocusInSheet) inputRef.current?.focus();
+  }, [shouldFocusInSheet]);
 
   return (
     <Field label={label} hint={hint} error={error} isFlexible={isFlexible}>
@@ -88,7 +109,9 @@ export function Input({
         hasError={Boolean(error)}
       >
         <NativeInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && !sheetFocus}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
@@ -100,10 +123,12 @@ export function Input({
           ]}
           onFocus={(event) => {
             setIsFocused(true);
+            sheetFocus?.setFocusedInput(inputRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            sheetFocus?.setFocusedInput(null);
             onBlur?.(event);
           }}
           {...(hasOwnReturnKey ? {} : nextKeyProps)}

@@ -1,15 +1,15 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { usePlatform } from '../../platform/adapters';
 import { GUTTER, RADII, SPACING, TRANSITION_MS, useTheme } from '../../theme';
 import { Column, Text } from '../common';
-
-export const InsideSheetContext = createContext(false);
+import { SheetFocusContext, useSheetKeyboard } from './useSheetKeyboard';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: TRANSITION_MS };
@@ -30,8 +30,7 @@ function SheetHandle(): ReactNode {
   return <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />;
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({
+function OpenSheet({
   title,
   subtitle,
   onClose,
@@ -43,11 +42,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { subscribeToBackButton } = usePlatform();
   const handleBackPress = useEffectEvent(onClose);
+  const { focus, scrollViewRef, contentRef, scrollToFocusedInput } = useSheetKeyboard();
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    return subscribeToBackButton(() => handleBackPress());
-  }, [subscribeToBackButton]);
+  useEffect(() => subscribeToBackButton(() => handleBackPress()), [subscribeToBackButton]);
 
   return (
     <Portal>
@@ -81,9 +78,13 @@ export function Sheet({
           style={[styles.sheet, { backgroundColor: colors.background }]}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column
-              gap="md"
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            onLayout={scrollToFocusedInput}
+          >
+            <View
+              ref={contentRef}
               style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
             >
               <Column>
@@ -92,13 +93,18 @@ export function Sheet({
                 </Text>
                 {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
               </Column>
-              <InsideSheetContext value>{children}</InsideSheetContext>
-            </Column>
+              <SheetFocusContext value={focus}>{children}</SheetFocusContext>
+            </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
     </Portal>
   );
+}
+
+/** A bottom sheet that is open for as long as it is mounted and its screen is in front. */
+export function Sheet(props: SheetProps): ReactNode {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -111,5 +117,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     borderRadius: RADII.pill,
   },
-  content: { paddingHorizontal: GUTTER },
+  content: { gap: SPACING.md, paddingHorizontal: GUTTER },
 });

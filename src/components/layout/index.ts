@@ -4,4 +4,4 @@ export { QueryScreen } from './QueryScreen';
 export { Screen, ScreenNoticeContext, type ScreenFrameProps } from './Screen';
 export { ScreenContent } from './ScreenContent';
 export { FooterAmount, ScreenFooter } from './ScreenFooter';
-export { InsideSheetContext, Sheet, type SheetProps } from './Sheet';
+export { Sheet, type SheetProps } from './Sheet';

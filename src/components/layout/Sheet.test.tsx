@@ -1,0 +1,102 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { ScreenStack } from '../../navigation/ScreenStack';
+import { PlatformContext } from '../../platform/adapters';
+import { Input } from '../forms/Input';
+import { Sheet } from './Sheet';
+
+const focus = jest.spyOn(TextInput.prototype, 'focus');
+const measureLayout = jest.spyOn(TextInput.prototype, 'measureLayout');
+const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+
+async function renderSheet() {
+  const backListeners = new Set();
+  const platform = {
+    SheetTextInput: BottomSheetTextInput,
+    subscribeToBackButton: (listener) => {
+      backListeners.add(listener);
+      return () => backListeners.delete(listener);
+    },
+  };
+  const navigationRef = createNavigationContainerRef();
+  const routes = { Note: { component: NoteScreen }, Other: { component: OtherScreen } };
+  render(
+    <PlatformContext value={platform}>
+      <NavigationContainer ref={navigationRef}>
+        <ScreenStack routes={routes} />
+      </NavigationContainer>
+    </PlatformContext>,
+  );
+  return { navigationRef, backListeners, input: await screen.findByLabelText('Note') };
+}
+
+function NoteScreen() {
+  return (
+    <Sheet title="Add a note" onClose={jest.fn()}>
+      <Input label="Note" autoFocus />
+    </Sheet>
+  );
+}
+
+function OtherScreen() {
+  return null;
+}
+
+afterEach(() => jest.clearAllMocks());
+
+describe('the keyboard', () => {
+  it('opens for an input with autoFocus', async () => {
+    await renderSheet();
+
+    expect(focus).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens only after an earlier keyboard has closed', async () => {
+    let finishDismissal;
+    KeyboardController.isVisible.mockReturnValueOnce(true);
+    KeyboardController.dismiss.mockReturnValueOnce(
+      new Promise((resolve) => (finishDismissal = resolve)),
+    );
+    await renderSheet();
+    expect(focus).not.toHaveBeenCalled();
+
+    await act(async () => finishDismissal());
+
+    expect(focus).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the focused input in view when it shortens the sheet', async () => {
+    const { input } = await renderSheet();
+    measureLayout.mockImplementationOnce((_content, onMeasure) => onMeasure(0, 500, 300, 46));
+    fireEvent(input, 'focus', { nativeEvent: { target: 1 } });
+
+    fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
+      nativeEvent: { layout: { height: 300 } },
+    });
+
+    expect(scrollTo).toHaveBeenCalledWith({ y: 294, animated: false });
+  });
+});
+
+describe('a sheet whose screen is covered by another', () => {
+  it('disappears and releases the back button', async () => {
+    const { navigationRef, backListeners } = await renderSheet();
+
+    await act(async () => navigationRef.navigate('Other'));
+
+    expect(screen.queryByLabelText('Note')).toBeNull();
+    expect(backListeners.size).toBe(0);
+  });
+
+  it('returns with its screen', async () => {
+    const { navigationRef } = await renderSheet();
+    await act(async () => navigationRef.navigate('Other'));
+
+    await act(async () => navigationRef.goBack());
+
+    expect(screen.getByLabelText('Note')).toBeOnTheScreen();
+  });
+});
