@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,7 +10,7 @@ import { AppNavigation } from './navigation/AppNavigation';
 import { PlatformContext } from './platform/adapters';
 import { useAppDispatch, useAppSelector, useServices } from './store/hooks';
 import { restoreSession } from './store/session.thunks';
-import { loadSettings } from './store/settings.slice';
+import { loadSettings, refreshLanguage } from './store/settings.slice';
 import type { AppStore } from './store/store';
 import { useSyncTriggers } from './store/useSyncTriggers';
 import { ThemeProvider } from './theme';
@@ -24,6 +24,10 @@ function AppContent(): ReactNode {
 
   useEffect(() => {
     void dispatch(loadSettings()).finally(() => dispatch(restoreSession()));
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void dispatch(refreshLanguage());
+    });
+    return () => subscription.remove();
   }, [dispatch]);
   useSyncTriggers();
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
-import { LANGUAGES, setLanguage, type Language } from '../i18n';
+import { getLanguage, LANGUAGES, setLanguage, type Language } from '../i18n';
 import type { AppThunk } from './store';
 
 const STORAGE_KEY = 'settings';
@@ -30,9 +30,19 @@ function getSystemLanguage(): Language {
   return getLocales()[0].languageCode === 'tr' ? 'tr' : 'en';
 }
 
+async function applyLanguage(setting: Settings['language']): Promise<void> {
+  const language = setting === 'system' ? getSystemLanguage() : setting;
+  if (language !== getLanguage()) await setLanguage(language);
+}
+
+/** Adopts a change of the phone's language, for which Android does not restart the app. */
+export function refreshLanguage(): AppThunk {
+  return (_dispatch, getState) => applyLanguage(getState().settings.language);
+}
+
 function applySettings(settings: Settings): AppThunk {
   return async (dispatch) => {
-    await setLanguage(settings.language === 'system' ? getSystemLanguage() : settings.language);
+    await applyLanguage(settings.language);
     dispatch(settingsSlice.actions.setSettings(settings));
   };
 }

@@ -1,8 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { getLanguage } from '../../i18n';
 import { useTheme } from '../../theme';
 import type { DatePickerProps } from '../datePicker';
@@ -11,25 +11,26 @@ function toDay(date: Date): string {
   return formatISO(date, { representation: 'date' });
 }
 
-/** Android's picker is a system dialog; iOS's is a calendar view. */
-export function NativeDatePicker({
-  value,
-  onSelect,
-  onClose,
-  renderInSheet,
-}: DatePickerProps): ReactNode {
+/** Opens the dialog once. The library's component would reset the chosen day on every render. */
+function AndroidDateDialog({ value, onSelect, onClose }: DatePickerProps): ReactNode {
+  const handleSelect = useEffectEvent(onSelect);
+  const handleClose = useEffectEvent(onClose);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      value: parseISO(value),
+      onValueChange: (_event, date) => handleSelect(toDay(date)),
+      onDismiss: () => handleClose(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [value]);
+
+  return null;
+}
+
+function IosCalendar({ value, onSelect, renderInSheet }: DatePickerProps): ReactNode {
   const { colors, scheme } = useTheme();
   const [date, setDate] = useState(() => parseISO(value));
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        value={date}
-        onValueChange={(_event, selectedDate) => onSelect(toDay(selectedDate))}
-        onDismiss={onClose}
-      />
-    );
-  }
   const calendar = (
     <DateTimePicker
       value={date}
@@ -37,8 +38,13 @@ export function NativeDatePicker({
       locale={getLanguage()}
       themeVariant={scheme}
       accentColor={colors.accent}
+      style={styles.calendar}
       onValueChange={(_event, selectedDate) => setDate(selectedDate)}
     />
   );
   return renderInSheet(calendar, () => onSelect(toDay(date)));
 }
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDateDialog : IosCalendar;
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

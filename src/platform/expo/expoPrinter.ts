@@ -10,7 +10,8 @@ function isPreviewClosed(error: unknown): boolean {
 
 function toPrintOptions({ html, pageSize, pageMargin }: PrintableDocument): FilePrintOptions {
   const margins = { top: pageMargin, right: pageMargin, bottom: pageMargin, left: pageMargin };
-  return { html, ...pageSize, margins };
+  // Without `textZoom`, Android scales the page's text by the phone's font size.
+  return { html, ...pageSize, margins, textZoom: 100 };
 }
 
 async function printDocument(source: PrintableDocument): Promise<void> {

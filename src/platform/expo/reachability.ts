@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** Makes NetInfo probe our server; by default it probes Google's. */
+/** Makes NetInfo probe our server; by default both it and Android probe Google's. */
 export function configureReachability(apiUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
+    useNativeReachability: false,
     reachabilityTest: (response) => Promise.resolve(response.ok),
   });
 }
