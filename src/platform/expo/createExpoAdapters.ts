@@ -1,6 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { getRandomValues } from 'expo-crypto';
-import * as SecureStore from 'expo-secure-store';
 import type { PlatformAdapters } from '../adapters';
 import { subscribeToBackButton } from './backButton';
 import { expoCamera } from './expoCamera';
@@ -8,6 +7,7 @@ import { expoFiles } from './expoFiles';
 import { playHaptic } from './expoHaptics';
 import { expoPrinter } from './expoPrinter';
 import { expoRecorder } from './expoRecorder';
+import { expoSecureStorage } from './expoSecureStorage';
 import { expoSqlite } from './expoSqlite';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeLinks } from './nativeLinks';
@@ -20,11 +20,7 @@ export function createExpoAdapters(apiUrl: string): PlatformAdapters {
 
   return {
     sqlite: expoSqlite,
-    secureStorage: {
-      getItem: SecureStore.getItemAsync,
-      setItem: SecureStore.setItemAsync,
-      deleteItem: SecureStore.deleteItemAsync,
-    },
+    secureStorage: expoSecureStorage,
     links: nativeLinks,
     files: expoFiles,
     printer: expoPrinter,
