@@ -27,6 +27,14 @@ export function removeVat(gross: number, vatRate: VatRate): number {
   return multiplyByRatio(gross, 100, 100 + vatRate);
 }
 
+export function getNetUnitPrice({
+  unitPrice,
+  vatRate,
+  priceIncludesVat,
+}: Omit<LinePricing, 'qty'>): number {
+  return priceIncludesVat ? removeVat(unitPrice, vatRate) : unitPrice;
+}
+
 export function addVat(net: number, vatRate: VatRate): number {
   return net + multiplyByRatio(net, vatRate, 100);
 }

@@ -1,4 +1,4 @@
-import { getAmountDue, getOverpaidAmount } from './amountDue.ts';
+import { getAmountDue, getOverpaidAmount, getResultingBalance } from './amountDue.ts';
 
 it.each([
   [400, 600, 0],
@@ -7,4 +7,8 @@ it.each([
 ])('with %d of 1000 paid, has %d due and %d overpaid', (paid, amountDue, overpaidAmount) => {
   expect(getAmountDue({ total: 1000, paid })).toBe(amountDue);
   expect(getOverpaidAmount({ total: 1000, paid })).toBe(overpaidAmount);
+});
+
+it('sets an advance against the unpaid part of a total', () => {
+  expect(getResultingBalance(-200, { total: 1000, paid: 300 })).toBe(500);
 });

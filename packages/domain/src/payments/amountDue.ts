@@ -7,3 +7,11 @@ export function getAmountDue(document: { total: number; paid: number }): number 
 export function getOverpaidAmount(document: { total: number; paid: number }): number {
   return Math.max(document.paid - document.total, 0);
 }
+
+/** Returns a customer's `balance` after `total` is debited and `paid` is credited to it. */
+export function getResultingBalance(
+  balance: number,
+  posting: { total: number; paid: number },
+): number {
+  return balance + posting.total - posting.paid;
+}

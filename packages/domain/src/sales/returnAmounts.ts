@@ -43,3 +43,7 @@ export function calculateReturnAmounts(
     cost: after.cost - before.cost,
   };
 }
+
+export function getTotalAfterReturns(sale: { total: number; returnedTotal: number }): number {
+  return sale.total - sale.returnedTotal;
+}
