@@ -97,7 +97,7 @@ CREATE TABLE `payments` (
 	`voided_at` text
 );
 --> statement-breakpoint
-CREATE INDEX `payments_by_customer` ON `payments` (`customer_id`);--> statement-breakpoint
+CREATE INDEX `payments_by_customer` ON `payments` (`customer_id`,`at`);--> statement-breakpoint
 CREATE INDEX `payments_by_order` ON `payments` (`work_order_id`);--> statement-breakpoint
 CREATE INDEX `payments_by_sale` ON `payments` (`sale_id`);--> statement-breakpoint
 CREATE TABLE `customers` (
@@ -120,6 +120,7 @@ CREATE TABLE `customers` (
 --> statement-breakpoint
 CREATE INDEX `customers_by_name` ON `customers` (`sort_key`,`id`);--> statement-breakpoint
 CREATE INDEX `customers_by_balance` ON `customers` (`balance`,`id`);--> statement-breakpoint
+CREATE INDEX `customers_deleted` ON `customers` (`deleted`) WHERE deleted;--> statement-breakpoint
 CREATE TABLE `devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`customer_id` text NOT NULL,
@@ -226,7 +227,7 @@ CREATE TABLE `sales` (
 );
 --> statement-breakpoint
 CREATE INDEX `sales_by_time` ON `sales` (`at`);--> statement-breakpoint
-CREATE INDEX `sales_by_customer` ON `sales` (`customer_id`);--> statement-breakpoint
+CREATE INDEX `sales_by_customer` ON `sales` (`customer_id`,`at`);--> statement-breakpoint
 CREATE INDEX `sales_on_account` ON `sales` (`at`) WHERE paid < total;--> statement-breakpoint
 CREATE INDEX `sales_with_returns` ON `sales` (`at`) WHERE returned_total > 0;--> statement-breakpoint
 CREATE TABLE `search_tokens` (
@@ -236,7 +237,7 @@ CREATE TABLE `search_tokens` (
 	PRIMARY KEY(`table_name`, `token`, `record_id`)
 );
 --> statement-breakpoint
-CREATE INDEX `search_tokens_by_record` ON `search_tokens` (`record_id`,`table_name`);--> statement-breakpoint
+CREATE INDEX `search_tokens_by_record` ON `search_tokens` (`record_id`,`token`);--> statement-breakpoint
 CREATE TABLE `stock_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -255,6 +256,9 @@ CREATE TABLE `stock_items` (
 --> statement-breakpoint
 CREATE INDEX `stock_items_by_name` ON `stock_items` (`sort_key`,`id`);--> statement-breakpoint
 CREATE INDEX `stock_items_by_barcode` ON `stock_items` (`barcode_key`);--> statement-breakpoint
+CREATE INDEX `stock_items_low` ON `stock_items` (`sort_key`,`id`) WHERE not deleted and qty <= min_qty;--> statement-breakpoint
+CREATE INDEX `stock_items_out` ON `stock_items` (`sort_key`,`id`) WHERE not deleted and qty <= 0;--> statement-breakpoint
+CREATE INDEX `stock_items_deleted` ON `stock_items` (`deleted`) WHERE deleted;--> statement-breakpoint
 CREATE TABLE `stock_moves` (
 	`id` text PRIMARY KEY NOT NULL,
 	`at` text NOT NULL,

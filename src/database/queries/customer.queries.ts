@@ -4,7 +4,9 @@ import type { CustomerFilter } from '../../routes';
 import type { Executor } from '../database';
 import type { Page } from '../page';
 import { SqliteRecordReader } from '../recordReader';
-import { matchesSearch } from '../search/searchIndex';
+import { createPageCondition } from '../pageCondition';
+import { planSearch } from '../search/searchPlan';
+import { countActiveRows, selectScalars } from '../scalars';
 import { customers } from '../tables/customer.tables';
 
 export interface CustomerListParams {
@@ -22,7 +24,7 @@ const isActive = eq(customers.deleted, false);
 const isDebtor = gt(customers.balance, 0);
 
 /** Lists customers by name, or debtors by their debt. */
-export function listCustomers(
+export async function listCustomers(
   executor: Executor,
   { search, filter }: CustomerListParams,
   page: Page,
@@ -31,19 +33,24 @@ export function listCustomers(
   const order = isDebtorList
     ? [desc(customers.balance), desc(customers.id)]
     : [asc(customers.sortKey), asc(customers.id)];
+  const list = {
+    table: customers,
+    filter: and(isActive, isDebtor.if(isDebtorList)),
+    order,
+    search: await planSearch(executor, search, { customers: customers.id }),
+  };
   return executor
     .select()
     .from(customers)
-    .where(
-      and(isActive, isDebtor.if(isDebtorList), matchesSearch(search, { customers: customers.id })),
-    )
-    .orderBy(...order)
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(await createPageCondition(executor, list, page))
+    .orderBy(...order);
 }
 
 export async function countCustomers(executor: Executor): Promise<number> {
-  return executor.$count(customers, isActive);
+  const { customerCount } = await selectScalars(executor, {
+    customerCount: countActiveRows(customers),
+  });
+  return customerCount;
 }
 
 export async function getReceivables(executor: Executor): Promise<Receivables> {

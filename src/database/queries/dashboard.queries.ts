@@ -1,8 +1,9 @@
 import { getCashBalance, getPeriodRange, type ShopDay } from '@tezgah/domain';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { StockFilter, WorkOrderFilter } from '../../routes';
 import type { Executor } from '../database';
+import { selectScalars } from '../scalars';
 import { customers } from '../tables/customer.tables';
 import { sales } from '../tables/sale.tables';
 import { stockItems } from '../tables/stock.tables';
@@ -37,12 +38,8 @@ export interface Dashboard extends Receivables, DocumentCounts {
 
 const ATTENTION_PAGE = { limit: 3, offset: 0 };
 
-async function hasRows(executor: Executor, table: SQLiteTable): Promise<boolean> {
-  const rows = await executor
-    .select({ one: sql`1` })
-    .from(table)
-    .limit(1);
-  return rows.length > 0;
+function hasRows(table: SQLiteTable): SQL<boolean> {
+  return sql`exists (select 1 from ${table})`.mapWith(Boolean);
 }
 
 /** Reads every figure in one task, so that no change falls between two of them. */
@@ -60,11 +57,11 @@ export async function getDashboard(executor: Executor, today: ShopDay): Promise<
     orderCounts: await countOpenWorkOrders(executor, today),
     overdueOrders: await listOrders('overdue'),
     uncollectedOrders: await listOrders('uncollected'),
-    isStepDone: {
-      workOrder: await hasRows(executor, workOrders),
-      stockItem: await hasRows(executor, stockItems),
-      customer: await hasRows(executor, customers),
-      sale: await hasRows(executor, sales),
-    },
+    isStepDone: await selectScalars(executor, {
+      workOrder: hasRows(workOrders),
+      stockItem: hasRows(stockItems),
+      customer: hasRows(customers),
+      sale: hasRows(sales),
+    }),
   };
 }

@@ -10,7 +10,9 @@ import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database';
 import type { Page } from '../page';
 import { SqliteRecordReader } from '../recordReader';
-import { matchesSearch } from '../search/searchIndex';
+import { createPageCondition } from '../pageCondition';
+import { planSearch } from '../search/searchPlan';
+import { selectScalars } from '../scalars';
 import { invoices } from '../tables/invoice.tables';
 
 /** `pending` stands for queued and sent. */
@@ -33,32 +35,36 @@ function matchesFilter(filter: InvoiceFilter): SQL | undefined {
 }
 
 /** Lists invoices, newest first. */
-export function listInvoices(
+export async function listInvoices(
   executor: Executor,
   { filter, search = '', customerId }: InvoiceListParams,
   page: Page,
 ): Promise<Invoice[]> {
+  const list = {
+    table: invoices,
+    filter: and(
+      matchesFilter(filter),
+      customerId ? eq(invoices.customerId, customerId) : undefined,
+    ),
+    order: [desc(invoices.createdAt), desc(invoices.id)],
+    search: await planSearch(executor, search, {
+      invoices: invoices.id,
+      customers: invoices.customerId,
+    }),
+  };
   return executor
     .select()
     .from(invoices)
-    .where(
-      and(
-        matchesFilter(filter),
-        customerId ? eq(invoices.customerId, customerId) : undefined,
-        matchesSearch(search, { invoices: invoices.id, customers: invoices.customerId }),
-      ),
-    )
-    .orderBy(desc(invoices.createdAt), desc(invoices.id))
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(await createPageCondition(executor, list, page))
+    .orderBy(...list.order);
 }
 
-export async function countOpenInvoices(executor: Executor): Promise<OpenInvoiceCounts> {
-  return {
-    draft: await executor.$count(invoices, matchesFilter('draft')),
-    pending: await executor.$count(invoices, matchesFilter('pending')),
-    rejected: await executor.$count(invoices, matchesFilter('rejected')),
-  };
+export function countOpenInvoices(executor: Executor): Promise<OpenInvoiceCounts> {
+  return selectScalars(executor, {
+    draft: executor.$count(invoices, matchesFilter('draft')),
+    pending: executor.$count(invoices, matchesFilter('pending')),
+    rejected: executor.$count(invoices, matchesFilter('rejected')),
+  });
 }
 
 export async function findInvoice(executor: Executor, id: string): Promise<Invoice | null> {

@@ -1,6 +1,7 @@
 import { WORK_ORDER_STATUSES, type DayRange, type WorkOrderStatus } from '@tezgah/domain';
 import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database';
+import { selectScalars } from '../scalars';
 import { members } from '../tables/business.tables';
 import { lines } from '../tables/line.tables';
 import { sales } from '../tables/sale.tables';
@@ -28,11 +29,11 @@ function isDeliveredInRange(range: DayRange): SQL | undefined {
   return and(eq(workOrders.status, 'delivered'), isInRange(workOrders.statusChangedAt, range));
 }
 
-export async function countDocuments(executor: Executor, range: DayRange): Promise<DocumentCounts> {
-  return {
-    deliveryCount: await executor.$count(workOrders, isDeliveredInRange(range)),
-    saleCount: await executor.$count(sales, isInRange(sales.at, range)),
-  };
+export function countDocuments(executor: Executor, range: DayRange): Promise<DocumentCounts> {
+  return selectScalars(executor, {
+    deliveryCount: executor.$count(workOrders, isDeliveredInRange(range)),
+    saleCount: executor.$count(sales, isInRange(sales.at, range)),
+  });
 }
 
 /** Sums the orders that were delivered in `range` by assignee, most orders first. */

@@ -1,12 +1,26 @@
 import { toInstantRange, toShopDay, type Sale, type ShopDay } from '@tezgah/domain';
-import { and, desc, eq, getTableColumns, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  getTableColumns,
+  gte,
+  inArray,
+  lt,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Executor } from '../database';
 import type { Page } from '../page';
-import { matchesSearch } from '../search/searchIndex';
+import { createPageCondition } from '../pageCondition';
+import { planSearch, type SearchPlan } from '../search/searchPlan';
+import { selectScalars } from '../scalars';
 import { customers } from '../tables/customer.tables';
 import { lines } from '../tables/line.tables';
 import { sales } from '../tables/sale.tables';
-import { stockMoves } from '../tables/stock.tables';
+import { stockItems, stockMoves } from '../tables/stock.tables';
 
 export const SALE_FILTERS = ['all', 'onAccount', 'returned'] as const;
 export type SaleFilter = (typeof SALE_FILTERS)[number];
@@ -32,21 +46,42 @@ const CONDITION_BY_FILTER: Record<SaleFilter, SQL | undefined> = {
   returned: sql`${sales.returnedTotal} > 0`,
 };
 
+/** An estimate, which only chooses between two plans with the same result. */
+const SALE_COUNT_PER_ITEM = 10;
+
 const itemNames = sql<string>`(
   select group_concat(${lines.description}, ', ' order by ${lines.position})
   from ${lines} where ${lines.refId} = ${sales.id})`;
 
 /** A sale is found by its number, its customer, or a stock item that it sold. */
-function matchesSaleSearch(executor: Executor, search: string): SQL | undefined {
-  const matchesItem = matchesSearch(search, { stockItems: stockMoves.stockItemId });
-  if (!matchesItem) return undefined;
-  return or(
-    matchesSearch(search, { sales: sales.id, customers: sales.customerId }),
-    inArray(
-      sales.id,
-      executor.select({ id: stockMoves.refId }).from(stockMoves).where(matchesItem),
-    ),
-  );
+async function planSaleSearch(executor: Executor, search: string): Promise<SearchPlan | undefined> {
+  const salePlan = await planSearch(executor, search, {
+    sales: sales.id,
+    customers: sales.customerId,
+  });
+  const itemPlan = await planSearch(executor, search, { stockItems: stockItems.id });
+  if (!salePlan || !itemPlan || itemPlan.candidateCount === 0) return salePlan;
+
+  const itemIds = executor
+    .select({ id: stockItems.id })
+    .from(stockItems)
+    .where(itemPlan.indexCondition);
+  // With `or` in place of this union, SQLite scans every sale.
+  const saleIds = executor
+    .select({ id: stockMoves.refId })
+    .from(stockMoves)
+    .where(inArray(stockMoves.stockItemId, itemIds))
+    .unionAll(executor.select({ id: sales.id }).from(sales).where(salePlan.indexCondition));
+  const matchingLines = executor
+    .select({ id: lines.id })
+    .from(lines)
+    .innerJoin(stockItems, eq(stockItems.id, lines.stockItemId))
+    .where(and(eq(lines.refId, sales.id), itemPlan.scanCondition));
+  return {
+    indexCondition: inArray(sales.id, saleIds),
+    scanCondition: or(salePlan.scanCondition, exists(matchingLines)),
+    candidateCount: salePlan.candidateCount + itemPlan.candidateCount * SALE_COUNT_PER_ITEM,
+  };
 }
 
 /** Returns the sales total of each day that `page`, which is ordered newest first, touches. */
@@ -76,37 +111,32 @@ export async function listSales(
   { filter, search = '', customerId }: SaleListParams,
   page: Page,
 ): Promise<SaleSummary[]> {
-  const condition = and(
-    CONDITION_BY_FILTER[filter],
-    customerId ? eq(sales.customerId, customerId) : undefined,
-    matchesSaleSearch(executor, search),
-  );
-  const newestFirst = [desc(sales.at), desc(sales.id)];
-  // Choosing the page first keeps the join and `itemNames` off the other matches of a search.
-  const pageIds = executor
-    .select({ id: sales.id })
-    .from(sales)
-    .where(condition)
-    .orderBy(...newestFirst)
-    .limit(page.limit)
-    .offset(page.offset);
+  const list = {
+    table: sales,
+    filter: and(
+      CONDITION_BY_FILTER[filter],
+      customerId ? eq(sales.customerId, customerId) : undefined,
+    ),
+    order: [desc(sales.at), desc(sales.id)],
+    search: await planSaleSearch(executor, search),
+  };
   const rows = await executor
     .select({ ...getTableColumns(sales), customerName: customers.name, itemNames })
     .from(sales)
     .leftJoin(customers, eq(customers.id, sales.customerId))
-    .where(inArray(sales.id, pageIds))
-    .orderBy(...newestFirst);
+    .where(await createPageCondition(executor, list, page))
+    .orderBy(...list.order);
 
-  const totalByDay = condition ? undefined : await getDayTotals(executor, rows);
+  const totalByDay = list.filter || list.search ? undefined : await getDayTotals(executor, rows);
   return rows.map((row) => ({ ...row, dayTotal: totalByDay?.get(toShopDay(row.at)) ?? null }));
 }
 
-export async function countSales(executor: Executor): Promise<Record<SaleFilter, number>> {
-  return {
-    all: await executor.$count(sales),
-    onAccount: await executor.$count(sales, CONDITION_BY_FILTER.onAccount),
-    returned: await executor.$count(sales, CONDITION_BY_FILTER.returned),
-  };
+export function countSales(executor: Executor): Promise<Record<SaleFilter, number>> {
+  return selectScalars(executor, {
+    all: executor.$count(sales),
+    onAccount: executor.$count(sales, CONDITION_BY_FILTER.onAccount),
+    returned: executor.$count(sales, CONDITION_BY_FILTER.returned),
+  });
 }
 
 export async function countCustomerSales(executor: Executor, customerId: string): Promise<number> {

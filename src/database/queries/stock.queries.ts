@@ -1,9 +1,11 @@
 import { sumBy, toBarcodeKey, type LineInput, type StockItem } from '@tezgah/domain';
-import { and, asc, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, asc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { StockFilter } from '../../routes';
 import type { Executor } from '../database';
 import type { Page } from '../page';
-import { matchesSearch } from '../search/searchIndex';
+import { createPageCondition } from '../pageCondition';
+import { planSearch } from '../search/searchPlan';
+import { countActiveRows, selectScalars } from '../scalars';
 import { stockItems } from '../tables/stock.tables';
 
 export interface StockListParams {
@@ -23,34 +25,41 @@ export interface StockShortage {
 
 const isActive = eq(stockItems.deleted, false);
 
-/** `low` includes the items that are out of stock, as `isLowStock` does. */
-const CONDITION_BY_FILTER: Record<StockFilter, SQL | undefined> = {
+/**
+ * `low` includes the items that are out of stock, as `isLowStock` does. `low` and `out` are spelled
+ * like the conditions of their partial indexes, or SQLite would not use those.
+ */
+const CONDITION_BY_FILTER: Record<StockFilter, SQL> = {
   all: isActive,
-  low: and(isActive, lte(stockItems.qty, stockItems.minQty)),
-  out: and(isActive, lte(stockItems.qty, 0)),
+  low: sql`not ${stockItems.deleted} and ${stockItems.qty} <= ${stockItems.minQty}`,
+  out: sql`not ${stockItems.deleted} and ${stockItems.qty} <= 0`,
 };
 
 /** Lists stock items by name. */
-export function listStockItems(
+export async function listStockItems(
   executor: Executor,
   { search, filter }: StockListParams,
   page: Page,
 ): Promise<StockItem[]> {
+  const list = {
+    table: stockItems,
+    filter: CONDITION_BY_FILTER[filter],
+    order: [asc(stockItems.sortKey), asc(stockItems.id)],
+    search: await planSearch(executor, search, { stockItems: stockItems.id }),
+  };
   return executor
     .select()
     .from(stockItems)
-    .where(and(CONDITION_BY_FILTER[filter], matchesSearch(search, { stockItems: stockItems.id })))
-    .orderBy(asc(stockItems.sortKey), asc(stockItems.id))
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(await createPageCondition(executor, list, page))
+    .orderBy(...list.order);
 }
 
-export async function countStockItems(executor: Executor): Promise<Record<StockFilter, number>> {
-  return {
-    all: await executor.$count(stockItems, CONDITION_BY_FILTER.all),
-    low: await executor.$count(stockItems, CONDITION_BY_FILTER.low),
-    out: await executor.$count(stockItems, CONDITION_BY_FILTER.out),
-  };
+export function countStockItems(executor: Executor): Promise<Record<StockFilter, number>> {
+  return selectScalars(executor, {
+    all: countActiveRows(stockItems),
+    low: executor.$count(stockItems, CONDITION_BY_FILTER.low),
+    out: executor.$count(stockItems, CONDITION_BY_FILTER.out),
+  });
 }
 
 export async function findStockItem(executor: Executor, id: string): Promise<StockItem | null> {

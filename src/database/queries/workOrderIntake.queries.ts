@@ -5,15 +5,15 @@ import {
   type ShopDay,
   type WorkOrder,
 } from '@tezgah/domain';
-import { asc, desc, eq } from 'drizzle-orm';
+import { asc, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Executor } from '../database';
 import { devices } from '../tables/customer.tables';
 import { workOrders } from '../tables/workOrder.tables';
 import { findCustomer, listCustomers } from './customer.queries';
-import { countWorkOrders, listWorkOrders, type WorkOrderSummary } from './workOrderList.queries';
+import { listWorkOrderSummaries, type WorkOrderSummary } from './workOrderList.queries';
 
 const MATCH_PAGE = { limit: 5, offset: 0 };
-const RECENT_ORDER_PAGE = { limit: 5, offset: 0 };
+const RECENT_ORDER_COUNT = 5;
 const FAULT_SAMPLE_SIZE = 300;
 
 export interface ReturningCustomer extends Customer {
@@ -41,27 +41,43 @@ export interface WarrantedOrder extends WorkOrder {
   warrantyEndDate: ShopDay;
 }
 
-async function addHistory(
-  executor: Executor,
-  customer: Customer,
-  today: ShopDay,
-): Promise<ReturningCustomer> {
-  const orderParams = { customerId: customer.id, filter: 'all', today } as const;
-  return {
-    ...customer,
-    devices: await executor
-      .select()
-      .from(devices)
-      .where(eq(devices.customerId, customer.id))
-      .orderBy(asc(devices.id)),
-    orderCount: await countWorkOrders(executor, orderParams),
-    recentOrders: await listWorkOrders(executor, orderParams, RECENT_ORDER_PAGE),
-  };
+async function addHistories(executor: Executor, matches: Customer[]): Promise<ReturningCustomer[]> {
+  const customerIds = matches.map(({ id }) => id);
+  const isMatchOrder = inArray(workOrders.customerId, customerIds);
+  const matchDevices = await executor
+    .select()
+    .from(devices)
+    .where(inArray(devices.customerId, customerIds))
+    .orderBy(asc(devices.id));
+  const orderCounts = await executor
+    .select({ customerId: workOrders.customerId, orderCount: count() })
+    .from(workOrders)
+    .where(isMatchOrder)
+    .groupBy(workOrders.customerId);
+  const isRecentOrder = sql`${workOrders.id} in (
+    select id from (
+      select id, row_number() over (partition by customer_id order by created_at desc, id desc) as position
+      from ${workOrders} where ${isMatchOrder}
+    ) where position <= ${RECENT_ORDER_COUNT})`;
+  const recentOrders = await listWorkOrderSummaries(executor, isRecentOrder, [
+    desc(workOrders.createdAt),
+    desc(workOrders.id),
+  ]);
+
+  return matches.map((customer) => {
+    const isOwnRow = (row: { customerId: string }): boolean => row.customerId === customer.id;
+    return {
+      ...customer,
+      devices: matchDevices.filter(isOwnRow),
+      orderCount: orderCounts.find(isOwnRow)?.orderCount ?? 0,
+      recentOrders: recentOrders.filter(isOwnRow),
+    };
+  });
 }
 
 export async function listReturningCustomers(
   executor: Executor,
-  { search, customerId, today }: CustomerLookupParams,
+  { search, customerId }: CustomerLookupParams,
 ): Promise<ReturningCustomer[]> {
   const matches =
     search === '' ? [] : await listCustomers(executor, { search, filter: 'all' }, MATCH_PAGE);
@@ -69,7 +85,7 @@ export async function listReturningCustomers(
     const customer = await findCustomer(executor, customerId);
     if (customer) matches.unshift(customer);
   }
-  return Promise.all(matches.map((customer) => addHistory(executor, customer, today)));
+  return matches.length === 0 ? [] : addHistories(executor, matches);
 }
 
 /** Lists the faults of the latest orders, newest first. */

@@ -6,14 +6,15 @@ import {
   type Device,
   type ShopDay,
   type WorkOrder,
-  type WorkOrderStatus,
   type OpenStatus,
 } from '@tezgah/domain';
-import { and, count, desc, eq, getTableColumns, inArray, lt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lt, ne, type SQL } from 'drizzle-orm';
 import type { WorkOrderFilter } from '../../routes';
 import type { Executor } from '../database';
 import type { Page } from '../page';
-import { matchesSearch } from '../search/searchIndex';
+import { createPageCondition } from '../pageCondition';
+import { planSearch } from '../search/searchPlan';
+import { selectScalars } from '../scalars';
 import { customers, devices } from '../tables/customer.tables';
 import { workOrders } from '../tables/workOrder.tables';
 
@@ -22,13 +23,16 @@ export interface WorkOrderSummary extends WorkOrder {
   device: Pick<Device, 'type' | 'brand' | 'model'>;
 }
 
-export interface WorkOrderListParams {
+export interface WorkOrderFilterParams {
   filter: WorkOrderFilter;
   /** The day against which due dates are overdue. */
   today: ShopDay;
-  search?: string;
   customerId?: string;
   deviceId?: string;
+}
+
+export interface WorkOrderListParams extends WorkOrderFilterParams {
+  search?: string;
 }
 
 export type OpenWorkOrderCounts = Record<OpenStatus | 'open' | 'overdue' | 'uncollected', number>;
@@ -50,19 +54,13 @@ function matchesFilter(filter: WorkOrderFilter, today: ShopDay): SQL | undefined
 function matchesParams({
   filter,
   today,
-  search = '',
   customerId,
   deviceId,
-}: WorkOrderListParams): SQL | undefined {
+}: WorkOrderFilterParams): SQL | undefined {
   return and(
     matchesFilter(filter, today),
     customerId ? eq(workOrders.customerId, customerId) : undefined,
     deviceId ? eq(workOrders.deviceId, deviceId) : undefined,
-    matchesSearch(search, {
-      workOrders: workOrders.id,
-      customers: workOrders.customerId,
-      devices: workOrders.deviceId,
-    }),
   );
 }
 
@@ -71,11 +69,10 @@ export function getListTimeField(filter: WorkOrderFilter): 'statusChangedAt' | '
   return filter === 'delivered' || filter === 'cancelled' ? 'statusChangedAt' : 'createdAt';
 }
 
-/** Lists work orders, newest first. */
-export function listWorkOrders(
+export function listWorkOrderSummaries(
   executor: Executor,
-  params: WorkOrderListParams,
-  page: Page,
+  condition: SQL,
+  order: SQL[],
 ): Promise<WorkOrderSummary[]> {
   return executor
     .select({
@@ -86,38 +83,54 @@ export function listWorkOrders(
     .from(workOrders)
     .innerJoin(customers, eq(customers.id, workOrders.customerId))
     .innerJoin(devices, eq(devices.id, workOrders.deviceId))
-    .where(matchesParams(params))
-    .orderBy(desc(workOrders[getListTimeField(params.filter)]), desc(workOrders.id))
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(condition)
+    .orderBy(...order);
+}
+
+/** Lists work orders, newest first. */
+export async function listWorkOrders(
+  executor: Executor,
+  params: WorkOrderListParams,
+  page: Page,
+): Promise<WorkOrderSummary[]> {
+  const list = {
+    table: workOrders,
+    filter: matchesParams(params),
+    order: [desc(workOrders[getListTimeField(params.filter)]), desc(workOrders.id)],
+    search: await planSearch(executor, params.search ?? '', {
+      workOrders: workOrders.id,
+      customers: workOrders.customerId,
+      devices: workOrders.deviceId,
+    }),
+  };
+  return listWorkOrderSummaries(
+    executor,
+    await createPageCondition(executor, list, page),
+    list.order,
+  );
 }
 
 export async function countWorkOrders(
   executor: Executor,
-  params: WorkOrderListParams,
+  params: WorkOrderFilterParams,
 ): Promise<number> {
   return executor.$count(workOrders, matchesParams(params));
 }
 
-export async function countOpenWorkOrders(
+export function countOpenWorkOrders(
   executor: Executor,
   today: ShopDay,
 ): Promise<OpenWorkOrderCounts> {
-  const rows = await executor
-    .select({ status: workOrders.status, orderCount: count() })
-    .from(workOrders)
-    .where(isOpen)
-    .groupBy(workOrders.status);
-  const getCount = (status: WorkOrderStatus): number =>
-    rows.find((row) => row.status === status)?.orderCount ?? 0;
-  return {
-    received: getCount('received'),
-    diagnosing: getCount('diagnosing'),
-    waiting_parts: getCount('waiting_parts'),
-    repairing: getCount('repairing'),
-    ready: getCount('ready'),
-    open: rows.reduce((sum, row) => sum + row.orderCount, 0),
-    overdue: await countWorkOrders(executor, { filter: 'overdue', today }),
-    uncollected: await countWorkOrders(executor, { filter: 'uncollected', today }),
-  };
+  const countOrders = (filter: WorkOrderFilter): SQL<number> =>
+    executor.$count(workOrders, matchesFilter(filter, today));
+  return selectScalars(executor, {
+    received: countOrders('received'),
+    diagnosing: countOrders('diagnosing'),
+    waiting_parts: countOrders('waiting_parts'),
+    repairing: countOrders('repairing'),
+    ready: countOrders('ready'),
+    open: countOrders('open'),
+    overdue: countOrders('overdue'),
+    uncollected: countOrders('uncollected'),
+  });
 }

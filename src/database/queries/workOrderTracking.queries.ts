@@ -6,7 +6,7 @@ import {
 } from '@tezgah/domain';
 import { desc, eq, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database';
-import { matchesSearch } from '../search/searchIndex';
+import { planSearch } from '../search/searchPlan';
 import { workOrders } from '../tables/workOrder.tables';
 import { getSyncState } from './syncState.queries';
 
@@ -18,11 +18,15 @@ export async function findTrackingUrl(
   return getTrackingUrl((await getSyncState(executor)).publicUrl, trackingToken);
 }
 
-function toScanCondition(scannedText: string): SQL | undefined {
+async function createCodeCondition(
+  executor: Executor,
+  scannedText: string,
+): Promise<SQL | undefined> {
   const trackingToken = parseTrackingUrl(scannedText);
   if (trackingToken) return eq(workOrders.trackingToken, trackingToken);
   const code = parseWorkOrderCode(scannedText);
-  return code ? matchesSearch(code, { workOrders: workOrders.id }) : undefined;
+  if (!code) return undefined;
+  return (await planSearch(executor, code, { workOrders: workOrders.id }))?.indexCondition;
 }
 
 /** Finds the order of a receipt's link or a label's code. Of two with one code, the newer wins. */
@@ -30,7 +34,7 @@ export async function findScannedWorkOrderId(
   executor: Executor,
   scannedText: string,
 ): Promise<string | null> {
-  const condition = toScanCondition(scannedText);
+  const condition = await createCodeCondition(executor, scannedText);
   if (!condition) return null;
   const [order] = await executor
     .select({ id: workOrders.id })

@@ -24,7 +24,7 @@ export const payments = sqliteTable(
     voidedAt: text(),
   },
   (table) => [
-    index('payments_by_customer').on(table.customerId),
+    index('payments_by_customer').on(table.customerId, table.at),
     index('payments_by_order').on(table.workOrderId),
     index('payments_by_sale').on(table.saleId),
   ],

@@ -25,6 +25,9 @@ export const customers = sqliteTable(
   (table) => [
     index('customers_by_name').on(table.sortKey, table.id),
     index('customers_by_balance').on(table.balance, table.id),
+    index('customers_deleted')
+      .on(table.deleted)
+      .where(sql`deleted`),
   ],
 );
 

@@ -11,6 +11,6 @@ export const searchTokens = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.tableName, table.token, table.recordId] }),
-    index('search_tokens_by_record').on(table.recordId, table.tableName),
+    index('search_tokens_by_record').on(table.recordId, table.token),
   ],
 );

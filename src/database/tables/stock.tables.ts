@@ -23,6 +23,15 @@ export const stockItems = sqliteTable(
   (table) => [
     index('stock_items_by_name').on(table.sortKey, table.id),
     index('stock_items_by_barcode').on(table.barcodeKey),
+    index('stock_items_low')
+      .on(table.sortKey, table.id)
+      .where(sql`not deleted and qty <= min_qty`),
+    index('stock_items_out')
+      .on(table.sortKey, table.id)
+      .where(sql`not deleted and qty <= 0`),
+    index('stock_items_deleted')
+      .on(table.deleted)
+      .where(sql`deleted`),
   ],
 );
 

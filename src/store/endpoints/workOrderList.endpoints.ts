@@ -11,9 +11,7 @@ export const { useWorkOrdersInfiniteQuery, useWorkOrderCountQuery, useOpenWorkOr
       workOrders: build.infiniteQuery(
         definePagedQuery(listWorkOrders, ['workOrders', 'customers', 'devices']),
       ),
-      workOrderCount: build.query(
-        defineQuery(countWorkOrders, ['workOrders', 'customers', 'devices']),
-      ),
+      workOrderCount: build.query(defineQuery(countWorkOrders, ['workOrders'])),
       openWorkOrderCounts: build.query(defineQuery(countOpenWorkOrders, ['workOrders'])),
     }),
   });

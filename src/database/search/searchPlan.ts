@@ -1,0 +1,107 @@
+import { sumBy, type TableName } from '@tezgah/domain';
+import { and, or, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Executor } from '../database';
+import { searchTokens } from '../tables/search.tables';
+import { getQueryTerms } from './searchTerms';
+
+const LAST_CODE_POINT = '\u{10ffff}';
+
+/** For each table whose tokens find a row, the row's column that holds that table's id. */
+type IdColumns = Partial<Record<TableName, Column>>;
+
+/** Two conditions that select the same rows at different costs. */
+export interface SearchPlan {
+  /** Starts from the tokens, so its cost grows with `candidateCount`. */
+  indexCondition: SQL | undefined;
+  /** Tests one row at a time, so its cost grows with the rows that are scanned. */
+  scanCondition: SQL | undefined;
+  /** An estimate of the rows that `indexCondition` reads. */
+  candidateCount: number;
+}
+
+/** A term with those of the `IdColumns` whose tables have a token for it. */
+interface CountedTerm {
+  prefix: string;
+  sources: { tableName: string; idColumn: Column }[];
+  tokenCount: number;
+}
+
+const EMPTY_PLAN: SearchPlan = {
+  indexCondition: sql`false`,
+  scanCondition: sql`false`,
+  candidateCount: 0,
+};
+
+function isTokenPrefix(prefix: string | SQL): SQL {
+  return sql`token >= ${prefix} and token < ${prefix} || ${LAST_CODE_POINT}`;
+}
+
+function matchesByIndex({ prefix, sources }: CountedTerm): SQL | undefined {
+  return or(
+    ...sources.map(
+      ({ tableName, idColumn }) => sql`${idColumn} in (
+        select record_id from ${searchTokens}
+        where table_name = ${tableName} and ${isTokenPrefix(prefix)})`,
+    ),
+  );
+}
+
+function matchesByScan({ prefix, sources }: CountedTerm): SQL | undefined {
+  return or(
+    ...sources.map(
+      ({ idColumn }) => sql`exists (
+        select 1 from ${searchTokens} where record_id = ${idColumn} and ${isTokenPrefix(prefix)})`,
+    ),
+  );
+}
+
+async function countTermTokens(
+  executor: Executor,
+  prefixes: string[],
+  idColumns: IdColumns,
+): Promise<CountedTerm[]> {
+  if (prefixes.length === 0) return [];
+  const counts = await executor
+    .select({
+      prefix: sql<string>`prefixes.value`,
+      tableName: sql<TableName>`tables.value`,
+      tokenCount: sql<number>`(
+        select count(*) from ${searchTokens}
+        where table_name = tables.value and ${isTokenPrefix(sql`prefixes.value`)})`,
+    })
+    .from(sql`json_each(${JSON.stringify(prefixes)}) as prefixes`)
+    .crossJoin(sql`json_each(${JSON.stringify(Object.keys(idColumns))}) as tables`);
+
+  return prefixes.map((prefix) => {
+    const termCounts = counts.filter((row) => row.prefix === prefix);
+    return {
+      prefix,
+      sources: termCounts.flatMap(({ tableName, tokenCount }) => {
+        const idColumn = idColumns[tableName];
+        return idColumn && tokenCount > 0 ? { tableName, idColumn } : [];
+      }),
+      tokenCount: sumBy(termCounts, (row) => row.tokenCount),
+    };
+  });
+}
+
+/**
+ * Plans the search for the rows in which every term of `query` starts a token of one of the records
+ * in `idColumns`. Returns undefined for a query with no term.
+ */
+export async function planSearch(
+  executor: Executor,
+  query: string,
+  idColumns: IdColumns,
+): Promise<SearchPlan | undefined> {
+  const terms = await countTermTokens(executor, [...new Set(getQueryTerms(query))], idColumns);
+  terms.sort((left, right) => left.tokenCount - right.tokenCount);
+  const [rarestTerm, ...otherTerms] = terms;
+  if (!rarestTerm) return undefined;
+  if (rarestTerm.tokenCount === 0) return EMPTY_PLAN;
+  return {
+    indexCondition: and(matchesByIndex(rarestTerm), ...otherTerms.map(matchesByScan)),
+    scanCondition: and(...terms.map(matchesByScan)),
+    candidateCount: rarestTerm.tokenCount,
+  };
+}
