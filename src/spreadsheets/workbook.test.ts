@@ -34,7 +34,7 @@ describe('writeWorkbook', () => {
     expect(cell).toEqual(new Date('2026-03-10T01:30:00Z'));
   });
 
-  it.each(['=1+1', '012345678905', '<b>Ali & Veli</b>', 'A_x000D_B'])(
+  it.each(['=1+1', '012345678905', '<b>Ali & Veli</b>', 'A_x000D_B', 'Şarj 🔋'])(
     'keeps %s as text',
     async (text) => {
       expect(await writeAndReadCell(defineColumn('Ad', 'text', () => text))).toBe(text);

@@ -1,9 +1,14 @@
-import { KURUS_PER_LIRA, QUANTITY_SCALE, toShopDateTime } from '@tezgah/domain';
-import type * as XlsxWriter from 'write-excel-file/universal-single-thread';
+import { DAY_MS, KURUS_PER_LIRA, QUANTITY_SCALE, toShopDateTime } from '@tezgah/domain';
 import { t } from '../i18n';
 import type { SharedFile } from '../platform/files';
+import { yieldToEventLoop } from './chunks';
+import type { Cell } from './xlsx/spreadsheetXml';
+import { XlsxWriter, type Sheet } from './xlsx/xlsxWriter';
 
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+export type { Sheet };
+
+/** A spreadsheet date is the number of days since this one. */
+const SPREADSHEET_EPOCH_MS = Date.parse('1899-12-30');
 const MAX_COLUMN_WIDTH = 50;
 /** The width, in characters, of the filter button in a header cell. */
 const FILTER_BUTTON_WIDTH = 4;
@@ -20,7 +25,6 @@ interface ValueByColumnType {
 }
 
 type ColumnType = keyof ValueByColumnType;
-type Cell = XlsxWriter.Cell;
 
 export interface Column<Row> {
   header: string;
@@ -29,36 +33,37 @@ export interface Column<Row> {
   measureWidth: (row: Row) => number;
 }
 
-export type Sheet = XlsxWriter.Sheet<XlsxWriter.FileContent>;
-
 interface CellFormat<Value> {
   toCell: (value: Value) => Cell;
   getWidth: (value: Value) => number;
 }
 
+function toSerialDate(isoDate: string): number {
+  return (Date.parse(isoDate) - SPREADSHEET_EPOCH_MS) / DAY_MS;
+}
+
 const CELL_FORMATS: { [Type in ColumnType]: CellFormat<ValueByColumnType[Type]> } = {
-  // `@` keeps `=1+1` and `0532…` text even after the user edits the cell.
-  text: { toCell: (value) => ({ value, format: '@' }), getWidth: (value) => value.length + 2 },
+  text: { toCell: (value) => ({ value, style: 'text' }), getWidth: (value) => value.length + 2 },
   yesNo: {
-    toCell: (value) => t(value ? 'spreadsheets.yes' : 'spreadsheets.no'),
+    toCell: (value) => ({
+      value: t(value ? 'spreadsheets.yes' : 'spreadsheets.no'),
+      style: 'general',
+    }),
     getWidth: () => 8,
   },
-  number: { toCell: (value) => ({ value }), getWidth: () => 10 },
+  number: { toCell: (value) => ({ value, style: 'general' }), getWidth: () => 10 },
   money: {
-    toCell: (kurus) => ({ value: kurus / KURUS_PER_LIRA, format: '#,##0.00' }),
+    toCell: (kurus) => ({ value: kurus / KURUS_PER_LIRA, style: 'money' }),
     getWidth: () => 16,
   },
   quantity: {
-    toCell: (thousandths) => ({ value: thousandths / QUANTITY_SCALE }),
+    toCell: (thousandths) => ({ value: thousandths / QUANTITY_SCALE, style: 'general' }),
     getWidth: () => 12,
   },
-  day: { toCell: (day) => ({ value: new Date(day), format: 'dd.mm.yyyy' }), getWidth: () => 12 },
+  day: { toCell: (day) => ({ value: toSerialDate(day), style: 'day' }), getWidth: () => 12 },
   // A spreadsheet date has no time zone, so the cell holds Istanbul's wall-clock time.
   instant: {
-    toCell: (instant) => ({
-      value: new Date(`${toShopDateTime(instant)}Z`),
-      format: 'dd.mm.yyyy hh:mm',
-    }),
+    toCell: (instant) => ({ value: toSerialDate(`${toShopDateTime(instant)}Z`), style: 'instant' }),
     getWidth: () => 18,
   },
 };
@@ -100,29 +105,23 @@ export function createSheet<Row>(
   rows: readonly Row[],
   columns: Column<NoInfer<Row>>[],
 ): Sheet {
-  const headerCells = columns.map(({ header, type }): Cell => ({
-    value: header,
-    fontWeight: 'bold',
-    align: type === 'text' || type === 'yesNo' ? 'left' : 'right',
-  }));
   return {
-    sheet: name,
-    data: [headerCells, ...rows.map((row) => columns.map((column) => column.createCell(row)))],
-    columns: columns.map((column) => ({ width: getColumnWidth(column, rows) })),
-    stickyRowsCount: 1,
-    autoFilter: {
-      from: { row: 1, column: 1 },
-      to: { row: rows.length + 1, column: columns.length },
-    },
+    name,
+    columnWidths: columns.map((column) => getColumnWidth(column, rows)),
+    header: columns.map(({ header, type }) => ({
+      value: header,
+      style: type === 'text' || type === 'yesNo' ? 'leftHeader' : 'rightHeader',
+    })),
+    rows: rows.map((row) => columns.map((column) => column.createCell(row))),
   };
 }
 
 /** Returns `sheets` as the XLSX file `${name}.xlsx`. */
 export async function writeWorkbook(name: string, sheets: Sheet[]): Promise<SharedFile> {
-  // An inline `require` keeps the library out of the app's start-up.
-  const {
-    default: writeXlsxFile,
-  }: typeof XlsxWriter = require('write-excel-file/universal-single-thread');
-  const bytes = new Uint8Array(await writeXlsxFile(sheets).toArrayBuffer());
-  return { name: `${name}.xlsx`, mimeType: XLSX_MIME_TYPE, bytes };
+  const writer = new XlsxWriter();
+  for (const sheet of sheets) {
+    await yieldToEventLoop();
+    writer.appendRows(sheet);
+  }
+  return writer.finishFile(name);
 }
