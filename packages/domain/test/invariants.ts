@@ -1,4 +1,5 @@
 /** What holds for a shop's records after any sequence of mutations, on a phone and on the server. */
+import assert from 'node:assert/strict';
 import {
   getDiscountAmount,
   getReceivedAmount,
@@ -35,11 +36,11 @@ function sumReceived(payments, expectedFields) {
   return sumBy(filterRecords(payments, { ...expectedFields, voidedAt: null }), getReceivedAmount);
 }
 
-/** Each check takes the records by table name. */
+/** Each check takes the records by table name. They use `assert`, so that they also run outside Jest. */
 export const CHECK_BY_INVARIANT = {
   'each quantity equals the sum of its stock moves': ({ stockItems, stockMoves }) => {
     for (const { id, qty } of stockItems) {
-      expect(qty).toBe(sumField(stockMoves, 'delta', { stockItemId: id }));
+      assert.equal(qty, sumField(stockMoves, 'delta', { stockItemId: id }));
     }
   },
 
@@ -51,13 +52,13 @@ export const CHECK_BY_INVARIANT = {
     const stockLines = lines.filter(({ stockItemId, deleted }) => stockItemId && !deleted);
     for (const { id, status } of workOrders) {
       const heldQty = status === 'cancelled' ? 0 : sumField(stockLines, 'qty', { refId: id });
-      expect(heldQty + sumField(stockMoves, 'delta', { refId: id })).toBe(0);
+      assert.equal(heldQty + sumField(stockMoves, 'delta', { refId: id }), 0);
     }
   },
 
   'each balance equals the sum of its ledger entries': ({ customers, ledgerEntries }) => {
     for (const { id, balance } of customers) {
-      expect(balance).toBe(sumField(ledgerEntries, 'amount', { customerId: id }));
+      assert.equal(balance, sumField(ledgerEntries, 'amount', { customerId: id }));
     }
   },
 
@@ -68,20 +69,28 @@ export const CHECK_BY_INVARIANT = {
         sumField(records.sales, 'total', { customerId }) -
         sumField(records.sales, 'returnedTotal', { customerId }) +
         sumField(records.ledgerEntries, 'amount', { customerId, refType: 'manual' });
-      expect(balance).toBe(chargedAmount - sumReceived(records.payments, { customerId }));
+      assert.equal(balance, chargedAmount - sumReceived(records.payments, { customerId }));
     }
   },
 
   'the cash box equals the sum of its moves by method': ({ cashBoxes: [cashBox], cashMoves }) => {
     for (const method of PAYMENT_METHODS) {
-      expect(cashBox[method]).toBe(sumBy(filterRecords(cashMoves, { method }), getSignedAmount));
+      assert.equal(cashBox[method], sumBy(filterRecords(cashMoves, { method }), getSignedAmount));
     }
+  },
+
+  "the cash box's count adjustment equals the moves of its day closes": ({
+    cashBoxes: [cashBox],
+    cashMoves,
+  }) => {
+    const closingMoves = filterRecords(cashMoves, { refType: 'day_close' });
+    assert.equal(cashBox.countAdjustment, sumBy(closingMoves, getSignedAmount));
   },
 
   'the cash box holds each payment that is not voided, once': ({ payments, cashMoves }) => {
     for (const { id } of payments) {
       const movedAmount = sumBy(filterRecords(cashMoves, { refId: id }), getSignedAmount);
-      expect(movedAmount).toBe(sumReceived(payments, { id }));
+      assert.equal(movedAmount, sumReceived(payments, { id }));
     }
   },
 
@@ -92,10 +101,10 @@ export const CHECK_BY_INVARIANT = {
     lines,
   }) => {
     for (const { id, total } of [...workOrders, ...sales]) {
-      expect(total).toBe(sumField(lines, 'gross', { refId: id, deleted: false }));
+      assert.equal(total, sumField(lines, 'gross', { refId: id, deleted: false }));
     }
     for (const { id, total } of saleReturns) {
-      expect(total + sumField(lines, 'gross', { refId: id })).toBe(0);
+      assert.equal(total + sumField(lines, 'gross', { refId: id }), 0);
     }
   },
 
@@ -105,15 +114,15 @@ export const CHECK_BY_INVARIANT = {
     payments,
   }) => {
     for (const { id, paid } of workOrders) {
-      expect(paid).toBe(sumReceived(payments, { workOrderId: id }));
+      assert.equal(paid, sumReceived(payments, { workOrderId: id }));
     }
     for (const { id, paid } of sales) {
-      expect(paid).toBe(sumReceived(payments, { saleId: id, kind: 'payment' }));
+      assert.equal(paid, sumReceived(payments, { saleId: id, kind: 'payment' }));
     }
   },
 
   "each line's net and VAT add up to its gross": ({ lines }) => {
-    for (const { net, vat, gross } of lines) expect(net + vat).toBe(gross);
+    for (const { net, vat, gross } of lines) assert.equal(net + vat, gross);
   },
 
   "an order's allocated discount equals the discount given": ({ workOrders, lines }) => {
@@ -122,7 +131,10 @@ export const CHECK_BY_INVARIANT = {
       const givenAmount = discount
         ? getDiscountAmount(discount, sumGrossBeforeDiscount(orderLines))
         : 0;
-      expect(sumBy(orderLines, (line) => line.discount)).toBe(givenAmount);
+      assert.equal(
+        sumBy(orderLines, (line) => line.discount),
+        givenAmount,
+      );
     }
   },
 
@@ -136,8 +148,11 @@ export const CHECK_BY_INVARIANT = {
         'gross',
         'cost',
       ].map((field) => saleLine[field] + sumField(lines, field, { returnedLineId: saleLine.id }));
-      expect(Math.min(remainingQty, ...remainingAmounts)).toBeGreaterThanOrEqual(0);
-      if (remainingQty === 0) expect(remainingAmounts).toEqual([0, 0, 0, 0, 0]);
+      assert.ok(
+        Math.min(remainingQty, ...remainingAmounts) >= 0,
+        `line ${saleLine.id} is exceeded`,
+      );
+      if (remainingQty === 0) assert.deepEqual(remainingAmounts, [0, 0, 0, 0, 0]);
     }
   },
 };

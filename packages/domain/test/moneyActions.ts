@@ -19,10 +19,10 @@ import {
 } from './arbitraries.ts';
 import { createLineInput, createStockItem, createTestId, createWorkOrder } from './builders.ts';
 
-const isOpenOrder = ({ status }) => isOpenStatus(status);
+export const isOpenOrder = ({ status }) => isOpenStatus(status);
 const isOriginalEntry = ({ reversalOfId }) => reversalOfId === null;
 
-async function pickRecord(client, table, index, isEligible = () => true) {
+export async function pickRecord(client, table, index, isEligible = () => true) {
   const records = (await client.listRecords(table)).filter(isEligible);
   return records[index % records.length];
 }
@@ -77,9 +77,10 @@ function toOrderPaymentInput({ id, customerId }, action) {
 
 /**
  * By mutation name: the `table` of its target, which of those records `isEligible`, and `toInput`,
- * which gives the target's id by default, and undefined to skip the action.
+ * which gives the target's id by default, and undefined to skip the action. Each input is valid for
+ * what an owner's client sees.
  */
-const ACTION_DEFINITIONS = {
+export const MONEY_ACTIONS = {
   createWorkOrder: {
     table: 'devices',
     toInput: ({ id, customerId }) => ({
@@ -115,7 +116,12 @@ const ACTION_DEFINITIONS = {
   deliverWorkOrder: {
     table: 'workOrders',
     isEligible: isOpenOrder,
-    toInput: ({ id, total }) => ({ id, expectedTotal: total, shouldPostRemainder: true }),
+    toInput: ({ id, total, paid }) => ({
+      id,
+      expectedTotal: total,
+      expectedPaid: paid,
+      shouldPostRemainder: paid < total,
+    }),
   },
   cancelWorkOrder: { table: 'workOrders', isEligible: isOpenOrder },
   recordPayment: { table: 'workOrders', weight: 2, toInput: toOrderPaymentInput },
@@ -171,32 +177,33 @@ const ACTION_DEFINITIONS = {
   },
   closeDay: {
     table: 'cashBoxes',
-    toInput: ({ cash }, { amount }) => ({
+    toInput: ({ cash, countAdjustment }, { amount }) => ({
       id: createTestId(),
       expectedCash: cash,
+      expectedAdjustment: countAdjustment,
       countedCash: amount,
     }),
   },
 };
 
-export const MONEY_ACTION_NAMES = Object.keys(ACTION_DEFINITIONS);
-
-export const moneyActionArbitrary = fc.record({
-  name: fc.oneof(
-    ...Object.entries(ACTION_DEFINITIONS).map(([name, { weight = 1 }]) => ({
-      arbitrary: fc.constant(name),
-      weight,
-    })),
-  ),
-  targetIndex: fc.nat(999),
-  /** Chooses between an action's two forms, such as a sale with or without a customer. */
-  isAlternative: fc.boolean(),
-  amount: amountArbitrary,
-  method: fc.constantFrom(...PAYMENT_METHODS),
-  qty: quantityArbitrary,
-  pricings: fc.array(linePricingArbitrary, { minLength: 1, maxLength: 4 }),
-  discount: fc.option(discountArbitrary),
-});
+export function createActionArbitrary(definitions) {
+  return fc.record({
+    name: fc.oneof(
+      ...Object.entries(definitions).map(([name, { weight = 1 }]) => ({
+        arbitrary: fc.constant(name),
+        weight,
+      })),
+    ),
+    targetIndex: fc.nat(999),
+    /** Chooses between an action's two forms, such as a sale with or without a customer. */
+    isAlternative: fc.boolean(),
+    amount: amountArbitrary,
+    method: fc.constantFrom(...PAYMENT_METHODS),
+    qty: quantityArbitrary,
+    pricings: fc.array(linePricingArbitrary, { minLength: 1, maxLength: 4 }),
+    discount: fc.option(discountArbitrary),
+  });
+}
 
 /** Saves the stock items, customers, devices and open orders that the actions start from. */
 export async function createActionTargets(client) {
@@ -207,11 +214,11 @@ export async function createActionTargets(client) {
 }
 
 /**
- * Saves `action` on the owner's `client`. Returns the mutation's `{ name, input }`, or undefined if
- * no record was eligible. The input is valid for what `client` sees, so a refusal is a failure.
+ * Saves `action`, which names one of the `definitions`, on `client`. Returns the mutation's
+ * `{ name, input }`, or undefined if no record was eligible.
  */
-export async function performMoneyAction(client, action) {
-  const { table, isEligible, toInput = ({ id }) => ({ id }) } = ACTION_DEFINITIONS[action.name];
+export async function performAction(client, definitions, action) {
+  const { table, isEligible, toInput = ({ id }) => ({ id }) } = definitions[action.name];
   const target = await pickRecord(client, table, action.targetIndex, isEligible);
   const input = target && (await toInput(target, action, client));
   if (!input) return undefined;
