@@ -8,6 +8,7 @@ import {
 } from '../../../packages/domain/test/builders';
 import { createOfflinePhone, renderApp } from '../../../test/support/testPhone';
 import { enterText, pressControl } from '../../../test/support/userActions';
+import { countOutbox } from '../../database/queries/outbox.queries';
 
 describe('the cash box', () => {
   it('shows cash sales of 300 and 200, then a refund of 50, with a total of 450', async () => {
@@ -122,6 +123,48 @@ describe('the cash entry form', () => {
     await pressControl('Gelir', 'radio');
 
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('the cash entry form on a full phone', () => {
+  /** Longer than a page of the database, so that saving it needs a new one. */
+  const LONG_NOTE = 'ş'.repeat(4000);
+  const STORAGE_FULL_MESSAGE = 'Telefonun hafızası dolu, kaydedilemedi. Yer açıp tekrar deneyin.';
+
+  async function fillFormOnFullPhone() {
+    const phone = await createOfflinePhone();
+    await renderApp(phone, 'CashEntryForm', { direction: 'out' });
+    await enterText('Tutar', '250');
+    await enterText(/^Not/, LONG_NOTE);
+    const [database] = phone.platform.sqlite.databases.values();
+    database.pragma(`max_page_count = ${database.pragma('page_count', { simple: true })}`);
+    return { phone, freeStorage: () => database.pragma('max_page_count = 1000000') };
+  }
+
+  it('says so, keeps its input and saves nothing', async () => {
+    const { phone } = await fillFormOnFullPhone();
+
+    await pressControl('Kaydet');
+
+    expect(await screen.findByText(STORAGE_FULL_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Tutar')).toHaveDisplayValue('250');
+    expect(screen.getByLabelText(/^Not/)).toHaveDisplayValue(LONG_NOTE);
+    expect(await phone.listRecords('cashBoxes')).toMatchObject([{ cash: 0 }]);
+    expect(await phone.runQuery(countOutbox)).toMatchObject({ pendingCount: 0 });
+  });
+
+  it('saves the entry once after space is freed', async () => {
+    const { phone, freeStorage } = await fillFormOnFullPhone();
+    await pressControl('Kaydet');
+    await screen.findByText(STORAGE_FULL_MESSAGE);
+    freeStorage();
+
+    await pressControl('Kaydet');
+
+    await screen.findByText('Gider kaydedildi');
+    expect(await phone.listRecords('cashMoves')).toMatchObject([
+      { amount: 25_000, note: LONG_NOTE },
+    ]);
   });
 });
 
