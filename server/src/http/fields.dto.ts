@@ -34,8 +34,12 @@ function isSinceUnixEpoch(isoText: string): boolean {
 
 export const daySchema = z.iso.date().refine(isSinceUnixEpoch, 'must not be before 1970');
 
-/** Normalised to milliseconds, so that instants compare as strings. */
+/**
+ * Normalised to milliseconds, so that instants compare as strings. The upper limit keeps four
+ * digits in the year of any date that is derived from one.
+ */
 export const instantSchema = z.iso
   .datetime()
   .refine(isSinceUnixEpoch, 'must not be before 1970')
+  .refine((text) => text < '9000', 'must be before 9000')
   .transform((text) => new Date(text).toISOString());
