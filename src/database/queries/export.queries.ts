@@ -1,9 +1,58 @@
 import type { RecordByTable, TableName } from '@tezgah/domain';
-import { eq } from 'drizzle-orm';
+import { eq, type InferColumnsDataTypes } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { isOneOf } from '../bulkStatements';
 import type { Executor } from '../database';
 import { RECORD_TABLES, TABLE_NAMES } from '../recordTables';
 
+const { customers, devices, members, payments, saleReturns, sales, stockItems, workOrders } =
+  RECORD_TABLES;
+
+/**
+ * The fields by which a record can refer to each table, and the columns that the sheets show of it.
+ * Payments and returns are first, because they refer to a document in turn.
+ */
+const REFERENCED_TABLES = {
+  payments: {
+    foreignKeys: ['refId', 'refundId'],
+    columns: {
+      kind: payments.kind,
+      method: payments.method,
+      workOrderId: payments.workOrderId,
+      saleId: payments.saleId,
+    },
+  },
+  saleReturns: { foreignKeys: ['refId'], columns: { saleId: saleReturns.saleId } },
+  sales: { foreignKeys: ['refId', 'saleId'], columns: { number: sales.number } },
+  workOrders: {
+    foreignKeys: ['refId', 'workOrderId', 'warrantyOfId'],
+    columns: { number: workOrders.number },
+  },
+  customers: {
+    foreignKeys: ['refId', 'customerId'],
+    columns: { name: customers.name, phone: customers.phone },
+  },
+  stockItems: { foreignKeys: ['refId', 'stockItemId'], columns: { name: stockItems.name } },
+  devices: {
+    foreignKeys: ['deviceId'],
+    columns: {
+      type: devices.type,
+      brand: devices.brand,
+      model: devices.model,
+      serial: devices.serial,
+    },
+  },
+  members: {
+    foreignKeys: ['memberId', 'assignedMemberId', 'createdBy'],
+    columns: { name: members.name },
+  },
+};
+
+export type ReferencedTable = keyof typeof REFERENCED_TABLES;
+export type ReferenceByTable = {
+  [Table in ReferencedTable]: InferColumnsDataTypes<(typeof REFERENCED_TABLES)[Table]['columns']>;
+};
+export type References = { [Table in ReferencedTable]?: Map<string, ReferenceByTable[Table]> };
 export type RecordLists = { [Table in TableName]: RecordByTable[Table][] };
 
 function getSortColumn(table: (typeof RECORD_TABLES)[TableName]): SQLiteColumn {
@@ -11,18 +60,66 @@ function getSortColumn(table: (typeof RECORD_TABLES)[TableName]): SQLiteColumn {
   return 'at' in table ? table.at : table.id;
 }
 
-/** Lists every synced record: customers and items by name, and the others oldest first. */
-export async function listAllRecords(executor: Executor): Promise<RecordLists> {
-  const records: Partial<Record<TableName, unknown[]>> = {};
-  for (const tableName of TABLE_NAMES) {
-    const table = RECORD_TABLES[tableName];
-    records[tableName] = await executor
-      .select()
-      .from(table)
-      .orderBy(getSortColumn(table), table.id);
-  }
+/** Lists the ids of a table's records: customers and items by name, and the others oldest first. */
+export async function listSortedIds(executor: Executor, tableName: TableName): Promise<string[]> {
+  const table = RECORD_TABLES[tableName];
+  const rows = await executor
+    .select({ id: table.id })
+    .from(table)
+    .orderBy(getSortColumn(table), table.id);
+  return rows.map(({ id }) => id);
+}
+
+/** Lists the records with `ids` in the order of `listSortedIds`; every other list is empty. */
+export async function listRecordPage(
+  executor: Executor,
+  tableName: TableName,
+  ids: string[],
+): Promise<RecordLists> {
+  const table = RECORD_TABLES[tableName];
+  const rows = await executor
+    .select()
+    .from(table)
+    .where(isOneOf(table.id, ids))
+    .orderBy(getSortColumn(table), table.id);
+  const lists = TABLE_NAMES.map((name) => [name, name === tableName ? rows : []]);
   // `RECORD_TABLES` is checked against the record types where it is declared.
-  return records as RecordLists;
+  return Object.fromEntries(lists) as RecordLists;
+}
+
+/** Reads the records that `records` refer to, and those that the referenced ones refer to. */
+export async function findReferences(
+  executor: Executor,
+  records: RecordLists,
+): Promise<References> {
+  const referrers: Partial<Record<string, unknown>>[] = Object.values(records)
+    .flat()
+    .map((record) => ({ ...record }));
+  const references: Partial<Record<ReferencedTable, Map<unknown, unknown>>> = {};
+  for (const tableName of Object.keys(REFERENCED_TABLES) as ReferencedTable[]) {
+    const { foreignKeys, columns } = REFERENCED_TABLES[tableName];
+    const ids = foreignKeys.flatMap((key) =>
+      referrers.map((row) => row[key]).filter((id) => typeof id === 'string'),
+    );
+    if (ids.length === 0) continue;
+    const table = RECORD_TABLES[tableName];
+    const fields: Record<string, SQLiteColumn> = { ...columns, id: table.id };
+    const rows = await executor
+      .select(fields)
+      .from(table)
+      .where(isOneOf(table.id, [...new Set(ids)]));
+    references[tableName] = new Map(rows.map((row) => [row.id, row]));
+    referrers.push(...rows);
+  }
+  // Each table's rows were selected with its `columns`, from which `References` is derived.
+  return references as References;
+}
+
+/** Counts the records of every synced table, the deleted ones included. */
+export async function countAllRecords(executor: Executor): Promise<number> {
+  let recordCount = 0;
+  for (const table of Object.values(RECORD_TABLES)) recordCount += await executor.$count(table);
+  return recordCount;
 }
 
 /** Counts the records of each of `tableNames`, without the deleted ones. */

@@ -8,12 +8,11 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactNode } from 'react';
-import { Button, Card, CardHeader, DividedList, Text } from '../../components/common';
+import { useState, type ReactNode } from 'react';
+import { Button, Card, CardHeader, DividedList, ProgressBar, Text } from '../../components/common';
 import { Banner, QueryContent, useAction } from '../../components/feedback';
 import { Screen, ScreenContent, ScreenFooter } from '../../components/layout';
 import { ListRow } from '../../components/list';
-import { listAllRecords } from '../../database/queries/export.queries';
 import { t } from '../../i18n';
 import { formatQuantity } from '../../i18n/format';
 import { usePlatform } from '../../platform/adapters';
@@ -37,9 +36,15 @@ export function ExportScreen(): ReactNode {
   const { files } = usePlatform();
   const { today } = useShop();
   const countsQuery = useExportRecordCountsQuery(MAIN_TABLES.map(({ name }) => name));
+  // Whole percents, so that most pages of a large export cause no render.
+  const [percent, setPercent] = useState(0);
   const [shareExport, isExporting] = useAction(async () => {
-    const records = await requireWorkspace(services).database.read(listAllRecords);
-    await files.shareFile(await writeExport(records, today));
+    setPercent(0);
+    const { database } = requireWorkspace(services);
+    const file = await writeExport(database, today, (progress) =>
+      setPercent(Math.floor(progress * 100)),
+    );
+    await files.shareFile(file);
   });
 
   return (
@@ -48,6 +53,9 @@ export function ExportScreen(): ReactNode {
         <Card gap="sm">
           <CardHeader icon={FileSpreadsheet} title={t('spreadsheets.export.heading')} />
           <Text color="textSecondary">{t('spreadsheets.export.description')}</Text>
+          {isExporting && (
+            <ProgressBar value={percent / 100} label={t('spreadsheets.export.preparing')} />
+          )}
         </Card>
         <QueryContent query={countsQuery}>
           {(counts) => (

@@ -1,5 +1,4 @@
-import { getCashBalance, getReceivedAmount, getSignedAmount, sumBy } from '@tezgah/domain';
-import { addRunningBalances } from '../../database/runningBalance';
+import { getCashBalance, getReceivedAmount, getSignedAmount, type CashMove } from '@tezgah/domain';
 import { t } from '../../i18n';
 import { formatCashCategory, formatPaymentTitle } from '../../i18n/format';
 import { createSheet, defineColumn, type Sheet } from '../workbook';
@@ -11,10 +10,10 @@ import {
   defineEntryColumns,
 } from './sharedColumns';
 
-export function createCashMoveSheet(source: ExportSource): Sheet {
-  const newestFirst = [...source.records.cashMoves].reverse();
-  const latestBalance = sumBy(newestFirst, getSignedAmount);
-  const moves = addRunningBalances(newestFirst, latestBalance, getSignedAmount).reverse();
+function createCashMoveSheet(
+  source: ExportSource,
+  moves: (CashMove & { balance: number })[],
+): Sheet {
   return createSheet(t('spreadsheets.sheets.cashMoves'), moves, [
     defineDateColumn(),
     defineColumn(t('spreadsheets.columns.kind'), 'text', (row) =>
@@ -28,6 +27,18 @@ export function createCashMoveSheet(source: ExportSource): Sheet {
     defineColumn(t('spreadsheets.fields.balance'), 'money', (row) => row.balance),
     ...defineEntryColumns(source),
   ]);
+}
+
+/** The returned function carries the running balance from each page to the next. */
+export function createCashMoveSheetFactory(): (source: ExportSource) => Sheet {
+  let balance = 0;
+  return (source) => {
+    const moves = source.records.cashMoves.map((move) => {
+      balance += getSignedAmount(move);
+      return { ...move, balance };
+    });
+    return createCashMoveSheet(source, moves);
+  };
 }
 
 export function createCashBoxSheet({ records }: ExportSource): Sheet {
@@ -49,7 +60,7 @@ export function createPaymentSheet(source: ExportSource): Sheet {
     defineColumn(t('spreadsheets.columns.amount'), 'money', getReceivedAmount),
     defineColumn(t('spreadsheets.columns.voidedAt'), 'instant', (row) => row.voidedAt),
     defineColumn(t('spreadsheets.columns.document'), 'text', (row) =>
-      source.formatDocument(row.id),
+      source.formatDocument(row.workOrderId ?? row.saleId),
     ),
     defineColumn(t('common.note'), 'text', (row) => row.note),
     defineAuthorColumn(source),

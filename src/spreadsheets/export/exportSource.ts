@@ -1,19 +1,24 @@
-import type { RecordByTable, TableName } from '@tezgah/domain';
-import type { RecordLists } from '../../database/queries/export.queries';
+import type {
+  RecordLists,
+  ReferenceByTable,
+  ReferencedTable,
+  References,
+} from '../../database/queries/export.queries';
 import { formatDocumentTitle } from '../../i18n/format';
 
-/** Every record of the shop, with the look-ups that make a reference readable. */
+/** One page of one table's records, with the look-ups that make their references readable. */
 export class ExportSource {
-  private readonly indexesByTable = new Map<TableName, Map<string, number>>();
+  constructor(
+    readonly records: RecordLists,
+    private readonly references: References,
+  ) {}
 
-  constructor(readonly records: RecordLists) {}
-
-  findRecord<Table extends TableName>(
+  /** `id` must come from a field that `REFERENCED_TABLES` lists for `table`. */
+  findRecord<Table extends ReferencedTable>(
     table: Table,
     id: string | null,
-  ): RecordByTable[Table] | undefined {
-    const index = id === null ? undefined : this.getIndexes(table).get(id);
-    return index === undefined ? undefined : this.records[table][index];
+  ): ReferenceByTable[Table] | undefined {
+    return id === null ? undefined : this.references[table]?.get(id);
   }
 
   /** `İş emri #1048` or `Satış #312`, for the id of an order, a sale, a return or their payment. */
@@ -25,13 +30,5 @@ export class ExportSource {
     const saleReturn = this.findRecord('saleReturns', id);
     const sale = this.findRecord('sales', saleReturn?.saleId ?? id);
     return sale ? formatDocumentTitle(saleReturn ? 'sale_return' : 'sale', sale.number) : null;
-  }
-
-  private getIndexes(table: TableName): Map<string, number> {
-    const indexes =
-      this.indexesByTable.get(table) ??
-      new Map(this.records[table].map(({ id }, index) => [id, index]));
-    this.indexesByTable.set(table, indexes);
-    return indexes;
   }
 }

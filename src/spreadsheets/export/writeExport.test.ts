@@ -8,13 +8,12 @@ import {
 } from '../../../packages/domain/test/builders';
 import { importFile, planFile, toPickedFile } from '../../../test/support/importFiles';
 import { openOfflineClient } from '../../../test/support/testClient';
-import { listAllRecords } from '../../database/queries/export.queries';
 import { setLanguage } from '../../i18n';
 import { readTables } from '../import/readTables';
 import { writeExport } from './writeExport';
 
 async function exportShop(client) {
-  return toPickedFile(await writeExport(await client.runQuery(listAllRecords), '2027-01-08'));
+  return toPickedFile(await writeExport({ read: client.runQuery }, '2027-01-08'));
 }
 
 /** Returns each row of the exported sheet `sheetName` as an object keyed by header. */
@@ -47,6 +46,24 @@ describe('writeExport', () => {
       { Tutar: -50, Bakiye: 450 },
     ]);
     expect(await exportSheet(client, 'Kasa bakiyesi')).toMatchObject([{ Toplam: 450 }]);
+  });
+
+  it('continues the cash balance across the pages of a long sheet', async () => {
+    const client = await openOfflineClient();
+    const payments = Array.from({ length: 300 }, () => ({ amount: 400 }));
+    await createSale(client, { payments });
+
+    const rows = await exportSheet(client, 'Kasa hareketleri');
+
+    expect(rows).toHaveLength(300);
+    expect(rows.at(-1)).toMatchObject({ Tutar: 4, Bakiye: 1200 });
+  });
+
+  it("names the document of a cash move's payment", async () => {
+    const client = await openOfflineClient();
+    await createSale(client);
+
+    expect(await exportSheet(client, 'Kasa hareketleri')).toMatchObject([{ Belge: 'Satış' }]);
   });
 
   it("names an order's customer, device and status", async () => {

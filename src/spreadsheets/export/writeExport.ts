@@ -1,14 +1,20 @@
 import type { ShopDay, TableName } from '@tezgah/domain';
-import type { RecordLists } from '../../database/queries/export.queries';
+import type { Database } from '../../database/database';
+import {
+  countAllRecords,
+  findReferences,
+  listRecordPage,
+  listSortedIds,
+} from '../../database/queries/export.queries';
 import { t } from '../../i18n';
 import type { SharedFile } from '../../platform/files';
-import { yieldToEventLoop } from '../chunks';
-import { writeWorkbook, type Sheet } from '../workbook';
+import { splitIntoChunks, yieldToEventLoop } from '../chunks';
+import { XlsxWriter, type Sheet } from '../xlsx/xlsxWriter';
 import { createBusinessSheet, createFlagSheet, createMemberSheet } from './businessSheets';
 import {
   createCashBoxSheet,
   createCashCategorySheet,
-  createCashMoveSheet,
+  createCashMoveSheetFactory,
   createDayCloseSheet,
   createPaymentSheet,
 } from './cashSheets';
@@ -23,36 +29,63 @@ import {
 import { createStockItemSheets, createStockMoveSheet } from './stockSheets';
 import { createWorkOrderSheet, WORK_ORDER_DETAIL_SHEET_FACTORIES } from './workOrderSheets';
 
-/** In the workbook's order. The type check fails until a new synced table has its sheet. */
-const SHEET_FACTORIES: Record<TableName, (source: ExportSource) => Sheet | Sheet[]> = {
-  customers: createCustomerSheets,
-  stockItems: createStockItemSheets,
-  workOrders: createWorkOrderSheet,
-  sales: createSaleSheet,
-  saleReturns: createSaleReturnSheet,
-  lines: createLineSheets,
-  invoices: createInvoiceSheets,
-  payments: createPaymentSheet,
-  ledgerEntries: createLedgerSheet,
-  cashMoves: createCashMoveSheet,
-  cashBoxes: createCashBoxSheet,
-  dayCloses: createDayCloseSheet,
-  stockMoves: createStockMoveSheet,
-  devices: createDeviceSheet,
-  ...WORK_ORDER_DETAIL_SHEET_FACTORIES,
-  cashCategories: createCashCategorySheet,
-  flags: createFlagSheet,
-  members: createMemberSheet,
-  businesses: createBusinessSheet,
-};
+const PAGE_SIZE = 250;
 
-/** Writes every record of the shop as one workbook. */
-export async function writeExport(records: RecordLists, today: ShopDay): Promise<SharedFile> {
-  const source = new ExportSource(records);
-  const sheets: (Sheet | Sheet[])[] = [];
-  for (const createSheets of Object.values(SHEET_FACTORIES)) {
-    await yieldToEventLoop();
-    sheets.push(createSheets(source));
+type SheetFactory = (source: ExportSource) => Sheet | Sheet[];
+
+/** In the workbook's order. The type check fails until a new synced table has its sheet. */
+function createSheetFactories(): Record<TableName, SheetFactory> {
+  return {
+    customers: createCustomerSheets,
+    stockItems: createStockItemSheets,
+    workOrders: createWorkOrderSheet,
+    sales: createSaleSheet,
+    saleReturns: createSaleReturnSheet,
+    lines: createLineSheets,
+    invoices: createInvoiceSheets,
+    payments: createPaymentSheet,
+    ledgerEntries: createLedgerSheet,
+    cashMoves: createCashMoveSheetFactory(),
+    cashBoxes: createCashBoxSheet,
+    dayCloses: createDayCloseSheet,
+    stockMoves: createStockMoveSheet,
+    devices: createDeviceSheet,
+    ...WORK_ORDER_DETAIL_SHEET_FACTORIES,
+    cashCategories: createCashCategorySheet,
+    flags: createFlagSheet,
+    members: createMemberSheet,
+    businesses: createBusinessSheet,
+  };
+}
+
+/**
+ * Writes every record of the shop as one workbook, and reports the share that is written, from 0
+ * to 1. Other queries and saves run between its pages, so each sheet lists the records that existed
+ * when that sheet was started.
+ */
+export async function writeExport(
+  database: Pick<Database, 'read'>,
+  today: ShopDay,
+  onProgress?: (progress: number) => void,
+): Promise<SharedFile> {
+  const writer = new XlsxWriter();
+  const factories = createSheetFactories();
+  const recordCount = await database.read(countAllRecords);
+  let writtenCount = 0;
+
+  for (const tableName of Object.keys(factories) as TableName[]) {
+    const ids = await database.read((executor) => listSortedIds(executor, tableName));
+    // An empty table still has its sheets.
+    for (const pageIds of ids.length === 0 ? [[]] : splitIntoChunks(ids, PAGE_SIZE)) {
+      const source = await database.read(async (executor) => {
+        const records = await listRecordPage(executor, tableName, pageIds);
+        return new ExportSource(records, await findReferences(executor, records));
+      });
+      for (const sheet of [factories[tableName](source)].flat()) writer.appendRows(sheet);
+      writtenCount += pageIds.length;
+      onProgress?.(Math.min(writtenCount / recordCount, 1));
+      await yieldToEventLoop();
+    }
   }
-  return writeWorkbook(t('spreadsheets.export.fileName', { day: today }), sheets.flat());
+  return writer.finishFile(t('spreadsheets.export.fileName', { day: today }));
 }

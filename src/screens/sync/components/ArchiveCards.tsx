@@ -4,7 +4,6 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { Button, Card, Column, IconTile, Row, Text } from '../../../components/common';
 import { useAction, useConfirmation } from '../../../components/feedback';
-import { listAllRecords } from '../../../database/queries/export.queries';
 import { t } from '../../../i18n';
 import { formatRelativeDateTime, joinParts } from '../../../i18n/format';
 import { usePlatform } from '../../../platform/adapters';
@@ -22,8 +21,8 @@ function ArchiveActions({ archive, onDeleted }: ArchiveProps): ReactNode {
   const { files, sqlite } = usePlatform();
   const askConfirmation = useConfirmation();
   const [shareArchive, isExporting] = useAction(async () => {
-    const file = await runWithArchive(sqlite, archive, async (database) =>
-      writeExport(await database.read(listAllRecords), toShopDay(archive.createdAt)),
+    const file = await runWithArchive(sqlite, archive, (database) =>
+      writeExport(database, toShopDay(archive.createdAt)),
     );
     await files.shareFile({ ...file, name: t('sync.archive.fileName', { exportName: file.name }) });
   });
