@@ -30,9 +30,16 @@ i18n.services.formatter?.add('plural', (value: number, _language, { noun }: { no
   pluralize(noun, value, true),
 );
 
+/** i18next resolves a key anew on every call, and lists and exports repeat the same few labels. */
+const labelCache = new Map<MessageKey, string>();
+i18n.on('languageChanged', () => labelCache.clear());
+
 /** Translates into the current language. Screens are mounted anew when the language changes. */
 export function t(key: MessageKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, { replace: values });
+  if (values) return i18n.t(key, { replace: values });
+  const label = labelCache.get(key) ?? i18n.t(key);
+  labelCache.set(key, label);
+  return label;
 }
 
 export function getLanguage(): Language {
