@@ -11,7 +11,7 @@ import {
 } from './workOrderIntake.queries';
 
 function lookUpCustomers(client, params) {
-  return client.runQuery(listReturningCustomers, { today: '2027-01-08', ...params });
+  return client.runQuery(listReturningCustomers, params);
 }
 
 it('finds a customer by the start of their number, with their devices and orders', async () => {

@@ -29,7 +29,6 @@ export interface CustomerLookupParams {
   search: string;
   /** A customer to include although `search` does not find them. */
   customerId?: string | null;
-  today: ShopDay;
 }
 
 export interface RecentFault {

@@ -6,7 +6,6 @@ import { QueryFallback } from '../../../components/feedback';
 import { Field, PhoneField, TextField } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { useReturningCustomersQuery } from '../../../store/endpoints/workOrder.endpoints';
-import { useShop } from '../../../store/shopContext';
 import type { IntakeFormValues } from './intake.model';
 import { NEW_RECORD, toNameSearch } from './intakeSelection.model';
 import { ReturningCustomerCard } from './ReturningCustomerCard';
@@ -14,12 +13,10 @@ import type { IntakeSelection } from './useIntakeSelection';
 
 /** Names a new customer, and finds a stored one whose number the user does not have. */
 function NameLookup({ onSelect }: { onSelect: (customer: Customer) => void }): ReactNode {
-  const { today } = useShop();
   const { control } = useFormContext<IntakeFormValues>();
   const [name, phone] = useWatch({ control, name: ['customer.name', 'customer.phone'] });
   const { data: matches } = useReturningCustomersQuery({
     search: toNameSearch({ name, phone }),
-    today,
   });
   return (
     <>

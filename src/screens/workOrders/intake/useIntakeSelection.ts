@@ -6,7 +6,6 @@ import type { ValidatedForm } from '../../../components/forms';
 import type { ReturningCustomer } from '../../../database/queries/workOrderIntake.queries';
 import { formatPhone } from '../../../i18n/format';
 import { useReturningCustomersQuery } from '../../../store/endpoints/workOrder.endpoints';
-import { useShop } from '../../../store/shopContext';
 import type { IntakeDraft, IntakeFormValues } from './intake.model';
 import {
   listSelectableDevices,
@@ -33,7 +32,6 @@ export function useIntakeSelection(
   { control, setValue, clearErrors }: ValidatedForm<IntakeFormValues>,
   draft: IntakeDraft,
 ): IntakeSelection {
-  const { today } = useShop();
   const phone = useWatch({ control, name: 'customer.phone' });
   const [lastChoice, setLastChoice] = useState({ phone, customerId: draft.customerId ?? null });
   const [deviceChoice, setDeviceChoice] = useState(
@@ -45,7 +43,6 @@ export function useIntakeSelection(
   const matchesQuery = useReturningCustomersQuery({
     search: toPhoneSearch(phone),
     customerId,
-    today,
   });
   const matches = matchesQuery.data;
   const customerSelection = matches ? resolveChoice(matches, customerId) : null;
