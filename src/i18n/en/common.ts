@@ -13,6 +13,7 @@ export const common = {
   retry: 'Try again',
   moreActions: 'More actions',
   loading: 'Loading',
+  importFromExcel: 'Import from Excel',
   optional: 'Optional',
   note: 'Note',
   today: 'Today',

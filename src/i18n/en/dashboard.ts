@@ -40,7 +40,6 @@ export const dashboard = {
   },
   firstSteps: {
     title: 'First steps',
-    import: 'Import from Excel',
     done: 'Done',
     workOrder: { title: 'Open your first work order', hint: 'A phone number, device and fault' },
     stockItem: { title: 'Enter your stock', hint: 'It goes down as you sell' },

@@ -8,7 +8,6 @@ export const stock = {
   empty: {
     title: 'No items yet',
     message: 'Add your parts and products. Their stock goes down as you sell or use them.',
-    import: 'Import from Excel',
   },
   picker: {
     title: 'Choose an item',

@@ -13,6 +13,7 @@ export const common = {
   retry: 'Tekrar dene',
   moreActions: 'Diğer işlemler',
   loading: 'Yükleniyor',
+  importFromExcel: 'Excel’den aktar',
   optional: 'İsteğe bağlı',
   note: 'Not',
   today: 'Bugün',

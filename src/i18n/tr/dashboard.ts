@@ -40,7 +40,6 @@ export const dashboard = {
   },
   firstSteps: {
     title: 'İlk adımlar',
-    import: 'Excel’den aktar',
     done: 'Yapıldı',
     workOrder: { title: 'İlk iş emrini açın', hint: 'Telefon, cihaz ve arıza yeterli' },
     stockItem: { title: 'Ürünlerinizi girin', hint: 'Sattıkça stok kendiliğinden düşer' },

@@ -8,7 +8,6 @@ export const stock = {
   empty: {
     title: 'Henüz ürün yok',
     message: 'Parça ve ürünlerinizi ekleyin. Sattıkça ve kullandıkça stok kendiliğinden düşer.',
-    import: 'Excel’den aktar',
   },
   picker: {
     title: 'Ürün seç',

@@ -6,12 +6,24 @@ import {
 } from '../../../packages/domain/test/builders';
 import { createOfflinePhone, renderApp } from '../../../test/support/testPhone';
 import { enterText, pressControl } from '../../../test/support/userActions';
+import { navigationRef } from '../../navigation/AppNavigation';
 
 describe('the customer list', () => {
   it('offers to add the first customer', async () => {
     await renderApp(await createOfflinePhone(), 'Tabs', { screen: 'Customers' });
 
     expect(await screen.findByRole('button', { name: 'Müşteri ekle' })).toBeEnabled();
+  });
+
+  it('leads the owner from the empty list to the customer import', async () => {
+    await renderApp(await createOfflinePhone(), 'Tabs', { screen: 'Customers' });
+
+    await pressControl('Excel’den aktar');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Import',
+      params: { kind: 'customers' },
+    });
   });
 
   it('finds a name whatever its case and diacritics', async () => {

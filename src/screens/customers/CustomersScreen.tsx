@@ -1,3 +1,4 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
@@ -14,6 +15,7 @@ import {
   useReceivablesQuery,
 } from '../../store/endpoints/customer.endpoints';
 import { useRequestSync } from '../../store/hooks';
+import { useImportAction } from '../import/useImportAction';
 import { CustomerCard } from './components/CustomerCard';
 
 export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers'>): ReactNode {
@@ -23,6 +25,7 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
   const { data: customerCount = 0 } = useCustomerCountQuery();
   const { debtorCount = 0, totalOwed = 0 } = useReceivablesQuery().data ?? {};
   const requestSync = useRequestSync();
+  const importAction = useImportAction({ kind: 'customers' });
   const addAction = {
     icon: Plus,
     isWriteAction: true,
@@ -74,6 +77,7 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
           title: t('customers.empty.title'),
           message: t('customers.empty.message'),
           action: { label: t('customers.add'), ...addAction },
+          secondaryAction: importAction && { icon: FileSpreadsheet, ...importAction },
         }}
         onClearFilter={search !== '' || filter !== 'all' ? clearFilter : undefined}
         onRefresh={requestSync}

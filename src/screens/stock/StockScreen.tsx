@@ -14,14 +14,13 @@ import {
   useStockItemsInfiniteQuery,
 } from '../../store/endpoints/stock.endpoints';
 import { useRequestSync } from '../../store/hooks';
-import { useShop } from '../../store/shopContext';
+import { useImportAction } from '../import/useImportAction';
 import { ScanButton } from './components/ScanButton';
 import { StockItemCard } from './components/StockItemCard';
 import { StockScannerSheet } from './components/StockScannerSheet';
 
 export function StockScreen({ navigation, route }: TabScreenProps<'Stock'>): ReactNode {
   const filter = route.params?.filter ?? 'all';
-  const { hasPermission } = useShop();
   const [search, setSearch] = useState('');
   const [isScanning, setIsScanning] = useState(false);
   const itemsQuery = useStockItemsInfiniteQuery({ search, filter });
@@ -32,12 +31,7 @@ export function StockScreen({ navigation, route }: TabScreenProps<'Stock'>): Rea
     isWriteAction: true,
     onPress: () => navigation.navigate('StockItemForm'),
   };
-  const importAction = {
-    label: t('stock.empty.import'),
-    icon: FileSpreadsheet,
-    isWriteAction: true,
-    onPress: () => navigation.navigate('Import', { kind: 'stock' }),
-  };
+  const importAction = useImportAction({ kind: 'stock' });
 
   function clearFilter(): void {
     setSearch('');
@@ -83,7 +77,7 @@ export function StockScreen({ navigation, route }: TabScreenProps<'Stock'>): Rea
           title: t('stock.empty.title'),
           message: t('stock.empty.message'),
           action: { label: t('stock.add'), ...addAction },
-          secondaryAction: hasPermission('importData') ? importAction : undefined,
+          secondaryAction: importAction && { icon: FileSpreadsheet, ...importAction },
         }}
         onClearFilter={search !== '' || filter !== 'all' ? clearFilter : undefined}
         onRefresh={requestSync}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
@@ -6,20 +5,14 @@ import { Card, CardHeader, Column, DividedList } from '../../../components/commo
 import { ListRow } from '../../../components/list';
 import type { Dashboard, FirstStep } from '../../../database/queries/dashboard.queries';
 import { t } from '../../../i18n';
-import { useShop } from '../../../store/shopContext';
+import { useImportAction } from '../../import/useImportAction';
 import { useAddActions } from '../useAddActions';
 
 const STEPS: FirstStep[] = ['workOrder', 'stockItem', 'sale', 'customer'];
 
 export function FirstStepsCard({ isStepDone }: Pick<Dashboard, 'isStepDone'>): ReactNode {
-  const navigation = useNavigation();
   const addActions = useAddActions();
-  const canImport = useShop().hasPermission('importData');
-  const importAction = {
-    label: t('dashboard.firstSteps.import'),
-    isWriteAction: true,
-    onPress: () => navigation.navigate('Import'),
-  };
+  const importAction = useImportAction();
   const doneProps = {
     icon: Check,
     tone: 'success',
@@ -27,11 +20,7 @@ export function FirstStepsCard({ isStepDone }: Pick<Dashboard, 'isStepDone'>): R
   } as const;
   return (
     <Card gap="xs">
-      <CardHeader
-        icon={ListChecks}
-        title={t('dashboard.firstSteps.title')}
-        action={canImport ? importAction : undefined}
-      />
+      <CardHeader icon={ListChecks} title={t('dashboard.firstSteps.title')} action={importAction} />
       <Column>
         <DividedList>
           {STEPS.map((step) => (
