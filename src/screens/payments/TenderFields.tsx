@@ -1,4 +1,9 @@
-import { PAYMENT_METHODS, type Customer, type PayMethod } from '@tezgah/domain';
+import {
+  getResultingBalance,
+  PAYMENT_METHODS,
+  type Customer,
+  type PayMethod,
+} from '@tezgah/domain';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -96,7 +101,9 @@ function TenderOutcome({
   const method = useWatch({ control, name: 'tender.method' });
   const { field } = useController({ control, name: 'tender.shouldPostRemainder' });
   const remainder = formatAmount(tender.remainder);
-  const balanceText = customer && formatResultingBalance(customer.balance + total - tender.paid);
+  const balanceText =
+    customer &&
+    formatResultingBalance(getResultingBalance(customer.balance, { total, paid: tender.paid }));
   const isUnderpaid = tender.remainder > 0 && method !== 'account';
 
   return (

@@ -1,4 +1,4 @@
-import { DEFAULT_VAT_RATE, removeVat } from '@tezgah/domain';
+import { DEFAULT_VAT_RATE, getNetUnitPrice } from '@tezgah/domain';
 import { parseVatQualifier } from './headers';
 import type { ImportedStockItem } from './importRecord';
 import { findColumn, type Mapping } from './mapping';
@@ -43,8 +43,11 @@ export function readStockRow(row: RowReader, pricesIncludeVat: boolean): Importe
   const minQty = row.readField('minQty', refuseNegative(parseQuantityCell)) ?? 0;
   if (name === null || sellPrice === null) return null;
 
-  const isBuyPriceGross = getVatQualifier(row.mapping, 'buyPrice');
-  const buyPrice = isBuyPriceGross ? removeVat(typedBuyPrice, vatRate) : typedBuyPrice;
+  const buyPrice = getNetUnitPrice({
+    unitPrice: typedBuyPrice,
+    vatRate,
+    priceIncludesVat: getVatQualifier(row.mapping, 'buyPrice') ?? false,
+  });
   return {
     kind: 'stock',
     input: { name, barcode, buyPrice, sellPrice, priceIncludesVat, vatRate, qty, minQty },

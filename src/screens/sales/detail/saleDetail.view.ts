@@ -1,4 +1,10 @@
-import { getReceivedAmount, type Payment, type Sale, type ShopDay } from '@tezgah/domain';
+import {
+  getReceivedAmount,
+  getTotalAfterReturns,
+  type Payment,
+  type Sale,
+  type ShopDay,
+} from '@tezgah/domain';
 import type { ListRowProps } from '../../../components/list';
 import type { SaleReturnDetail } from '../../../database/queries/sale.queries';
 import { t } from '../../../i18n';
@@ -53,12 +59,12 @@ export function toReturnRowView(
   };
 }
 
-export function toFooterAmountView({ total, returnedTotal }: Sale): {
+export function toFooterAmountView(sale: Sale): {
   label: string;
   amount: string;
 } {
   return {
-    label: t(returnedTotal > 0 ? 'sales.detail.totalAfterReturns' : 'lines.total'),
-    amount: formatAmount(total - returnedTotal),
+    label: t(sale.returnedTotal > 0 ? 'sales.detail.totalAfterReturns' : 'lines.total'),
+    amount: formatAmount(getTotalAfterReturns(sale)),
   };
 }

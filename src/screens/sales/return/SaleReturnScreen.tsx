@@ -1,4 +1,4 @@
-import { PAYMENT_METHODS, type Customer } from '@tezgah/domain';
+import { getResultingBalance, PAYMENT_METHODS, type Customer } from '@tezgah/domain';
 import Coins from 'lucide-react-native/icons/coins';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -45,7 +45,9 @@ function RefundFields({ form: { control }, customer, total }: RefundFieldsProps)
         <Banner
           tone="warning"
           icon={Coins}
-          message={formatResultingBalance(customer.balance - credit)}
+          message={formatResultingBalance(
+            getResultingBalance(customer.balance, { total: 0, paid: credit }),
+          )}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { DEFAULT_VAT_RATE, removeVat, VAT_RATES, type StockItem } from '@tezgah/domain';
+import { DEFAULT_VAT_RATE, getNetUnitPrice, VAT_RATES, type StockItem } from '@tezgah/domain';
 import { z } from 'zod';
 import {
   allowEmpty,
@@ -25,7 +25,11 @@ export const stockItemFormSchema = z
   })
   .transform(({ buyPriceIncludesVat, ...details }) => ({
     ...details,
-    buyPrice: buyPriceIncludesVat ? removeVat(details.buyPrice, details.vatRate) : details.buyPrice,
+    buyPrice: getNetUnitPrice({
+      unitPrice: details.buyPrice,
+      vatRate: details.vatRate,
+      priceIncludesVat: buyPriceIncludesVat,
+    }),
   }));
 
 export type StockItemFormValues = z.input<typeof stockItemFormSchema>;

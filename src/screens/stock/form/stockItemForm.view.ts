@@ -1,4 +1,4 @@
-import { removeVat } from '@tezgah/domain';
+import { getNetUnitPrice } from '@tezgah/domain';
 import { amountSchema } from '../../../components/forms/schemas';
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
@@ -16,7 +16,7 @@ export function getBuyPriceHint({
   buyPriceIncludesVat,
   vatRate,
 }: StockItemFormValues): string {
-  const price = amountSchema.safeParse(buyPrice).data ?? 0;
-  const net = buyPriceIncludesVat ? removeVat(price, vatRate) : price;
+  const unitPrice = amountSchema.safeParse(buyPrice).data ?? 0;
+  const net = getNetUnitPrice({ unitPrice, vatRate, priceIncludesVat: buyPriceIncludesVat });
   return t('stock.form.buyPriceHint', { amount: formatAmount(net) });
 }

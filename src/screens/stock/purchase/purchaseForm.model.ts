@@ -1,9 +1,9 @@
 import {
   addVat,
   calculateLineAmounts,
+  getNetUnitPrice,
   MAX_AMOUNT,
   PAYMENT_METHODS,
-  removeVat,
   type MutationInput,
   type StockItem,
 } from '@tezgah/domain';
@@ -44,7 +44,7 @@ function calculatePurchaseAmounts(
   { vatRate }: PurchasedItem,
 ): PurchaseAmounts {
   return {
-    buyPrice: pricing.priceIncludesVat ? removeVat(pricing.unitPrice, vatRate) : pricing.unitPrice,
+    buyPrice: getNetUnitPrice({ ...pricing, vatRate }),
     total: calculateLineAmounts({ ...pricing, vatRate }).gross,
   };
 }
