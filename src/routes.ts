@@ -68,6 +68,14 @@ export interface StackRoutes {
 
 export type StackParams = { [Name in keyof StackRoutes]: StackRoutes[Name] };
 
+/** The screen that shows the record to which a `refType` and `refId` point. */
+export const DETAIL_ROUTE_BY_REF_TYPE = {
+  work_order: 'WorkOrderDetail',
+  customer: 'CustomerDetail',
+  sale: 'SaleDetail',
+  stock_item: 'StockItemDetail',
+} as const;
+
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<

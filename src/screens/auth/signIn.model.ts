@@ -3,13 +3,15 @@ import { z } from 'zod';
 import { emailSchema } from '../../components/forms/schemas';
 import { t } from '../../i18n';
 
+export const passwordSchema = z.string().max(MAX_NAME_LENGTH, {
+  error: () => t('validation.tooLong', { maxLength: MAX_NAME_LENGTH }),
+});
+
 export const signInSchema = z
   .object({
     method: z.enum(['code', 'password']),
     email: emailSchema,
-    password: z.string().max(MAX_NAME_LENGTH, {
-      error: () => t('validation.tooLong', { maxLength: MAX_NAME_LENGTH }),
-    }),
+    password: passwordSchema,
   })
   .refine(({ method, password }) => method === 'code' || password !== '', {
     path: ['password'],

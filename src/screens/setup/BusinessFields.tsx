@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Row } from '../../components/common';
 import { PhoneField, TextField } from '../../components/forms';
 import { t } from '../../i18n';
+import { AddressFields } from '../customers/form/AddressFields';
 import type { BusinessFormValues } from './businessForm.model';
 
 /** The inputs for the business of the form in the enclosing `FormProvider`. */
@@ -24,29 +24,7 @@ export function BusinessFields(): ReactNode {
         placeholder={t('common.optional')}
         autoComplete="tel"
       />
-      <TextField
-        control={control}
-        name="address"
-        label={t('setup.address')}
-        autoCapitalize="words"
-        autoComplete="street-address"
-      />
-      <Row gap="md" align="flex-start">
-        <TextField
-          control={control}
-          name="district"
-          label={t('setup.district')}
-          autoCapitalize="words"
-          isFlexible
-        />
-        <TextField
-          control={control}
-          name="city"
-          label={t('setup.city')}
-          autoCapitalize="words"
-          isFlexible
-        />
-      </Row>
+      <AddressFields addressProps={{ autoComplete: 'street-address' }} />
       <TextField
         control={control}
         name="taxId"

@@ -7,6 +7,7 @@ import { ListRow, PagedList } from '../../../components/list';
 import type { LedgerRow } from '../../../database/queries/ledger.queries';
 import { t } from '../../../i18n';
 import { formatLedgerEntry, formatSignedAmount } from '../../../i18n/format';
+import { DETAIL_ROUTE_BY_REF_TYPE } from '../../../routes';
 import { useLedgerEntriesInfiniteQuery } from '../../../store/endpoints/ledger.endpoints';
 import { useRequestSync } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
@@ -61,8 +62,8 @@ export function LedgerList({ customerId, header, onAddEntry }: LedgerListProps):
 
   function openSource(entry: LedgerRow): void {
     const { refType, refId: id } = entry;
-    if (id && refType === 'sale') navigation.navigate('SaleDetail', { id });
-    else if (id && refType === 'work_order') navigation.navigate('WorkOrderDetail', { id });
+    const isDocument = refType === 'sale' || refType === 'work_order';
+    if (id && isDocument) navigation.navigate(DETAIL_ROUTE_BY_REF_TYPE[refType], { id });
     else setSelectedEntry(entry);
   }
 

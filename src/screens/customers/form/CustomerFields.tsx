@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Row } from '../../../components/common';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { PhoneField, TextField, type ValidatedForm } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { parsePhone } from '../../../i18n/format';
 import { useCustomersInfiniteQuery } from '../../../store/endpoints/customer.endpoints';
+import { AddressFields } from './AddressFields';
 import type { CustomerFormValues } from './customerForm.model';
 
 interface CustomerFieldsProps {
@@ -43,9 +43,8 @@ export function CustomerContactFields({
   );
 }
 
-export function CustomerBillingFields({
-  form: { control, submitForm },
-}: CustomerFieldsProps): ReactNode {
+export function CustomerBillingFields({ form }: Pick<CustomerFieldsProps, 'form'>): ReactNode {
+  const { control } = form;
   return (
     <>
       <TextField
@@ -69,30 +68,9 @@ export function CustomerBillingFields({
         autoComplete="off"
         autoCorrect={false}
       />
-      <TextField
-        control={control}
-        name="address"
-        label={t('customers.form.address')}
-        autoCapitalize="words"
-      />
-      <Row gap="md" align="flex-start">
-        <TextField
-          control={control}
-          name="district"
-          label={t('customers.form.district')}
-          autoCapitalize="words"
-          isFlexible
-        />
-        <TextField
-          control={control}
-          name="city"
-          label={t('customers.form.city')}
-          autoCapitalize="words"
-          returnKeyType="done"
-          onSubmitEditing={submitForm}
-          isFlexible
-        />
-      </Row>
+      <FormProvider {...form}>
+        <AddressFields cityProps={{ returnKeyType: 'done', onSubmitEditing: form.submitForm }} />
+      </FormProvider>
     </>
   );
 }

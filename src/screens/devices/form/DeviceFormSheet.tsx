@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { FormSheet, TextField } from '../../../components/forms';
+import { FormSheet } from '../../../components/forms';
 import { t } from '../../../i18n';
+import { EntryNoteField } from '../../accounts/components/EntryNoteField';
 import { DeviceFields } from './DeviceFields';
 import { useDeviceForm, type DeviceDraft } from './useDeviceForm';
 
@@ -22,14 +23,7 @@ export function DeviceFormSheet({
       <FormProvider {...form}>
         <DeviceFields />
       </FormProvider>
-      <TextField
-        control={form.control}
-        name="device.note"
-        label={t('common.note')}
-        placeholder={t('common.optional')}
-        returnKeyType="done"
-        onSubmitEditing={form.submitForm}
-      />
+      <EntryNoteField form={form} name="device.note" />
     </FormSheet>
   );
 }

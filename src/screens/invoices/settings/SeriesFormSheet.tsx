@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useToast } from '../../../components/feedback';
 import { FormSheet, TextField, useValidatedForm, type InputProps } from '../../../components/forms';
 import { t } from '../../../i18n';
-import { useSaveMutations } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
+import { useSaveSetting } from '../../settings/form/useSaveSetting';
 import { seriesFormSchema } from './invoiceSettings.model';
 
 const PREFIX_INPUT_PROPS = {
@@ -14,17 +13,12 @@ const PREFIX_INPUT_PROPS = {
 
 export function SeriesFormSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { invoicePrefix, eInvoicePrefix } = useShop().business;
-  const saveMutations = useSaveMutations();
-  const showToast = useToast();
+  const saveSetting = useSaveSetting(onClose);
   const form = useValidatedForm({
     schema: seriesFormSchema,
     defaultValues: { invoicePrefix, eInvoicePrefix },
     fieldByErrorCode: { invoice_prefix_in_use: 'eInvoicePrefix' },
-    onSubmit: async (input) => {
-      await saveMutations({ name: 'updateBusiness', input });
-      showToast(t('common.saved'));
-      onClose();
-    },
+    onSubmit: (input) => saveSetting({ name: 'updateBusiness', input }),
   });
   return (
     <FormSheet title={t('invoices.settings.series')} form={form} onClose={onClose}>

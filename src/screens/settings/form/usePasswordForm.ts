@@ -1,20 +1,17 @@
-import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '@tezgah/domain';
+import { MIN_PASSWORD_LENGTH } from '@tezgah/domain';
 import { z } from 'zod';
 import { useToast } from '../../../components/feedback';
 import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { useAppDispatch, useServices } from '../../../store/hooks';
 import { startSession } from '../../../store/session.thunks';
-import { CODE_ERROR_FIELDS, codeSchema } from '../../auth/signIn.model';
+import { CODE_ERROR_FIELDS, codeSchema, passwordSchema } from '../../auth/signIn.model';
 
 const schema = z.object({
   code: codeSchema,
-  password: z
-    .string()
-    .min(MIN_PASSWORD_LENGTH, {
-      error: () => t('settings.password.minLength', { minLength: MIN_PASSWORD_LENGTH }),
-    })
-    .max(MAX_NAME_LENGTH, { error: () => t('validation.tooLong', { maxLength: MAX_NAME_LENGTH }) }),
+  password: passwordSchema.min(MIN_PASSWORD_LENGTH, {
+    error: () => t('settings.password.minLength', { minLength: MIN_PASSWORD_LENGTH }),
+  }),
 });
 
 export function usePasswordForm(onSaved: () => void): ValidatedForm<z.input<typeof schema>> {
