@@ -21,14 +21,14 @@ export interface ImportSource {
   pricesIncludeVat: boolean;
 }
 
-export interface Preview {
+export interface ImportPreview {
   source: ImportSource;
   plan: ImportPlan;
 }
 
-interface ImportPreview {
+interface ImportPreviewState {
   /** Null until a readable file is picked. */
-  preview: Preview | null;
+  preview: ImportPreview | null;
   /** Why the last picked file cannot be imported. */
   fileError: string | null;
   isReading: boolean;
@@ -37,11 +37,11 @@ interface ImportPreview {
   changeSource: (source: ImportSource) => void;
 }
 
-export function useImportPreview(kind: ImportKind): ImportPreview {
+export function useImportPreview(kind: ImportKind): ImportPreviewState {
   const services = useServices();
   const { files } = usePlatform();
   const { pricesIncludeVat } = useShop().business;
-  const [preview, setPreview] = useState<Preview | null>(null);
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [fileError, setFileError] = useState<string | null>(null);
 
   async function pickSource(): Promise<ImportSource | null> {

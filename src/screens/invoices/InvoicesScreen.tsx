@@ -19,7 +19,7 @@ import { useRequestSync } from '../../store/hooks';
 import { useShop } from '../../store/shopContext';
 import { InvoiceCard } from './components/InvoiceCard';
 import { NewInvoiceSheet } from './components/NewInvoiceSheet';
-import { getInvoiceFilterOptions, getInvoiceListSubtitle } from './invoice.view';
+import { getInvoiceFilterOptions, formatOpenInvoiceCounts } from './invoice.view';
 
 export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>): ReactNode {
   const { today, hasPermission } = useShop();
@@ -39,7 +39,7 @@ export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>): ReactNo
   return (
     <Screen
       title={t('invoices.list.title')}
-      subtitle={counts && getInvoiceListSubtitle(counts)}
+      subtitle={counts && formatOpenInvoiceCounts(counts)}
       actions={
         <>
           {hasPermission('manageBusiness') && (

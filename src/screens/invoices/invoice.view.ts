@@ -20,12 +20,12 @@ export function getInvoiceBadge(status: InvoiceStatus): BadgeProps {
   return { label: t(`invoices.statuses.${status}`), tone: TONE_BY_STATUS[status] };
 }
 
-export function getInvoiceNumberText({ number }: Invoice): string {
+export function formatInvoiceReference({ number }: Invoice): string {
   return number ?? t('common.pendingNumber');
 }
 
 /** The kind is unknown until the server has looked the buyer up. */
-export function getInvoiceKindText({ kind }: Invoice): string {
+export function formatInvoiceKind({ kind }: Invoice): string {
   return kind ? t(`invoices.kinds.${kind}`) : t('invoices.invoice');
 }
 
@@ -35,8 +35,8 @@ export function toInvoiceCardView(invoice: Invoice, timeText: string): RecordCar
     title: invoice.customerSnapshot.name,
     amount: formatAmount(invoice.total),
     amountColor: invoice.status === 'cancelled' ? 'textMuted' : undefined,
-    subtitle: getInvoiceNumberText(invoice),
-    metadata: joinParts(getInvoiceKindText(invoice), timeText),
+    subtitle: formatInvoiceReference(invoice),
+    metadata: joinParts(formatInvoiceKind(invoice), timeText),
     badge: getInvoiceBadge(invoice.status),
   };
 }
@@ -53,7 +53,7 @@ export function getInvoiceFilterOptions(counts?: OpenInvoiceCounts): Option<Invo
   ];
 }
 
-export function getInvoiceListSubtitle({ rejected, draft, pending }: OpenInvoiceCounts): string {
+export function formatOpenInvoiceCounts({ rejected, draft, pending }: OpenInvoiceCounts): string {
   const openParts = joinParts(
     rejected > 0 && t('invoices.list.rejectedCount', { invoiceCount: rejected }),
     draft + pending > 0 && t('invoices.list.waitingCount', { invoiceCount: draft + pending }),

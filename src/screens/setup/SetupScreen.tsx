@@ -23,7 +23,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>): ReactNode {
   const form = useSetupForm();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [checkMembership, isChecking] = useAction(() => dispatch(reloadAccount()));
-  const [leaveAccount] = useAction(() => dispatch(signOut()));
+  const [signOutUser] = useAction(() => dispatch(signOut()));
 
   return (
     <FormScreen
@@ -77,7 +77,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>): ReactNode {
           subtitle={account?.email}
           onClose={() => setIsMenuOpen(false)}
           items={[
-            { icon: LogOut, tone: 'neutral', title: t('auth.signOut'), onPress: leaveAccount },
+            { icon: LogOut, tone: 'neutral', title: t('auth.signOut'), onPress: signOutUser },
             {
               icon: Trash,
               tone: 'danger',

@@ -9,11 +9,11 @@ import { useShop } from '../../store/shopContext';
 import { EntitlementCard } from './components/EntitlementCard';
 import { PendingOrderCard } from './components/PendingOrderCard';
 import { PlanOffer } from './components/PlanOffer';
-import { usePurchase } from './usePurchase';
+import { usePlanPurchase } from './usePlanPurchase';
 
 function PurchaseSection(): ReactNode {
   const pendingOrder = useEntitlementQuery().data?.pendingOrder;
-  const { restorePurchase, isRestoring } = usePurchase();
+  const { restorePurchase, isRestoring } = usePlanPurchase();
   return (
     <>
       {pendingOrder && <PendingOrderCard order={pendingOrder} />}

@@ -15,7 +15,7 @@ interface CollectionSheetProps {
 export function CollectionSheet({ customer, onClose }: CollectionSheetProps): ReactNode {
   const { id, balance } = customer;
   const formState = useCollectionForm(
-    { customerId: id, amount: balance > 0 ? balance : null },
+    { customerId: id, amount: balance > 0 ? balance : undefined },
     onClose,
   );
   return (

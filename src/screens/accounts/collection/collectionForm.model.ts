@@ -12,10 +12,10 @@ import { formatAmountInput } from '../../../i18n/format';
 
 /** The initial values of a collection. */
 export interface CollectionDraft {
-  customerId?: string | null;
-  amount?: number | null;
-  method?: PaymentMethod | null;
-  note?: string | null;
+  customerId?: string;
+  amount?: number;
+  method?: PaymentMethod;
+  note?: string;
 }
 
 interface CollectionTender {

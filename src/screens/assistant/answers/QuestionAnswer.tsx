@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CommandProps } from '../commandProps';
+import type { CommandProps } from '../command.model';
 import { AssistantFrame } from '../components/AssistantFrame';
 import { CustomerResolver } from '../matching/CustomerResolver';
 import { ItemResolver } from '../matching/ItemResolver';

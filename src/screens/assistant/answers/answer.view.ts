@@ -13,7 +13,7 @@ import { formatAmount, formatDayRange, joinParts } from '../../../i18n/format';
 import { toFigureViews } from '../../dashboard/dashboard.view';
 import { formatDocumentCounts } from '../../reports/report.view';
 import { formatUnits, getLevelBadge } from '../../stock/stockItem.view';
-import type { CommandFields } from '../commandProps';
+import type { CommandFields } from '../command.model';
 
 export type ReportMetric = 'turnover' | 'gross_profit' | 'net_profit' | 'expenses' | 'top_items';
 export type DashboardMetric = 'cash_balance' | 'receivables' | 'low_stock' | 'open_orders';

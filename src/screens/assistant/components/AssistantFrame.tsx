@@ -1,21 +1,10 @@
-import History from 'lucide-react-native/icons/history';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
-import { Button, IconButton } from '../../../components/common';
+import { Button } from '../../../components/common';
 import { Screen, ScreenContent, ScreenFooter } from '../../../components/layout';
 import { t } from '../../../i18n';
 import { useAssistantNavigation } from '../useAssistantNavigation';
-
-export function HistoryButton(): ReactNode {
-  const navigation = useAssistantNavigation();
-  return (
-    <IconButton
-      icon={History}
-      label={t('assistant.history.title')}
-      onPress={() => navigation.navigate('AssistantHistory')}
-    />
-  );
-}
+import { HistoryButton } from './HistoryButton';
 
 interface AssistantFrameProps {
   /** Replaces the button that starts the next command. */

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/feedback';
 import { t } from '../../../i18n';
-import type { CommandProps } from '../commandProps';
+import type { CommandProps } from '../command.model';
 import { TranscriptCard } from '../transcript/TranscriptCard';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { AssistantFrame } from './AssistantFrame';

@@ -16,12 +16,12 @@ import { t } from '../../../i18n';
 import { formatError } from '../../../i18n/format';
 import { useAppDispatch } from '../../../store/hooks';
 import { discardCommand, parseCommand } from '../../../store/voice.thunks';
-import type { CommandProps } from '../commandProps';
+import type { CommandProps } from '../command.model';
 import { TranscriptCard } from '../transcript/TranscriptCard';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { AssistantFrame } from './AssistantFrame';
 
-function describeFailure(errorCode: AppErrorCode): EmptyStateProps {
+function toFailureView(errorCode: AppErrorCode): EmptyStateProps {
   if (isConnectionError(errorCode)) {
     return {
       icon: CloudOff,
@@ -61,7 +61,7 @@ export function QueuedCommand({ command }: CommandProps): ReactNode {
       {command.transcript !== '' && <TranscriptCard command={command} />}
       {command.errorCode ? (
         <EmptyState
-          {...describeFailure(command.errorCode)}
+          {...toFailureView(command.errorCode)}
           action={{
             label: t('common.retry'),
             icon: RotateCw,

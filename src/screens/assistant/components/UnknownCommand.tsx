@@ -3,7 +3,7 @@ import { Column, Text } from '../../../components/common';
 import { ListRow, ListSection } from '../../../components/list';
 import { t } from '../../../i18n';
 import { ADD_ACTION_NAMES, useAddActions } from '../../dashboard/useAddActions';
-import type { CommandProps } from '../commandProps';
+import type { CommandProps } from '../command.model';
 import { TranscriptCard } from '../transcript/TranscriptCard';
 import { AssistantFrame } from './AssistantFrame';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { t } from '../../../i18n';
 import { CollectionForm } from '../../accounts/collection/CollectionForm';
 import { CashEntryForm } from '../../cash/entry/CashEntryFormScreen';
-import type { CommandProps } from '../commandProps';
+import type { CommandProps } from '../command.model';
 import { CustomerResolver } from '../matching/CustomerResolver';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { ConfirmationHeader } from './ConfirmationHeader';

@@ -7,8 +7,8 @@ import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
 import { discardCommand } from '../../../store/voice.thunks';
+import type { CommandProps } from '../command.model';
 import { formatSpokenTerms } from '../command.view';
-import type { CommandProps } from '../commandProps';
 import { TranscriptCard } from '../transcript/TranscriptCard';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { CustomerForm } from '../../customers/form/CustomerFormScreen';
-import type { CommandProps } from '../commandProps';
+import { CustomerForm } from '../../customers/form/CustomerForm';
+import type { CommandProps } from '../command.model';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { ConfirmationHeader } from './ConfirmationHeader';
 import { useCommandConfirmation } from './useCommandConfirmation';

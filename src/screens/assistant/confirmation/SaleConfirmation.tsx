@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { t } from '../../../i18n';
 import { SaleForm } from '../../sales/form/SaleForm';
-import type { CommandProps } from '../commandProps';
+import type { CommandProps } from '../command.model';
 import { CustomerResolver } from '../matching/CustomerResolver';
 import { ItemResolver } from '../matching/ItemResolver';
 import { useAssistantNavigation } from '../useAssistantNavigation';

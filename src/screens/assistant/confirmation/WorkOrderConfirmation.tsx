@@ -5,7 +5,7 @@ import { QueryScreen } from '../../../components/layout';
 import { t } from '../../../i18n';
 import { useCustomerDevicesQuery } from '../../../store/endpoints/customer.endpoints';
 import { IntakeForm } from '../../workOrders/intake/IntakeForm';
-import type { CommandProps } from '../commandProps';
+import type { CommandProps } from '../command.model';
 import { CustomerResolver } from '../matching/CustomerResolver';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { ConfirmationHeader } from './ConfirmationHeader';

@@ -4,7 +4,7 @@ import { joinParts, toUpperCase } from '../../../i18n/format';
 import type { CashEntryDraft } from '../../cash/entry/cashEntryForm.model';
 import type { SaleDraft } from '../../sales/form/saleForm.model';
 import type { IntakeDraft } from '../../workOrders/intake/intake.model';
-import type { CommandFields } from '../commandProps';
+import type { CommandFields } from '../command.model';
 
 type WorkOrderFields = CommandFields<'new_work_order'>;
 

@@ -10,7 +10,7 @@ import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { submitCommand, type CommandInput } from '../../../store/voice.thunks';
 import { APPEARANCE_BY_INTENT } from '../command.view';
-import { HistoryButton } from '../components/AssistantFrame';
+import { HistoryButton } from '../components/HistoryButton';
 import { useCommandTextForm, type CommandTextForm } from '../useCommandTextForm';
 import { MicrophoneCard } from './MicrophoneCard';
 import { useMicrophone, type Microphone } from './useMicrophone';

@@ -3,7 +3,7 @@ import { FormSheet, TextField } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { correctCommand } from '../../../store/voice.thunks';
-import type { CommandProps } from '../commandProps';
+import type { CommandProps } from '../command.model';
 import { useCommandTextForm } from '../useCommandTextForm';
 
 export function CorrectionSheet({

@@ -2,8 +2,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Icon, Row, Text } from '../../../components/common';
 import { t } from '../../../i18n';
-import { hasSavedRecord } from '../command.model';
-import type { CommandProps } from '../commandProps';
+import { hasSavedRecord, type CommandProps } from '../command.model';
 import { CorrectionSheet } from './CorrectionSheet';
 import { toTranscriptSegments } from './transcript.view';
 

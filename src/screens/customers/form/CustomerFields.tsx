@@ -23,7 +23,7 @@ export function CustomerContactFields({
   const { currentData } = useCustomersInfiniteQuery(
     phone ? { search: phone, filter: 'all' } : skipToken,
   );
-  const otherHolder = currentData?.pages[0]?.find(({ id }) => id !== customerId);
+  const otherCustomer = currentData?.pages[0]?.find(({ id }) => id !== customerId);
   return (
     <>
       <TextField
@@ -37,7 +37,7 @@ export function CustomerContactFields({
         control={control}
         name="phone"
         label={t('customers.form.phone')}
-        hint={otherHolder && t('customers.form.sharedPhone', { name: otherHolder.name })}
+        hint={otherCustomer && t('customers.form.sharedPhone', { name: otherCustomer.name })}
       />
     </>
   );

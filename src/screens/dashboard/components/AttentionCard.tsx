@@ -17,12 +17,12 @@ import { useOpenFlagsQuery } from '../../../store/endpoints/flag.endpoints';
 import { useShop } from '../../../store/shopContext';
 import { toFlagView } from '../../flags/flag.view';
 import { getDelayBadge } from '../dashboard.view';
-import { useOpenOrderList } from '../useOpenOrderList';
+import { useOrderListNavigation } from '../useOrderListNavigation';
 
 /** The overdue and long uncollected orders, and the records that sync has flagged. */
 export function AttentionCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const navigation = useNavigation();
-  const openOrderList = useOpenOrderList();
+  const openOrderList = useOrderListNavigation();
   const { today } = useShop();
   const { data: flags = [] } = useOpenFlagsQuery();
 

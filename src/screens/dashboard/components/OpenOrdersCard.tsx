@@ -7,7 +7,7 @@ import type { OpenWorkOrderCounts } from '../../../database/queries/workOrderLis
 import { t } from '../../../i18n';
 import { RADII, SIZES, useTheme } from '../../../theme';
 import { TONE_BY_STATUS } from '../../workOrders/workOrder.view';
-import { useOpenOrderList } from '../useOpenOrderList';
+import { useOrderListNavigation } from '../useOrderListNavigation';
 
 function StatusShares({ counts }: { counts: OpenWorkOrderCounts }): ReactNode {
   const { colors } = useTheme();
@@ -27,7 +27,7 @@ function StatusShares({ counts }: { counts: OpenWorkOrderCounts }): ReactNode {
 }
 
 export function OpenOrdersCard({ counts }: { counts: OpenWorkOrderCounts }): ReactNode {
-  const openOrderList = useOpenOrderList();
+  const openOrderList = useOrderListNavigation();
   if (counts.open === 0) {
     return (
       <Card>

@@ -8,14 +8,14 @@ import { ScreenContent, ScreenFooter } from '../../../components/layout';
 import { t } from '../../../i18n';
 import { formatIgnoredData, formatMappingError } from '../../../spreadsheets/import/notices';
 import { hasVatBasis } from '../../../spreadsheets/import/stockRows';
-import type { ImportSource, Preview } from '../useImportPreview';
+import type { ImportSource, ImportPreview } from '../useImportPreview';
 import { MappingCard } from './MappingCard';
 import { NoticeCard } from './NoticeCard';
 import { RecordSampleCard } from './RecordSampleCard';
 import { SummaryCard } from './SummaryCard';
 
 interface PreviewStepProps {
-  preview: Preview;
+  preview: ImportPreview;
   isReading: boolean;
   onPickFile: () => void;
   onChangeSource: (source: ImportSource) => void;

@@ -7,13 +7,13 @@ import { Button, Card, ProgressBar, ValueRow } from '../../../components/common'
 import { EmptyState } from '../../../components/feedback';
 import { ScreenContent, ScreenFooter } from '../../../components/layout';
 import { t } from '../../../i18n';
-import type { Preview } from '../useImportPreview';
+import type { ImportPreview } from '../useImportPreview';
 import type { ImportRun } from '../useImportRun';
 import { NoticeCard } from './NoticeCard';
 
 const TAB_BY_KIND = { customers: 'Customers', stock: 'Stock' } as const;
 
-export function RunStep({ preview, run }: { preview: Preview; run: ImportRun }): ReactNode {
+export function RunStep({ preview, run }: { preview: ImportPreview; run: ImportRun }): ReactNode {
   const navigation = useNavigation();
   const { kind } = preview.source.mapping;
   const { records, problems } = preview.plan;

@@ -10,7 +10,7 @@ import {
   useInvoiceSourceQuery,
   useLiveInvoiceQuery,
 } from '../../../store/endpoints/invoice.endpoints';
-import { getInvoiceBadge, getInvoiceKindText, getInvoiceNumberText } from '../invoice.view';
+import { getInvoiceBadge, formatInvoiceKind, formatInvoiceReference } from '../invoice.view';
 
 /**
  * A card of one row that opens the live invoice of a sale or work order, or offers to make one. It
@@ -28,8 +28,8 @@ export function InvoiceLink({ refType, refId }: InvoiceRef): ReactNode {
         <ListRow
           icon={FileText}
           tone={badge.tone}
-          title={getInvoiceKindText(invoice)}
-          subtitle={getInvoiceNumberText(invoice)}
+          title={formatInvoiceKind(invoice)}
+          subtitle={formatInvoiceReference(invoice)}
           trailing={<Badge {...badge} />}
           onPress={() => navigation.navigate('InvoiceDetail', { id: invoice.id })}
         />

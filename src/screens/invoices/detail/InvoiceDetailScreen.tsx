@@ -10,7 +10,7 @@ import { useInvoiceQuery } from '../../../store/endpoints/invoice.endpoints';
 import { useRequestSync } from '../../../store/hooks';
 import { BuyerCard } from '../components/BuyerCard';
 import { InvoiceLinesCard } from '../components/InvoiceLinesCard';
-import { getInvoiceKindText } from '../invoice.view';
+import { formatInvoiceKind } from '../invoice.view';
 import { BuyerFormSheet } from './BuyerFormSheet';
 import { InvoiceFooter } from './InvoiceFooter';
 import { InvoiceMenu } from './InvoiceMenu';
@@ -20,25 +20,25 @@ import { useInvoiceActions } from './useInvoiceActions';
 import { useStatusPolling } from './useStatusPolling';
 
 function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'buyer' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'buyer' | null>(null);
   const actions = useInvoiceActions(invoice);
   const requestSync = useRequestSync();
-  const editBuyer = (): void => setOpenSheet('buyer');
-  const closeSheet = (): void => setOpenSheet(null);
+  const editBuyer = (): void => setSheet('buyer');
+  const closeSheet = (): void => setSheet(null);
   useStatusPolling(invoice);
 
   return (
     <Screen
       title={invoice.number ?? t('invoices.draftTitle')}
       subtitle={joinParts(
-        invoice.kind && getInvoiceKindText(invoice),
+        invoice.kind && formatInvoiceKind(invoice),
         formatDateTime(invoice.issuedAt ?? invoice.createdAt),
       )}
       actions={
         <IconButton
           icon={Ellipsis}
           label={t('common.moreActions')}
-          onPress={() => setOpenSheet('menu')}
+          onPress={() => setSheet('menu')}
         />
       }
     >
@@ -55,10 +55,8 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactNode {
         <InvoiceReferencesCard invoice={invoice} />
       </ScreenContent>
       <InvoiceFooter invoice={invoice} actions={actions} onEditBuyer={editBuyer} />
-      {openSheet === 'menu' && (
-        <InvoiceMenu invoice={invoice} actions={actions} onClose={closeSheet} />
-      )}
-      {openSheet === 'buyer' && <BuyerFormSheet invoice={invoice} onClose={closeSheet} />}
+      {sheet === 'menu' && <InvoiceMenu invoice={invoice} actions={actions} onClose={closeSheet} />}
+      {sheet === 'buyer' && <BuyerFormSheet invoice={invoice} onClose={closeSheet} />}
     </Screen>
   );
 }

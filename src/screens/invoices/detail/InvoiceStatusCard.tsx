@@ -7,7 +7,7 @@ import { isConnectionError } from '../../../errors';
 import { formatAmount } from '../../../i18n/format';
 import { useAppSelector } from '../../../store/hooks';
 import { getInvoiceBadge } from '../invoice.view';
-import { getStatusMessage } from './invoiceDetail.view';
+import { formatStatusMessage } from './invoiceDetail.view';
 
 interface InvoiceStatusCardProps {
   invoice: Invoice;
@@ -31,7 +31,7 @@ export function InvoiceStatusCard({
         <Badge {...getInvoiceBadge(status)} />
       </Row>
       <Text aria-live="polite" color="textSecondary">
-        {getStatusMessage(invoice, isOffline)}
+        {formatStatusMessage(invoice, isOffline)}
       </Text>
       {integratorReason ? (
         <Banner tone={errorTone} icon={CircleAlert} message={integratorReason} />

@@ -1,4 +1,4 @@
-import { getFooterActions, getStatusMessage } from './invoiceDetail.view';
+import { getFooterActions, formatStatusMessage } from './invoiceDetail.view';
 
 it.each([
   ['accepted', null, ['viewPdf', 'sharePdf']],
@@ -19,13 +19,13 @@ it('does not offer the settings to a technician', () => {
 });
 
 it('says why a draft is not sent when the server has no integrator', () => {
-  expect(getStatusMessage({ status: 'draft', errorCode: 'integrator_not_configured' }, false)).toBe(
-    'Bu sunucu bir entegratöre bağlı değil, fatura gönderilemiyor.',
-  );
+  expect(
+    formatStatusMessage({ status: 'draft', errorCode: 'integrator_not_configured' }, false),
+  ).toBe('Bu sunucu bir entegratöre bağlı değil, fatura gönderilemiyor.');
 });
 
 it('says that an outage needs no action', () => {
-  expect(getStatusMessage({ status: 'queued', errorCode: 'integrator_unavailable' }, false)).toBe(
-    'Entegratör şu anda yanıt vermiyor. Gönderim kendiliğinden yeniden denenecek.',
-  );
+  expect(
+    formatStatusMessage({ status: 'queued', errorCode: 'integrator_unavailable' }, false),
+  ).toBe('Entegratör şu anda yanıt vermiyor. Gönderim kendiliğinden yeniden denenecek.');
 });

@@ -31,7 +31,7 @@ export function isAwaitingServer(invoice: Invoice): boolean {
   return isPendingInvoice(invoice);
 }
 
-export function getStatusMessage(invoice: Invoice, isOffline: boolean): string {
+export function formatStatusMessage(invoice: Invoice, isOffline: boolean): string {
   const { status, errorCode } = invoice;
   if (errorCode) {
     const error = formatError(errorCode);

@@ -63,8 +63,10 @@ export function toBuyerFormValues(buyer: BuyerDetails): BuyerFormValues {
 export function getMissingBuyerFields(knownBuyer: BuyerDetails, typedTaxId: string): BuyerField[] {
   const knownValues = toBuyerFormValues(knownBuyer);
   const taxId = buyerSchema.shape.taxId.safeParse(typedTaxId).data;
-  const neededFields: BuyerField[] = ['name', 'taxId', ...getRequiredBuyerFields(taxId)];
-  return BUYER_FIELDS.filter((field) => neededFields.includes(field) && knownValues[field] === '');
+  const requiredFields: BuyerField[] = ['name', 'taxId', ...getRequiredBuyerFields(taxId)];
+  return BUYER_FIELDS.filter(
+    (field) => requiredFields.includes(field) && knownValues[field] === '',
+  );
 }
 
 /**

@@ -43,8 +43,8 @@ function IntegratorStatus({ settings, onEditKey }: IntegratorStatusProps): React
 export function InvoiceSettingsScreen(): ReactNode {
   const { business } = useShop();
   const settingsQuery = useInvoiceSettingsQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [openSheet, setOpenSheet] = useState<'series' | 'key' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [sheet, setSheet] = useState<'series' | 'key' | null>(null);
+  const closeSheet = (): void => setSheet(null);
 
   return (
     <Screen title={t('invoices.settings.title')}>
@@ -55,7 +55,7 @@ export function InvoiceSettingsScreen(): ReactNode {
             title={t('invoices.settings.series')}
             action={{
               label: t('common.edit'),
-              onPress: () => setOpenSheet('series'),
+              onPress: () => setSheet('series'),
               isWriteAction: true,
             }}
           />
@@ -67,13 +67,13 @@ export function InvoiceSettingsScreen(): ReactNode {
           <CardHeader icon={KeyRound} title={t('invoices.settings.integrator')} />
           <QueryContent query={settingsQuery}>
             {(settings) => (
-              <IntegratorStatus settings={settings} onEditKey={() => setOpenSheet('key')} />
+              <IntegratorStatus settings={settings} onEditKey={() => setSheet('key')} />
             )}
           </QueryContent>
         </Card>
       </ScreenContent>
-      {openSheet === 'series' && <SeriesFormSheet onClose={closeSheet} />}
-      {openSheet === 'key' && <IntegratorKeySheet onClose={closeSheet} />}
+      {sheet === 'series' && <SeriesFormSheet onClose={closeSheet} />}
+      {sheet === 'key' && <IntegratorKeySheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -15,9 +15,9 @@ import type { Cart } from './useCart';
 
 /** The ways to add to `cart`: search, scan, a typed line, or one tap on a frequently sold item. */
 export function CartItemPicker({ cart }: { cart: Cart }): ReactNode {
-  const [openSheet, setOpenSheet] = useState<'search' | 'scanner' | 'customLine' | null>(null);
+  const [sheet, setSheet] = useState<'search' | 'scanner' | 'customLine' | null>(null);
   const { data: frequentItems = [] } = useFrequentlySoldItemsQuery();
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => setSheet(null);
 
   function selectItem(item: StockItem): void {
     cart.addItem(item);
@@ -31,7 +31,7 @@ export function CartItemPicker({ cart }: { cart: Cart }): ReactNode {
           icon={Search}
           value=""
           placeholder={t('sales.form.searchItems')}
-          onPress={() => setOpenSheet('search')}
+          onPress={() => setSheet('search')}
           isWriteAction
           isFlexible
         />
@@ -39,7 +39,7 @@ export function CartItemPicker({ cart }: { cart: Cart }): ReactNode {
           variant="secondary"
           icon={ScanBarcode}
           label={t('sales.form.scan')}
-          onPress={() => setOpenSheet('scanner')}
+          onPress={() => setSheet('scanner')}
           isWriteAction
         />
       </Row>
@@ -47,7 +47,7 @@ export function CartItemPicker({ cart }: { cart: Cart }): ReactNode {
         <Chip
           icon={PencilLine}
           label={t('sales.form.customLine')}
-          onPress={() => setOpenSheet('customLine')}
+          onPress={() => setSheet('customLine')}
           isWriteAction
         />
         {frequentItems.map((item) => (
@@ -60,11 +60,9 @@ export function CartItemPicker({ cart }: { cart: Cart }): ReactNode {
           />
         ))}
       </ChipRow>
-      {openSheet === 'search' && (
-        <StockItemSearchSheet onSelect={selectItem} onClose={closeSheet} />
-      )}
-      {openSheet === 'scanner' && <CartScannerSheet cart={cart} onClose={closeSheet} />}
-      {openSheet === 'customLine' && (
+      {sheet === 'search' && <StockItemSearchSheet onSelect={selectItem} onClose={closeSheet} />}
+      {sheet === 'scanner' && <CartScannerSheet cart={cart} onClose={closeSheet} />}
+      {sheet === 'customLine' && (
         <LineFormSheet
           title={t('sales.form.customLine')}
           draft={{ kind: 'part' }}

@@ -2,33 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
-import { FormSheet, TextField } from '../../../components/forms';
 import { ListRow, ListSection } from '../../../components/list';
 import { t } from '../../../i18n';
 import { useShop } from '../../../store/shopContext';
-import { useProfileForm } from '../form/useProfileForm';
-
-function ProfileSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const form = useProfileForm(onClose);
-  return (
-    <FormSheet
-      title={t('settings.profile.title')}
-      subtitle={t('settings.profile.hint')}
-      form={form}
-      onClose={onClose}
-    >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('setup.ownerName')}
-        autoCapitalize="words"
-        autoComplete="name"
-        returnKeyType="done"
-        onSubmitEditing={form.submitForm}
-      />
-    </FormSheet>
-  );
-}
+import { ProfileSheet } from './ProfileSheet';
 
 export function AccountSection(): ReactNode {
   const navigation = useNavigation();

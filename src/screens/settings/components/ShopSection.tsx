@@ -9,32 +9,15 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../../components/common';
 import { useAction } from '../../../components/feedback';
-import { AmountField, FormSheet, SwitchRow } from '../../../components/forms';
+import { SwitchRow } from '../../../components/forms';
 import { ListRow, ListSection } from '../../../components/list';
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
 import { useSaveMutations } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
-import { useExpenseLimitForm } from '../form/useExpenseLimitForm';
+import { ExpenseLimitSheet } from './ExpenseLimitSheet';
 import { ReceiptTermsSheet } from './ReceiptTermsSheet';
 import { WarrantyPeriodSheet } from './WarrantyPeriodSheet';
-
-function ExpenseLimitSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const form = useExpenseLimitForm(onClose);
-  return (
-    <FormSheet title={t('settings.expenseLimit.title')} form={form} onClose={onClose}>
-      <AmountField
-        control={form.control}
-        name="expenseLimit"
-        label={t('settings.expenseLimit.label')}
-        placeholder={t('settings.expenseLimit.none')}
-        hint={t('settings.expenseLimit.hint')}
-        returnKeyType="done"
-        onSubmitEditing={form.submitForm}
-      />
-    </FormSheet>
-  );
-}
 
 export function ShopSection(): ReactNode {
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ import {
 import { t } from '../../../i18n';
 import { formatItemStock } from '../stockItem.view';
 import { ADJUSTMENT_MODES } from './adjustmentForm.model';
-import { getAdjustmentHint, listSuggestedReasons } from './adjustmentForm.view';
+import { formatAdjustmentHint, listSuggestedReasons } from './adjustmentForm.view';
 import { useAdjustmentForm } from './useAdjustmentForm';
 
 const ICON_BY_MODE = { count: ClipboardCheck, decrease: Minus, increase: Plus };
@@ -50,7 +50,7 @@ export function AdjustmentSheet({ item, onClose }: AdjustmentSheetProps): ReactN
         control={control}
         name="qty"
         label={t(`stock.adjustment.quantities.${mode}`)}
-        hint={getAdjustmentHint({ mode, qty }, displayedItem.qty)}
+        hint={formatAdjustmentHint({ mode, qty }, displayedItem.qty)}
         autoFocus
       />
       <TextField

@@ -18,7 +18,7 @@ export function listSuggestedReasons(mode: AdjustmentMode): string[] {
 }
 
 /** Words what saving would do, once the typed quantity is valid. */
-export function getAdjustmentHint(
+export function formatAdjustmentHint(
   { mode, qty: qtyText }: Pick<AdjustmentFormValues, 'mode' | 'qty'>,
   displayedQty: number,
 ): string | undefined {

@@ -12,7 +12,7 @@ import { t } from '../../../i18n';
 import { VatFields } from '../../lines/VatFields';
 import { ScanButton } from '../components/ScanButton';
 import type { StockItemFormValues } from './stockItemForm.model';
-import { getBuyPriceHint, getSellPriceHint } from './stockItemForm.view';
+import { formatBuyPriceHint, formatSellPriceHint } from './stockItemForm.view';
 
 interface StockItemFieldsProps {
   form: ValidatedForm<StockItemFormValues>;
@@ -44,8 +44,8 @@ export function BarcodeField({ form }: StockItemFieldsProps): ReactNode {
 
 export function PriceFields({ form }: StockItemFieldsProps): ReactNode {
   const { control } = form;
-  const sellPriceHint = useWatch({ control, compute: getSellPriceHint });
-  const buyPriceHint = useWatch({ control, compute: getBuyPriceHint });
+  const sellPriceHint = useWatch({ control, compute: formatSellPriceHint });
+  const buyPriceHint = useWatch({ control, compute: formatBuyPriceHint });
   return (
     <FormProvider {...form}>
       <Card>

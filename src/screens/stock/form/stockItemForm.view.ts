@@ -5,13 +5,13 @@ import { formatAmount } from '../../../i18n/format';
 import { getUnitAmounts } from '../stockItem.view';
 import type { StockItemFormValues } from './stockItemForm.model';
 
-export function getSellPriceHint(values: StockItemFormValues): string {
+export function formatSellPriceHint(values: StockItemFormValues): string {
   const sellPrice = amountSchema.safeParse(values.sellPrice).data ?? 0;
   const { gross } = getUnitAmounts({ ...values, sellPrice });
   return t('stock.form.sellPriceHint', { amount: formatAmount(gross) });
 }
 
-export function getBuyPriceHint({
+export function formatBuyPriceHint({
   buyPrice,
   buyPriceIncludesVat,
   vatRate,

@@ -34,10 +34,10 @@ export function useStockItemForm({
     defaultValues: toStockItemFormValues(draft, business.pricesIncludeVat),
     onSubmit: async ({ qty, ...details }) => {
       const id = draft.id ?? createId();
-      const barcodeHolder = details.barcode
+      const itemWithBarcode = details.barcode
         ? await findItemByBarcode(details.barcode).unwrap()
         : null;
-      if (barcodeHolder && barcodeHolder.id !== id) return refuseBarcode(barcodeHolder);
+      if (itemWithBarcode && itemWithBarcode.id !== id) return refuseBarcode(itemWithBarcode);
 
       await saveMutations(
         draft.id

@@ -6,11 +6,11 @@ import { Button, Icon, Text } from '../../../components/common';
 import { ListRow, ListSection } from '../../../components/list';
 import { t } from '../../../i18n';
 import { toPlanView } from '../subscription.view';
-import { usePurchase } from '../usePurchase';
+import { usePlanPurchase } from '../usePlanPurchase';
 
 export function PlanOffer({ plans }: { plans: Schemas['Plan'][] }): ReactNode {
   const [planId, setPlanId] = useState(plans[0]?.id ?? '');
-  const { buyPlan, isBuying } = usePurchase();
+  const { buyPlan, isBuying } = usePlanPurchase();
   return (
     <>
       <ListSection title={t('subscription.plans')}>

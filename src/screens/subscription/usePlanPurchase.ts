@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import { dataApi } from '../../store/dataApi';
 import { useAppDispatch, useRequestSync, useServices } from '../../store/hooks';
 
-interface Purchase {
+interface PlanPurchase {
   buyPlan: (planId: string) => void;
   isBuying: boolean;
   restorePurchase: () => void;
@@ -12,7 +12,7 @@ interface Purchase {
 }
 
 /** The entitlement itself arrives by sync, so a store that fails or refuses changes nothing. */
-export function usePurchase(): Purchase {
+export function usePlanPurchase(): PlanPurchase {
   const dispatch = useAppDispatch();
   const { billing } = useServices();
   const requestSync = useRequestSync();
