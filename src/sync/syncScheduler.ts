@@ -1,6 +1,6 @@
 import { toErrorCode, type AppErrorCode } from '../errors';
 
-const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 15_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
