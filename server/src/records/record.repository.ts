@@ -16,6 +16,13 @@ function formatSelectedField(column: PgColumn): string {
   return `${expression} as "${column.name}"`;
 }
 
+const SELECTED_FIELDS = new Map(
+  TABLE_NAMES.map((table) => [
+    table,
+    sql.raw(getRecordFields(table).map(formatSelectedField).join(', ')),
+  ]),
+);
+
 /**
  * With `= any(values)`, the planner takes longer to estimate hundreds of values than to look them
  * up, and then prefers a scan of the business's rows to the index.
@@ -94,10 +101,9 @@ export class RecordRepository implements RecordReader {
   }
 
   private selectAsJson(table: TableName, condition: SQL): SQL {
-    const fields = sql.raw(getRecordFields(table).map(formatSelectedField).join(', '));
     return sql`(
       select coalesce(json_agg(record), '[]') from (
-        select ${fields} from ${RECORD_TABLES[table]}
+        select ${SELECTED_FIELDS.get(table)} from ${RECORD_TABLES[table]}
         where business_id = ${this.businessId} and ${condition}
       ) as record
     )`;
