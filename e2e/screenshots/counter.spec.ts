@@ -37,6 +37,8 @@ test('an intake with photos, a lock and a signature, to its tracking page', asyn
   await app.captureScreen('counter-warranty');
   await app.enterText(t('workOrders.fields.fault'), 'Dokunmatik çalışmıyor');
   await app.enterText(t('workOrders.fields.estimate'), '4200');
+  await app.pressText(t('common.pickDate'));
+  await app.pressText(t('common.tomorrow'));
 
   await app.pressControl(t('intake.extras'));
   await app.pressText(t('attachments.photos.title'));

@@ -50,6 +50,14 @@ describe('the tracking page', () => {
     );
   });
 
+  it('shows nothing due for a ready order with no charge', async () => {
+    const { owner, token, workOrderId } = await createTrackedOrder();
+
+    await owner.pushMutation('setWorkOrderStatus', { id: workOrderId, status: 'ready' });
+
+    expect((await getPage(token)).text).toContain('₺0,00');
+  });
+
   it('shows no customer, serial, note or cost', async () => {
     expect(await getReadyOrderPage()).not.toMatch(/Ayla|5321112233|SN48210377|Gizli not|77,77/);
   });

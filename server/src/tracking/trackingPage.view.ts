@@ -73,6 +73,8 @@ const LABEL_BY_DEVICE_TYPE: Record<DeviceType, string> = {
 /** Most repairs wait for no part, so that step is listed only once it has happened. */
 const USUAL_STATUSES: WorkOrderStatus[] = ['diagnosing', 'repairing', 'ready', 'delivered'];
 
+const UNKNOWN_VALUE = 'Belli değil';
+
 const AMOUNT_FORMAT = new Intl.NumberFormat('tr-TR', { style: 'currency', currency: 'TRY' });
 const DAY_FORMAT = new Intl.DateTimeFormat('tr-TR', { dateStyle: 'medium', timeZone: 'UTC' });
 const TIME_FORMAT = new Intl.DateTimeFormat('tr-TR', {
@@ -91,15 +93,15 @@ function formatDeviceName({ type, brand, model }: TrackedOrder['device']): strin
 /** A closed order has no figures: what it left unpaid is settled on the customer's account. */
 function listFigures(order: TrackedOrder['order']): TrackingView['figures'] {
   if (!isOpenStatus(order.status)) return [];
-  const isPriced = order.total > 0;
+  const isPriced = order.total > 0 || order.status === 'ready';
   return [
     {
       label: 'Tahmini teslim',
-      value: order.dueDate ? DAY_FORMAT.format(new Date(order.dueDate)) : 'Belirlenmedi',
+      value: order.dueDate ? DAY_FORMAT.format(new Date(order.dueDate)) : UNKNOWN_VALUE,
     },
     {
       label: 'Ödenecek tutar',
-      value: isPriced ? AMOUNT_FORMAT.format(getAmountDue(order) / KURUS_PER_LIRA) : 'Belirlenmedi',
+      value: isPriced ? AMOUNT_FORMAT.format(getAmountDue(order) / KURUS_PER_LIRA) : UNKNOWN_VALUE,
     },
   ];
 }

@@ -81,11 +81,13 @@ export function MessageSheet({ customer, messages, onClose }: MessageSheetProps)
         <CallButton phone={customer.phone} />
         <Button
           variant="secondary"
+          size="compact"
           icon={MessageSquareText}
           label={t('messages.sms')}
           onPress={openSms}
         />
         <Button
+          size="compact"
           icon={MessageCircle}
           label={t('messages.whatsApp')}
           onPress={openWhatsApp}

@@ -32,7 +32,7 @@ export function UploadNotice({ workOrderId }: { workOrderId?: string }): ReactNo
       tone="warning"
       icon={CloudAlert}
       message={t('attachments.upload.failed', {
-        fileCount: errorCodes.length,
+        fileCount: uploads.length,
         reason: formatError(errorCode),
       })}
       action={errorCodes.every(isFileRefused) ? undefined : retryAction}

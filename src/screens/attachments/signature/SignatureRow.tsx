@@ -5,7 +5,7 @@ import { t } from '../../../i18n';
 import { SignatureImage } from './SignatureImage';
 import { SignatureSheet } from './SignatureSheet';
 
-const PREVIEW_WIDTH = 96;
+const PREVIEW_WIDTH = 72;
 
 interface SignatureRowProps {
   isSigned: boolean;
