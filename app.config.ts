@@ -34,12 +34,14 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-camera', { cameraPermission, microphonePermission }],
-    ['expo-localization', { supportedLocales: ['tr', 'en'] }],
+    ['expo-localization', { supportedLocales: ['tr', 'en'], supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -1,6 +1,8 @@
-/** Prints the size of each bundle that `expo export --source-maps` wrote, and refuses dev code in it. */
+/** Fails when a bundle that `expo export --source-maps` wrote is too large or holds dev code. */
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+
+const MAX_MEGABYTES = 8;
 
 const [outputDirectory = 'dist'] = process.argv.slice(2);
 
@@ -15,6 +17,9 @@ for (const bundlePath of bundlePaths) {
   const devSources = sources.filter((source) => /^\/(dev|test|e2e|server)\//.test(source));
   if (devSources.length > 0) throw new Error(`${bundlePath} holds ${devSources.join(', ')}`);
 
-  const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2);
-  console.log(`${path.basename(path.dirname(bundlePath))}: ${megabytes} MB of Hermes bytecode`);
+  const megabytes = statSync(bundlePath).size / 1e6;
+  console.log(
+    `${path.basename(path.dirname(bundlePath))}: ${megabytes.toFixed(2)} MB of Hermes bytecode`,
+  );
+  if (megabytes >= MAX_MEGABYTES) throw new Error(`${bundlePath} exceeds ${MAX_MEGABYTES} MB`);
 }
