@@ -12,7 +12,15 @@ const focus = jest.spyOn(TextInput.prototype, 'focus');
 const measureLayout = jest.spyOn(TextInput.prototype, 'measureLayout');
 const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
 
-async function renderSheet() {
+async function renderSheet(content = <Input label="Note" autoFocus />) {
+  function NoteScreen() {
+    return (
+      <Sheet title="Add a note" onClose={jest.fn()}>
+        {content}
+      </Sheet>
+    );
+  }
+
   const backListeners = new Set();
   const platform = {
     SheetTextInput: BottomSheetTextInput,
@@ -30,15 +38,12 @@ async function renderSheet() {
       </NavigationContainer>
     </PlatformContext>,
   );
-  return { navigationRef, backListeners, input: await screen.findByLabelText('Note') };
+  await screen.findByRole('heading', { name: 'Add a note' });
+  return { navigationRef, backListeners };
 }
 
-function NoteScreen() {
-  return (
-    <Sheet title="Add a note" onClose={jest.fn()}>
-      <Input label="Note" autoFocus />
-    </Sheet>
-  );
+function BrokenContent() {
+  throw new Error('rendering failed');
 }
 
 function OtherScreen() {
@@ -46,6 +51,15 @@ function OtherScreen() {
 }
 
 afterEach(() => jest.clearAllMocks());
+
+it('shows a crash of its content in place of the content', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+  await renderSheet(<BrokenContent />);
+
+  expect(screen.getByRole('button', { name: 'Tekrar dene' })).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
 
 describe('the keyboard', () => {
   it('opens for an input with autoFocus', async () => {
@@ -69,9 +83,9 @@ describe('the keyboard', () => {
   });
 
   it('leaves the focused input in view when it shortens the sheet', async () => {
-    const { input } = await renderSheet();
+    await renderSheet();
     measureLayout.mockImplementationOnce((_content, onMeasure) => onMeasure(0, 500, 300, 46));
-    fireEvent(input, 'focus', { nativeEvent: { target: 1 } });
+    fireEvent(screen.getByLabelText('Note'), 'focus', { nativeEvent: { target: 1 } });
 
     fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
       nativeEvent: { layout: { height: 300 } },

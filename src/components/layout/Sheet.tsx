@@ -9,6 +9,7 @@ import { t } from '../../i18n';
 import { usePlatform } from '../../platform/adapters';
 import { GUTTER, RADII, SPACING, TRANSITION_MS, useTheme } from '../../theme';
 import { Column, Text } from '../common';
+import { ErrorBoundary, ErrorState } from '../feedback';
 import { SheetFocusContext, useSheetKeyboard } from './useSheetKeyboard';
 
 const FULL_HEIGHT = ['100%'];
@@ -28,6 +29,11 @@ export interface SheetProps {
 function SheetHandle(): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />;
+}
+
+/** The portal is outside the screen's error boundary, so a sheet needs its own. */
+function renderCrash(onRetry: () => void): ReactNode {
+  return <ErrorState message={t('common.crash.message')} onRetry={onRetry} />;
 }
 
 function OpenSheet({
@@ -93,7 +99,9 @@ function OpenSheet({
                 </Text>
                 {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
               </Column>
-              <SheetFocusContext value={focus}>{children}</SheetFocusContext>
+              <ErrorBoundary renderFallback={renderCrash}>
+                <SheetFocusContext value={focus}>{children}</SheetFocusContext>
+              </ErrorBoundary>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
