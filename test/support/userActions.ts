@@ -20,6 +20,7 @@ export async function enterText(label, text) {
 }
 
 export async function setSwitch(name, value) {
-  const control = await screen.findByRole('switch', { name });
+  // Testing Library finds no role on Android's native switch.
+  const control = await screen.findByLabelText(name);
   await act(async () => fireEvent(control, 'valueChange', value));
 }
