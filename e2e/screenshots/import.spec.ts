@@ -55,10 +55,7 @@ test('import and export', async ({ app }) => {
 
   await app.pressControl(t('spreadsheets.import.kinds.customers.action', { recordCount: 3002 }));
   await expect(app.getText(/^[1-9]\d{2,} \/ 3002$/)).toBeVisible();
-  // The progress never stands still, which `captureScreen` would wait for.
-  await app.page.screenshot({
-    path: `screenshots/${test.info().project.name.replace('screenshots-', '')}/import-8-progress.png`,
-  });
+  await app.captureScreen('import-8-progress', { isMoving: true });
   await app.pressControl(t('spreadsheets.import.run.stop'));
   await expect(app.getText(t('spreadsheets.import.kinds.customers.open'))).toBeVisible();
   await app.captureScreen('import-9-stopped');

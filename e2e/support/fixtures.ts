@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
 import { SESSION_KEY } from '../../src/api/sessionStore';
 import { setLanguage } from '../../src/i18n';
+import { captureVariants, waitUntilStable } from './screenshots';
 
 export { expect };
 
@@ -28,18 +29,8 @@ export async function readMailedCode(recipient) {
   return (await response.json()).text.match(/\d{6}/)[0];
 }
 
-/** Waits until two screenshots in a row are equal, so that no transition is half done. */
-async function waitUntilStable(page) {
-  let previousImage = await page.screenshot();
-  await expect(async () => {
-    const [image, earlierImage] = [await page.screenshot(), previousImage];
-    previousImage = image;
-    expect(image.equals(earlierImage)).toBe(true);
-  }).toPass({ intervals: [150] });
-}
-
 /** Drives the app in one browser page, as one phone. */
-function createApp(page, projectName) {
+function createApp(page) {
   const serverRequests = `**:${new URL(process.env.TEST_SERVER_URL).port}/**`;
   const getVisible = (locator) => locator.filter({ visible: true }).last();
   const app = {
@@ -79,20 +70,14 @@ function createApp(page, projectName) {
         violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
       ).toEqual([]);
     },
-    captureScreen: async (name, { hasToast = false } = {}) => {
-      if (!hasToast) await expect(page.getByRole('status')).toBeHidden();
-      await waitUntilStable(page);
-      await page.screenshot({
-        path: `screenshots/${projectName.replace('screenshots-', '')}/${name}.png`,
-      });
-    },
+    captureScreen: (name, options?) => captureVariants(page, name, options),
   };
   return app;
 }
 
 /** `app` is one phone, and `createPhone` gives further ones. A console error fails the test. */
 export const test = baseTest.extend({
-  createPhone: async ({ browser, locale }, provideFixture, testInfo) => {
+  createPhone: async ({ browser, locale }, provideFixture) => {
     await setLanguage(locale);
     const errorMessages = [];
     const pages = [];
@@ -104,7 +89,7 @@ export const test = baseTest.extend({
         const isExpected = EXPECTED_CONSOLE_ERRORS.some((pattern) => pattern.test(message.text()));
         if (message.type() === 'error' && !isExpected) errorMessages.push(message.text());
       });
-      return createApp(page, testInfo.project.name);
+      return createApp(page);
     });
     await Promise.all(pages.map((page) => page.context().close()));
     expect(errorMessages).toEqual([]);
