@@ -1,5 +1,5 @@
 import type { RecordByTable, TableName } from '@tezgah/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { insertRows, isOneOf } from '../bulkStatements';
 import type { Executor } from '../database';
 import { searchTokens } from '../tables/search.tables';
@@ -11,9 +11,9 @@ export async function deleteSearchTokens(
   ids: string[],
 ): Promise<void> {
   if (!TOKENIZERS[tableName]) return;
-  await executor
-    .delete(searchTokens)
-    .where(and(isOneOf(searchTokens.recordId, ids), eq(searchTokens.tableName, tableName)));
+  // The unary `+` keeps SQLite off the primary key, by which it would read every token of the table.
+  const isInTable = sql`+${searchTokens.tableName} = ${tableName}`;
+  await executor.delete(searchTokens).where(and(isOneOf(searchTokens.recordId, ids), isInTable));
 }
 
 export async function replaceSearchTokens<Table extends TableName>(
