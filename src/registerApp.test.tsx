@@ -6,7 +6,8 @@ import { AppState } from 'react-native';
 import '../test/support/userActions';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-// expo-audio throws on import without its native module.
+// These two throw on import without their native modules.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
