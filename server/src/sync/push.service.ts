@@ -19,11 +19,19 @@ import { findMutationResults, insertMutationResults } from './mutationResult.rep
 import { resendScreenLock } from './resendScreenLock.js';
 import type { MutationResultDto, PushEnvelopeDto, PushResponseDto } from './sync.dto.js';
 
-const ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+const ID_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
+/** The depth of a line's fields in a sale. Unvalidated input can nest deeper than the call stack. */
+const MAX_ID_DEPTH = 3;
+
+function listIds(value: unknown, depth = 0): string[] {
+  if (typeof value === 'string') return ID_PATTERN.test(value) ? [value] : [];
+  if (typeof value !== 'object' || value === null || depth === MAX_ID_DEPTH) return [];
+  return Object.values(value).flatMap((child) => listIds(child, depth + 1));
+}
 
 /** Returns the ids in the inputs, which are nearly all that their handlers will look up. */
 function findInputIds(mutations: PushEnvelopeDto['mutations']): Set<string> {
-  return new Set(JSON.stringify(mutations.map(({ input }) => input)).match(ID_PATTERN));
+  return new Set(mutations.flatMap(({ input }) => listIds(input)));
 }
 
 async function processMutation(
