@@ -7,6 +7,7 @@ import {
   formatShortDeviceName,
   parsePhone,
   toUpperCase,
+  truncateNote,
 } from '.';
 import { setLanguage } from '..';
 
@@ -82,4 +83,10 @@ it.each([
 
 it('keeps the dot of a Turkish i in upper case', () => {
   expect(toUpperCase('iş geçmişi')).toBe('İŞ GEÇMİŞİ');
+});
+
+describe('truncateNote', () => {
+  it('does not split a surrogate pair', () => {
+    expect(truncateNote('ab👍cd', 3)).toBe('ab👍…');
+  });
 });

@@ -3,7 +3,6 @@ import {
   toBalanceView,
   toLedgerRowView,
   toPaymentRowView,
-  truncateNote,
 } from './account.view';
 
 const TODAY = '2027-01-08';
@@ -67,11 +66,5 @@ describe('toPaymentRowView', () => {
       value: '−₺1.000,00',
       valueCaption: 'Satış #312',
     });
-  });
-});
-
-describe('truncateNote', () => {
-  it('does not split a surrogate pair', () => {
-    expect(truncateNote('ab👍cd', 3)).toBe('ab👍…');
   });
 });

@@ -16,12 +16,11 @@ import {
   formatRelativeDay,
   formatSignedAmount,
   joinParts,
+  truncateNote,
 } from '../../i18n/format';
 import type { ColorName } from '../../theme';
 import { getBalanceBadge } from '../customers/customer.view';
 import { ICON_BY_PAY_METHOD } from '../payments/payment.view';
-
-const MAX_ROW_NOTE_LENGTH = 40;
 
 interface BalanceView {
   label: string;
@@ -49,13 +48,6 @@ export function formatAccountCaption(
     openDepositTotal > 0 &&
       t('accounts.balance.openDeposits', { amount: formatAmount(openDepositTotal) }),
   );
-}
-
-/** Cuts `note` after `maxLength` code points. */
-export function truncateNote(note: string | null, maxLength = MAX_ROW_NOTE_LENGTH): string | null {
-  const characters = Array.from(note ?? '');
-  if (characters.length <= maxLength) return note;
-  return `${characters.slice(0, maxLength).join('')}…`;
 }
 
 function getLedgerIcon(entry: LedgerRow): Pick<ListRowProps, 'icon' | 'tone'> {

@@ -12,8 +12,9 @@ import {
   formatSignedAmount,
   formatTime,
   joinParts,
+  truncateNote,
 } from '../../i18n/format';
-import { toVoidedRowView, truncateNote } from '../accounts/account.view';
+import { toVoidedRowView } from '../accounts/account.view';
 import { getCashCategoryIcon } from './categories/cashCategory.view';
 
 export function getTodayChangeBadge(change: number): BadgeProps {

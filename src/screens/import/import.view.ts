@@ -10,6 +10,7 @@ import {
 } from '../../i18n/format';
 import type { ImportRecord } from '../../spreadsheets/import/importRecord';
 import type { RowNotice } from '../../spreadsheets/import/rowReader';
+import { formatUnits } from '../stock/stockItem.view';
 
 export function countRows(notices: RowNotice[]): number {
   return new Set(notices.map(({ rowNumber }) => rowNumber)).size;
@@ -29,7 +30,7 @@ export function toRecordRow(record: ImportRecord): ListRowProps {
   const { name, barcode, qty, sellPrice, priceIncludesVat, vatRate } = record.input;
   return {
     title: name,
-    subtitle: joinParts(t('stock.units', { quantity: formatQuantity(qty) }), barcode),
+    subtitle: joinParts(formatUnits(qty), barcode),
     value: formatAmount(sellPrice),
     valueCaption: t(
       priceIncludesVat ? 'spreadsheets.import.vatIncluded' : 'spreadsheets.import.vatAdded',

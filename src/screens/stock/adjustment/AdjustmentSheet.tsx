@@ -65,7 +65,9 @@ export function AdjustmentSheet({ item, onClose }: AdjustmentSheetProps): ReactN
         <ChipSelector
           options={listSuggestedReasons(mode).map((reason) => ({ value: reason, label: reason }))}
           value={note}
-          onChange={(reason) => form.setValue('note', reason, { shouldValidate: true })}
+          onChange={(reason) =>
+            form.setValue('note', reason, { shouldDirty: true, shouldValidate: true })
+          }
           isWrapping
         />
       )}

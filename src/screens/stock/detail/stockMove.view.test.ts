@@ -48,6 +48,14 @@ it('shows the change with the quantity after it', () => {
   });
 });
 
+it('truncates a long note in the row', () => {
+  const move = createMove({ note: 'Toptancıdan gelen kolide üç ekran çizik çıktı' });
+
+  expect(toStockMoveRowView(move, '2026-03-10').subtitle).toBe(
+    'Bugün 10:00 · Toptancıdan gelen kolide üç ekran çizik …',
+  );
+});
+
 it('names the negative stock and the refund that voiding a purchase leads to', () => {
   expect(formatVoidOutcome(createMove({ payment: { amount: 72_000 } }), 1000)).toBe(
     'Stok −2 adet olur. ₺720,00 kasaya geri girer. Ürünün alış fiyatı değişmez.',

@@ -14,6 +14,7 @@ import {
   formatQuantity,
   formatRelativeDateTime,
   joinParts,
+  truncateNote,
 } from '../../../i18n/format';
 import { formatSignedUnits, formatUnits } from '../stockItem.view';
 
@@ -53,7 +54,7 @@ export function toStockMoveRowView(move: StockMoveRow, today: ShopDay): ListRowP
   return {
     ...TILE_BY_KIND[getMoveKind(move)],
     title: formatStockMoveTitle(move),
-    subtitle: joinParts(formatRelativeDateTime(move.at, today), move.note),
+    subtitle: joinParts(formatRelativeDateTime(move.at, today), truncateNote(move.note)),
     value: formatSignedUnits(move.delta),
     valueColor: move.delta > 0 ? 'success' : undefined,
     valueCaption: t('stock.moves.remaining', { quantity: formatQuantity(move.resultingQty) }),
