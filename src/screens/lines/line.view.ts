@@ -8,8 +8,8 @@ import {
 import { t } from '../../i18n';
 import { formatAmount, formatPercent, formatQuantity, joinParts } from '../../i18n/format';
 
-/** A stored line, or one that `priceLines` has priced. */
-export type PricedLine = LineInput & LineAmounts;
+/** A stored line, an invoice's line, or one that `priceLines` has priced. */
+export type PricedLine = Omit<LineInput, 'unitCost'> & LineAmounts;
 
 /** Whether a document's lines and subtotal are shown without VAT or with it. */
 export type AmountBasis = 'net' | 'gross';

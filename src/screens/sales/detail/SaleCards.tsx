@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
+import { Card, CardHeader } from '../../../components/common';
 import type { SaleDetail } from '../../../database/queries/sale.queries';
+import { t } from '../../../i18n';
 import { CustomerCard } from '../../customers/components/CustomerCard';
 import { FlagNotices } from '../../flags/FlagNotices';
 import { InvoiceLink } from '../../invoices/components/InvoiceLink';
-import { SaleLinesCard } from './SaleLinesCard';
+import { DocumentLines } from '../../lines/DocumentLines';
 import { SalePaymentsCard } from './SalePaymentsCard';
 import { SaleReturnsCard } from './SaleReturnsCard';
 
@@ -22,7 +25,10 @@ export function SaleCards({ sale }: { sale: SaleDetail }): ReactNode {
         />
       )}
       <InvoiceLink refType="sale" refId={sale.id} />
-      <SaleLinesCard lines={sale.lines} />
+      <Card gap="sm">
+        <CardHeader icon={ShoppingBag} title={t('sales.detail.items')} />
+        <DocumentLines lines={sale.lines} />
+      </Card>
       <SaleReturnsCard sale={sale} />
       <SalePaymentsCard sale={sale} />
     </>

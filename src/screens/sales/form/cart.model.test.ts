@@ -1,5 +1,6 @@
+import { resolveTotalDiscount } from '@tezgah/domain';
 import { createLineInput } from '../../../../packages/domain/test/builders';
-import { addStockItem, putLine, stepLineQuantity, toCartDiscount } from './cart.model';
+import { addStockItem, putLine, stepLineQuantity } from './cart.model';
 
 const item = { id: 'cable', name: 'Kablo', sellPrice: 12_500, buyPrice: 4500, vatRate: 20 };
 
@@ -38,7 +39,7 @@ describe('the cart', () => {
   });
 
   it('keeps "make the total" as the amount that it deducts', () => {
-    expect(toCartDiscount({ kind: 'total', value: 100_000 }, [createLineInput()])).toEqual({
+    expect(resolveTotalDiscount({ kind: 'total', value: 100_000 }, [createLineInput()])).toEqual({
       kind: 'amount',
       value: 20_000,
     });

@@ -1,10 +1,7 @@
 import {
-  getDiscountAmount,
   MAX_QUANTITY,
   QUANTITY_SCALE,
-  sumGrossBeforeDiscount,
   toPartLine,
-  type Discount,
   type LineInput,
   type StockItem,
 } from '@tezgah/domain';
@@ -34,10 +31,4 @@ export function addStockItem(lines: LineInput[], item: StockItem): LineInput[] {
   const itemLine = lines.find(({ stockItemId }) => stockItemId === item.id);
   if (itemLine) return stepLineQuantity(lines, itemLine.id, 1);
   return [...lines, { ...toPartLine(item, QUANTITY_SCALE), id: createId() }];
-}
-
-/** "Make the total X" is kept as an amount, so that an item added later still raises the total. */
-export function toCartDiscount(discount: Discount | null, lines: LineInput[]): Discount | null {
-  if (discount?.kind !== 'total') return discount;
-  return { kind: 'amount', value: getDiscountAmount(discount, sumGrossBeforeDiscount(lines)) };
 }

@@ -1,18 +1,19 @@
 import {
   priceLines,
+  resolveTotalDiscount,
   sumLineAmounts,
   type Discount,
+  type LineAmounts,
   type LineInput,
   type StockItem,
 } from '@tezgah/domain';
 import { useWatch } from 'react-hook-form';
 import type { ValidatedForm } from '../../../components/forms';
-import type { PricedLine } from '../../lines/line.view';
-import { addStockItem, putLine, removeLine, stepLineQuantity, toCartDiscount } from './cart.model';
+import { addStockItem, putLine, removeLine, stepLineQuantity } from './cart.model';
 import type { SaleFormValues } from './saleForm.model';
 
 export interface Cart {
-  lines: PricedLine[];
+  lines: (LineInput & LineAmounts)[];
   discount: Discount | null;
   total: number;
   addItem: (item: StockItem) => void;
@@ -28,7 +29,9 @@ export function useCart({ control, getValues, setValue }: ValidatedForm<SaleForm
   const pricedLines = priceLines(lineInputs, discount);
 
   function setDiscount(newDiscount: Discount | null): void {
-    setValue('discount', toCartDiscount(newDiscount, getValues('lines')), { shouldDirty: true });
+    setValue('discount', resolveTotalDiscount(newDiscount, getValues('lines')), {
+      shouldDirty: true,
+    });
   }
 
   // A scan can finish several renders after it began, so an edit starts from the current lines.

@@ -9,17 +9,15 @@ import {
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { Card, CardHeader, Column, Divider, Text } from '../../../components/common';
+import { Card, CardHeader, Text } from '../../../components/common';
 import { useToast } from '../../../components/feedback';
 import { t } from '../../../i18n';
 import { formatError } from '../../../i18n/format';
 import { useLiveInvoiceQuery } from '../../../store/endpoints/invoice.endpoints';
 import { useSaveMutations } from '../../../store/hooks';
 import { DiscountSheet } from '../../lines/DiscountSheet';
-import { DocumentTotals } from '../../lines/DocumentTotals';
-import { getAmountBasis } from '../../lines/line.view';
+import { DocumentLines } from '../../lines/DocumentLines';
 import type { LineDraft } from '../../lines/lineForm.model';
-import { LineRow } from '../../lines/LineRow';
 import { StockItemSearchSheet } from '../../stock/components/StockItemSearchSheet';
 import { StockScannerSheet } from '../../stock/components/StockScannerSheet';
 import type { OrderProps } from '../orderProps';
@@ -83,7 +81,6 @@ export function LinesCard({ order }: OrderProps): ReactNode {
   const isEditable = isOpen && !invoice;
   if (!isEditable && lines.length === 0) return null;
 
-  const basis = getAmountBasis(lines);
   const addAction = {
     icon: Plus,
     label: t('common.add'),
@@ -101,23 +98,11 @@ export function LinesCard({ order }: OrderProps): ReactNode {
       {lines.length === 0 ? (
         <Text color="textMuted">{t('workOrders.lines.empty')}</Text>
       ) : (
-        <>
-          <Column>
-            {lines.map((line) => (
-              <LineRow
-                key={line.id}
-                line={line}
-                basis={basis}
-                onPress={isEditable ? () => setSheet({ name: 'line', draft: line }) : undefined}
-              />
-            ))}
-            <Divider />
-          </Column>
-          <DocumentTotals
-            lines={lines}
-            onEditDiscount={isEditable ? () => setSheet({ name: 'discount' }) : undefined}
-          />
-        </>
+        <DocumentLines
+          lines={lines}
+          onEditLine={isEditable ? (draft) => setSheet({ name: 'line', draft }) : undefined}
+          onEditDiscount={isEditable ? () => setSheet({ name: 'discount' }) : undefined}
+        />
       )}
       {isOpen && invoice && <Text variant="metadata">{formatError('order_invoiced')}</Text>}
       {sheet && <ActiveSheet order={order} sheet={sheet} onChange={setSheet} />}
