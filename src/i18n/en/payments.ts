@@ -5,6 +5,7 @@ export const payments = {
   split: 'Split the payment',
   unsplit: 'Use one method',
   amountByMethod: { cash: 'Paid in cash', card: 'Paid by card', transfer: 'Paid by transfer' },
+  refund: 'Refund',
   change: 'Change',
   remainder: 'Remaining',
   postRemainder: 'Put the remaining {{amount}} on account',

@@ -7,7 +7,6 @@ export const sales = {
   returned: 'Returned',
   partlyReturned: 'Part returned',
   payment: 'Payment',
-  refund: 'Refund',
   empty: {
     title: 'No sales yet',
     message: 'Scan an item and take the payment. Stock and the cash box update themselves.',
@@ -39,7 +38,6 @@ export const sales = {
     returns: 'Returns',
     postedToAccount: 'Charged to the customer',
     credited: 'Credited to account',
-    voided: 'Voided',
     totalAfterReturns: 'After returns',
   },
   return: {

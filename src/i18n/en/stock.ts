@@ -61,7 +61,6 @@ export const stock = {
       return: 'Sale return',
       work_order: 'Work order',
     },
-    voided: 'Voided',
     remaining: '{{quantity}} left',
     quantity: 'Quantity',
     paid: 'Cash box paid',

@@ -90,8 +90,6 @@ export const workOrders = {
     due: 'Due',
     deposit: 'Deposit taken',
     overpaid: 'Overpaid',
-    refund: 'Refund',
-    voided: 'Voided',
     postedToAccount: 'Posted to the account',
     keptAsAdvance: 'Kept as an advance',
   },

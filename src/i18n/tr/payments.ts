@@ -5,6 +5,7 @@ export const payments = {
   split: 'Ödemeyi böl',
   unsplit: 'Tek yöntemle al',
   amountByMethod: { cash: 'Nakit alınan', card: 'Kartla alınan', transfer: 'Havaleyle alınan' },
+  refund: 'Geri ödeme',
   change: 'Para üstü',
   remainder: 'Kalan',
   postRemainder: 'Kalan {{amount}} veresiye yazılsın',

@@ -7,7 +7,6 @@ export const sales = {
   returned: 'İade edildi',
   partlyReturned: 'Kısmi iade',
   payment: 'Ödeme',
-  refund: 'Geri ödeme',
   empty: {
     title: 'Henüz satış yok',
     message: 'Ürünü okutun, ödemeyi alın. Stok ve kasa kendiliğinden güncellenir.',
@@ -39,7 +38,6 @@ export const sales = {
     returns: 'İadeler',
     postedToAccount: 'Müşterinin hesabına yazıldı',
     credited: 'Hesaba işlendi',
-    voided: 'İptal edildi',
     totalAfterReturns: 'İadeden sonra',
   },
   return: {

@@ -61,7 +61,6 @@ export const stock = {
       return: 'Satış iadesi',
       work_order: 'İş emri',
     },
-    voided: 'İptal edildi',
     remaining: 'Kalan {{quantity}}',
     quantity: 'Miktar',
     paid: 'Kasadan ödenen',

@@ -90,8 +90,6 @@ export const workOrders = {
     due: 'Kalan',
     deposit: 'Alınan kapora',
     overpaid: 'Fazla ödenen',
-    refund: 'İade',
-    voided: 'İptal edildi',
     postedToAccount: 'Veresiye yazıldı',
     keptAsAdvance: 'Avans olarak kaldı',
   },

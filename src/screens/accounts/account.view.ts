@@ -20,7 +20,7 @@ import {
 } from '../../i18n/format';
 import type { ColorName } from '../../theme';
 import { getBalanceBadge } from '../customers/customer.view';
-import { ICON_BY_PAY_METHOD } from '../payments/payment.view';
+import { ICON_BY_PAY_METHOD, TONE_BY_PAYMENT_KIND } from '../payments/payment.view';
 
 interface BalanceView {
   label: string;
@@ -54,8 +54,7 @@ function getLedgerIcon(entry: LedgerRow): Pick<ListRowProps, 'icon' | 'tone'> {
   const { payment, refType } = entry;
   if (entry.reversalOfId) return { icon: Undo, tone: 'neutral' };
   if (payment) {
-    const tone = payment.kind === 'payment' ? 'success' : 'danger';
-    return { icon: ICON_BY_PAY_METHOD[payment.method], tone };
+    return { icon: ICON_BY_PAY_METHOD[payment.method], tone: TONE_BY_PAYMENT_KIND[payment.kind] };
   }
   if (refType === 'manual') return { icon: NotebookPen, tone: 'info' };
   return { icon: refType === 'sale' ? ShoppingBag : Wrench, tone: 'accent' };
@@ -90,7 +89,7 @@ export function formatPaymentDocument(payment: PaymentRow): string | null {
 }
 
 export function toPaymentRowView(payment: PaymentRow, today: ShopDay): ListRowProps {
-  const tone = payment.kind === 'payment' ? 'success' : 'danger';
+  const tone = TONE_BY_PAYMENT_KIND[payment.kind];
   const row: ListRowProps = {
     icon: ICON_BY_PAY_METHOD[payment.method],
     tone,

@@ -1,4 +1,4 @@
-import type { PayMethod } from '@tezgah/domain';
+import { getReceivedAmount, type Payment, type PayMethod, type ShopDay } from '@tezgah/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -6,8 +6,10 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Split from 'lucide-react-native/icons/split';
 import type { IconSource } from '../../components/common';
 import type { Option } from '../../components/forms';
+import type { ListRowProps } from '../../components/list';
 import { t } from '../../i18n';
-import { formatAmount } from '../../i18n/format';
+import { formatAmount, formatRelativeDateTime, joinParts } from '../../i18n/format';
+import type { Tone } from '../../theme/tokens';
 
 export const ICON_BY_PAY_METHOD: Record<PayMethod, IconSource> = {
   cash: Banknote,
@@ -16,6 +18,31 @@ export const ICON_BY_PAY_METHOD: Record<PayMethod, IconSource> = {
   account: NotebookPen,
   mixed: Split,
 };
+
+export const TONE_BY_PAYMENT_KIND: Record<Payment['kind'], Tone> = {
+  payment: 'success',
+  refund: 'danger',
+};
+
+/** The row of `payment` on the screen of its own sale or work order. */
+export function toDocumentPaymentView(payment: Payment, today: ShopDay): ListRowProps {
+  const isVoided = payment.voidedAt !== null;
+  const tone = isVoided ? 'neutral' : TONE_BY_PAYMENT_KIND[payment.kind];
+  return {
+    icon: ICON_BY_PAY_METHOD[payment.method],
+    tone,
+    title: joinParts(
+      payment.kind === 'refund' && t('payments.refund'),
+      t(`common.payMethods.${payment.method}`),
+    ),
+    subtitle: joinParts(
+      formatRelativeDateTime(payment.at, today),
+      isVoided && t('accounts.voided'),
+    ),
+    value: formatAmount(getReceivedAmount(payment)),
+    valueColor: tone,
+  };
+}
 
 export function toPayMethodOption(method: PayMethod): Option<PayMethod> {
   return {

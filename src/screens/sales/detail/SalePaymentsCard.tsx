@@ -6,14 +6,11 @@ import { ListRow } from '../../../components/list';
 import type { SaleDetail } from '../../../database/queries/sale.queries';
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
-import { useShop } from '../../../store/shopContext';
+import { DocumentPaymentRow } from '../../payments/DocumentPaymentRow';
 import { ICON_BY_PAY_METHOD } from '../../payments/payment.view';
-import { PaymentRow } from '../../payments/PaymentRow';
-import { toPaymentRowView } from './saleDetail.view';
 
 /** The payments and refunds of `sale`, and what it left on the customer's account. */
 export function SalePaymentsCard({ sale }: { sale: SaleDetail }): ReactNode {
-  const { today } = useShop();
   const accountAmount = getAmountDue(sale);
   if (sale.payments.length === 0 && accountAmount === 0) return null;
 
@@ -22,7 +19,7 @@ export function SalePaymentsCard({ sale }: { sale: SaleDetail }): ReactNode {
       <CardHeader icon={Wallet} title={t('sales.payment')} />
       <Column>
         {sale.payments.map((payment) => (
-          <PaymentRow key={payment.id} payment={payment} {...toPaymentRowView(payment, today)} />
+          <DocumentPaymentRow key={payment.id} payment={payment} />
         ))}
         {accountAmount > 0 && (
           <ListRow

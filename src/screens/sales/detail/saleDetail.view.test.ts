@@ -1,4 +1,4 @@
-import { toPaymentRowView, toReturnRowView } from './saleDetail.view';
+import { toReturnRowView } from './saleDetail.view';
 
 const TODAY = '2027-01-08';
 const at = '2027-01-08T07:24:00.000Z';
@@ -9,16 +9,6 @@ const saleReturn = {
   at,
   lines: [{ qty: -1500, description: 'Kablo' }],
 };
-
-describe('toPaymentRowView', () => {
-  it('shows a refund as money out', () => {
-    expect(toPaymentRowView(refund, TODAY)).toMatchObject({
-      title: 'Geri ödeme · Nakit',
-      subtitle: 'Bugün 10:24',
-      value: '−₺50,00',
-    });
-  });
-});
 
 describe('toReturnRowView', () => {
   it('names the returned quantities', () => {

@@ -35,7 +35,7 @@ function RefundFields({ form: { control }, customer, total }: RefundFieldsProps)
   const accountOption = { ...toPayMethodOption('account'), label: t('sales.return.toAccount') };
   return (
     <>
-      <SectionTitle title={t('sales.refund')} />
+      <SectionTitle title={t('payments.refund')} />
       <TileField
         control={control}
         name="method"

@@ -46,7 +46,7 @@ export function formatStockMoveTitle(move: StockMoveRow): string {
   return joinParts(
     t(`stock.moves.kinds.${getMoveKind(move)}`),
     getMoveSource(move) && formatDocumentNumber(move.saleNumber ?? move.workOrderNumber),
-    move.reversalId !== null && t('stock.moves.voided'),
+    move.reversalId !== null && t('accounts.voided'),
   );
 }
 

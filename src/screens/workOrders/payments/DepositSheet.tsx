@@ -15,7 +15,10 @@ export function DepositSheet({ order, onClose }: OrderSheetProps): ReactNode {
   const amountDue = getAmountDue(order);
 
   function enterAmountDue(): void {
-    form.setValue('amount', formatAmountInput(amountDue), { shouldValidate: true });
+    form.setValue('amount', formatAmountInput(amountDue), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   return (

@@ -1,19 +1,13 @@
-import { isOpenStatus, type Payment } from '@tezgah/domain';
+import { isOpenStatus } from '@tezgah/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { Card, CardHeader, Column, Text, ValueRow } from '../../../components/common';
 import { t } from '../../../i18n';
-import { useShop } from '../../../store/shopContext';
-import { PaymentRow } from '../../payments/PaymentRow';
+import { DocumentPaymentRow } from '../../payments/DocumentPaymentRow';
 import type { OrderProps } from '../orderProps';
 import { DepositSheet } from './DepositSheet';
-import { toAccountPostingView, toPaymentRow } from './settlement.view';
-
-function OrderPaymentRow({ payment }: { payment: Payment }): ReactNode {
-  const { color, ...texts } = toPaymentRow(payment, useShop().today);
-  return <PaymentRow payment={payment} valueColor={color} {...texts} />;
-}
+import { toAccountPostingView } from './settlement.view';
 
 export function PaymentsCard({ order }: OrderProps): ReactNode {
   const { payments } = order;
@@ -38,7 +32,7 @@ export function PaymentsCard({ order }: OrderProps): ReactNode {
       {payments.length > 0 && (
         <Column>
           {payments.map((payment) => (
-            <OrderPaymentRow key={payment.id} payment={payment} />
+            <DocumentPaymentRow key={payment.id} payment={payment} />
           ))}
         </Column>
       )}

@@ -1,36 +1,9 @@
-import {
-  getAmountDue,
-  getReceivedAmount,
-  isOpenStatus,
-  type Payment,
-  type ShopDay,
-  type WorkOrder,
-} from '@tezgah/domain';
+import { getAmountDue, isOpenStatus, type WorkOrder } from '@tezgah/domain';
 import { t } from '../../../i18n';
-import { formatAmount, formatRelativeDateTime, joinParts } from '../../../i18n/format';
+import { formatAmount } from '../../../i18n/format';
 import type { ColorName } from '../../../theme/tokens';
 import type { SettledTender } from '../../payments/tender.model';
 import { getSurplus, type ClosingKind } from './settlement.model';
-
-export function toPaymentRow(
-  payment: Payment,
-  today: ShopDay,
-): { title: string; subtitle: string; value: string; color: ColorName } {
-  const isRefund = payment.kind === 'refund';
-  const color = isRefund ? 'textPrimary' : 'success';
-  return {
-    title: joinParts(
-      isRefund && t('workOrders.payments.refund'),
-      t(`common.payMethods.${payment.method}`),
-    ),
-    subtitle: joinParts(
-      formatRelativeDateTime(payment.at, today),
-      payment.voidedAt && t('workOrders.payments.voided'),
-    ),
-    value: formatAmount(getReceivedAmount(payment)),
-    color: payment.voidedAt ? 'textMuted' : color,
-  };
-}
 
 /** Returns what a closed order left on the customer's account, or null for nothing. */
 export function toAccountPostingView(

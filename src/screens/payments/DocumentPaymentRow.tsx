@@ -1,17 +1,15 @@
 import type { Payment } from '@tezgah/domain';
 import type { ReactNode } from 'react';
 import { Button, Column, Text } from '../../components/common';
-import { ListRow, type ListRowProps } from '../../components/list';
+import { ListRow } from '../../components/list';
 import { t } from '../../i18n';
+import { useShop } from '../../store/shopContext';
+import { toDocumentPaymentView } from './payment.view';
 import { useVoidPayment } from './useVoidPayment';
 
 /** A payment or refund of a document, with a void button for a member who may void it. */
-export function PaymentRow({
-  payment,
-  value,
-  valueColor,
-  ...rowProps
-}: ListRowProps & { payment: Payment }): ReactNode {
+export function DocumentPaymentRow({ payment }: { payment: Payment }): ReactNode {
+  const { value, valueColor, ...rowProps } = toDocumentPaymentView(payment, useShop().today);
   const { canVoidPayment, voidPayment } = useVoidPayment();
   const isVoided = payment.voidedAt !== null;
   const amountColumn = (
