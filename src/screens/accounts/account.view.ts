@@ -20,6 +20,7 @@ import {
 } from '../../i18n/format';
 import type { ColorName } from '../../theme';
 import { getBalanceBadge } from '../customers/customer.view';
+import { toVoidedRowView } from '../entries/entry.view';
 import { ICON_BY_PAY_METHOD, TONE_BY_PAYMENT_KIND } from '../payments/payment.view';
 
 interface BalanceView {
@@ -58,16 +59,6 @@ function getLedgerIcon(entry: LedgerRow): Pick<ListRowProps, 'icon' | 'tone'> {
   }
   if (refType === 'manual') return { icon: NotebookPen, tone: 'info' };
   return { icon: refType === 'sale' ? ShoppingBag : Wrench, tone: 'accent' };
-}
-
-/** Greys out the row of a voided entry, and says in its subtitle that it is voided. */
-export function toVoidedRowView(row: ListRowProps): ListRowProps {
-  return {
-    ...row,
-    subtitle: joinParts(t('accounts.voided'), row.subtitle),
-    tone: 'neutral',
-    valueColor: 'textMuted',
-  };
 }
 
 export function toLedgerRowView(entry: LedgerRow, today: ShopDay): ListRowProps {

@@ -14,7 +14,7 @@ import {
   joinParts,
   truncateNote,
 } from '../../i18n/format';
-import { toVoidedRowView } from '../accounts/account.view';
+import { toVoidedRowView } from '../entries/entry.view';
 import { getCashCategoryIcon } from './categories/cashCategory.view';
 
 export function getTodayChangeBadge(change: number): BadgeProps {

@@ -4,8 +4,8 @@ import { Button, Card, ValueRow } from '../../../components/common';
 import { AmountField, CheckboxCard } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { formatAmount, formatAmountInput } from '../../../i18n/format';
+import { EntryNoteField } from '../../entries/EntryNoteField';
 import { PaymentMethodField } from '../../payments/PaymentMethodField';
-import { EntryNoteField } from '../components/EntryNoteField';
 import { collectionFormSchema, settleCollection } from './collectionForm.model';
 import type { CollectionFormState } from './useCollectionForm';
 

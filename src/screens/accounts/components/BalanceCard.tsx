@@ -5,13 +5,13 @@ import { Button, Card, Column, Row, Text } from '../../../components/common';
 import { t } from '../../../i18n';
 import { useAccountSummaryQuery } from '../../../store/endpoints/ledger.endpoints';
 import { useShop } from '../../../store/shopContext';
+import { BalanceFigure } from '../../entries/BalanceFigure';
 import { listDebtMessages } from '../../messages/message.view';
 import { MessageSheet } from '../../messages/MessageSheet';
 import { formatAccountCaption, toBalanceView } from '../account.view';
 import { CollectionSheet } from '../collection/CollectionSheet';
 import { getRefundableAdvance } from '../refund/advanceRefund.model';
 import { AdvanceRefundSheet } from '../refund/AdvanceRefundSheet';
-import { BalanceFigure } from './BalanceFigure';
 
 export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
   const { business, today } = useShop();

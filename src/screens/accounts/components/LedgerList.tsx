@@ -12,8 +12,8 @@ import { useLedgerEntriesInfiniteQuery } from '../../../store/endpoints/ledger.e
 import { useRequestSync } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
 import { useShareDocument } from '../../documents/useShareDocument';
+import { ManualEntrySheet } from '../../entries/ManualEntrySheet';
 import { toLedgerRowView } from '../account.view';
-import { ManualEntrySheet } from './ManualEntrySheet';
 import { PaymentDetailSheet } from './PaymentDetailSheet';
 
 interface LedgerListProps {

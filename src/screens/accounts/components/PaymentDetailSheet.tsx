@@ -4,9 +4,9 @@ import { ValueRow } from '../../../components/common';
 import type { PaymentRow } from '../../../database/queries/payment.queries';
 import { t } from '../../../i18n';
 import { formatAmount, formatPaymentTitle } from '../../../i18n/format';
+import { EntrySheet } from '../../entries/EntrySheet';
 import { useVoidPayment } from '../../payments/useVoidPayment';
 import { formatPaymentDocument } from '../account.view';
-import { EntrySheet } from './EntrySheet';
 
 interface PaymentDetailSheetProps {
   payment: PaymentRow;

@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { AmountField, FormSheet, SwitchField, TileField } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { formatNameWithBalance } from '../../customers/customer.view';
-import { EntryNoteField } from '../components/EntryNoteField';
+import { EntryNoteField } from '../../entries/EntryNoteField';
 import { useLedgerEntryForm } from './useLedgerEntryForm';
 
 interface LedgerEntryFormSheetProps {

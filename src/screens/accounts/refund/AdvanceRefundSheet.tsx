@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { AmountField, FormSheet } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { formatNameWithBalance } from '../../customers/customer.view';
+import { EntryNoteField } from '../../entries/EntryNoteField';
 import { PaymentMethodField } from '../../payments/PaymentMethodField';
-import { EntryNoteField } from '../components/EntryNoteField';
 import { useAdvanceRefundForm } from './useAdvanceRefundForm';
 
 interface AdvanceRefundSheetProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { t } from '../../../i18n';
 import { CollectionForm } from '../../accounts/collection/CollectionForm';
-import { CashEntryForm } from '../../cash/entry/CashEntryFormScreen';
+import { CashEntryForm } from '../../cash/entry/CashEntryForm';
 import type { CommandProps } from '../command.model';
 import { CustomerResolver } from '../matching/CustomerResolver';
 import { useAssistantNavigation } from '../useAssistantNavigation';

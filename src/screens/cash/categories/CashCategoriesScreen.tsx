@@ -2,16 +2,9 @@ import type { CashCategory, CashDirection } from '@tezgah/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import {
-  Badge,
-  Button,
-  Card,
-  DividedList,
-  IconButton,
-  SectionTitle,
-} from '../../../components/common';
+import { Badge, Button, IconButton } from '../../../components/common';
 import { QueryScreen, Screen, ScreenContent } from '../../../components/layout';
-import { ListRow } from '../../../components/list';
+import { ListRow, ListSection } from '../../../components/list';
 import { t } from '../../../i18n';
 import { formatCashCategory } from '../../../i18n/format';
 import { useCashCategoriesQuery } from '../../../store/endpoints/cash.endpoints';
@@ -53,29 +46,24 @@ function CategorySection({
   direction: CashDirection;
 }): ReactNode {
   return (
-    <>
-      <SectionTitle title={t(`cash.directions.${direction}`)} />
-      <Card isFlush>
-        <DividedList>
-          {filterByDirection(categories, direction).map((category) => (
-            <ListRow
-              key={category.id}
-              icon={getCashCategoryIcon(category.name)}
-              tone={direction === 'in' ? 'success' : 'accent'}
-              title={formatCashCategory(category.name)}
-              subtitle={t(`cash.kindHints.${category.kind}`)}
-              trailing={
-                isFallbackCategory(category) ? (
-                  <Badge label={t('cash.categoryList.fallback')} tone="neutral" />
-                ) : (
-                  <DeleteCategoryButton category={category} />
-                )
-              }
-            />
-          ))}
-        </DividedList>
-      </Card>
-    </>
+    <ListSection title={t(`cash.directions.${direction}`)}>
+      {filterByDirection(categories, direction).map((category) => (
+        <ListRow
+          key={category.id}
+          icon={getCashCategoryIcon(category.name)}
+          tone={direction === 'in' ? 'success' : 'accent'}
+          title={formatCashCategory(category.name)}
+          subtitle={t(`cash.kindHints.${category.kind}`)}
+          trailing={
+            isFallbackCategory(category) ? (
+              <Badge label={t('cash.categoryList.fallback')} tone="neutral" />
+            ) : (
+              <DeleteCategoryButton category={category} />
+            )
+          }
+        />
+      ))}
+    </ListSection>
   );
 }
 

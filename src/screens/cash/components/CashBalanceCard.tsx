@@ -6,7 +6,7 @@ import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
 import { useCashBoxQuery, useCashChangeQuery } from '../../../store/endpoints/cash.endpoints';
 import { useShop } from '../../../store/shopContext';
-import { BalanceFigure } from '../../accounts/components/BalanceFigure';
+import { BalanceFigure } from '../../entries/BalanceFigure';
 import { ICON_BY_PAY_METHOD } from '../../payments/payment.view';
 import { getTodayChangeBadge } from '../cash.view';
 

@@ -10,7 +10,7 @@ import { formatSignedAmount } from '../../../i18n/format';
 import { useCashMovesInfiniteQuery } from '../../../store/endpoints/cash.endpoints';
 import { useRequestSync } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
-import { ManualEntrySheet } from '../../accounts/components/ManualEntrySheet';
+import { ManualEntrySheet } from '../../entries/ManualEntrySheet';
 import { formatCashMoveTitle, getCashMoveSection, toCashMoveRowView } from '../cash.view';
 import { DayCloseSheet } from '../dayClose/DayCloseSheet';
 

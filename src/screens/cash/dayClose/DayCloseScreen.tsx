@@ -12,7 +12,7 @@ import { formatAmount, formatRelativeDateTime, formatSignedAmount } from '../../
 import type { ScreenProps } from '../../../routes';
 import { useCashDaySummaryQuery } from '../../../store/endpoints/cash.endpoints';
 import { useShop } from '../../../store/shopContext';
-import { EntryNoteField } from '../../accounts/components/EntryNoteField';
+import { EntryNoteField } from '../../entries/EntryNoteField';
 import { ICON_BY_PAY_METHOD } from '../../payments/payment.view';
 import { toCountResultView } from './dayClose.view';
 import { useDayCloseForm } from './useDayCloseForm';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ValueRow } from '../../../components/common';
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
-import { EntrySheet } from '../../accounts/components/EntrySheet';
+import { EntrySheet } from '../../entries/EntrySheet';
 import { toCountResultView } from './dayClose.view';
 
 interface DayCloseSheetProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FormSheet } from '../../../components/forms';
 import { t } from '../../../i18n';
-import { EntryNoteField } from '../../accounts/components/EntryNoteField';
+import { EntryNoteField } from '../../entries/EntryNoteField';
 import { DeviceFields } from './DeviceFields';
 import { useDeviceForm, type DeviceDraft } from './useDeviceForm';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Badge, Card, Column, ProgressBar, Row, Text, ValueRow } from '../../../components/common';
 import { t } from '../../../i18n';
 import { formatAmount, formatPercent, formatQuantity } from '../../../i18n/format';
-import { BalanceFigure } from '../../accounts/components/BalanceFigure';
+import { BalanceFigure } from '../../entries/BalanceFigure';
 import { formatUnits, getLevelBadge, getLevelRatio, getUnitAmounts } from '../stockItem.view';
 
 /** The cards with an item's stock level and its prices. */

@@ -4,7 +4,7 @@ import { ValueRow } from '../../../components/common';
 import type { StockMoveRow } from '../../../database/queries/stockMove.queries';
 import { t } from '../../../i18n';
 import { formatAmount, joinParts } from '../../../i18n/format';
-import { EntrySheet } from '../../accounts/components/EntrySheet';
+import { EntrySheet } from '../../entries/EntrySheet';
 import { useConfirmedSave } from '../../useConfirmedSave';
 import { formatSignedUnits } from '../stockItem.view';
 import { formatStockMoveTitle, formatVoidOutcome } from './stockMove.view';

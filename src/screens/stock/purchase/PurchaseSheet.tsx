@@ -5,7 +5,7 @@ import { Card, Row, ValueRow } from '../../../components/common';
 import { AmountField, FormSheet, QuantityField, SwitchField } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { formatAmount, formatPercent } from '../../../i18n/format';
-import { EntryNoteField } from '../../accounts/components/EntryNoteField';
+import { EntryNoteField } from '../../entries/EntryNoteField';
 import { PaymentMethodField } from '../../payments/PaymentMethodField';
 import { formatItemStock } from '../stockItem.view';
 import { previewPurchaseAmounts, type PurchaseFormValues } from './purchaseForm.model';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Column, Text } from '../../../components/common';
-import type { ColorName } from '../../../theme';
+import { Column, Text } from '../../components/common';
+import type { ColorName } from '../../theme';
 
 interface BalanceFigureProps {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { TextField, type ValidatedForm } from '../../../components/forms';
-import { t } from '../../../i18n';
+import { TextField, type ValidatedForm } from '../../components/forms';
+import { t } from '../../i18n';
 
 interface EntryNoteFieldProps<Values extends FieldValues> {
   form: ValidatedForm<Values>;

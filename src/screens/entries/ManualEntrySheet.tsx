@@ -1,8 +1,8 @@
 import type { CashMove, LedgerEntry } from '@tezgah/domain';
 import type { ReactNode } from 'react';
-import { t } from '../../../i18n';
-import { formatAmount } from '../../../i18n/format';
-import { useConfirmedSave } from '../../useConfirmedSave';
+import { t } from '../../i18n';
+import { formatAmount } from '../../i18n/format';
+import { useConfirmedSave } from '../useConfirmedSave';
 import { EntrySheet } from './EntrySheet';
 
 interface ManualEntrySheetProps {

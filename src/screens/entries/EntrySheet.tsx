@@ -1,19 +1,12 @@
 import { canVoidEntry, type Instant } from '@tezgah/domain';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import {
-  Button,
-  Card,
-  Divider,
-  Text,
-  ValueRow,
-  type ButtonProps,
-} from '../../../components/common';
-import { Banner } from '../../../components/feedback';
-import { Sheet } from '../../../components/layout';
-import { t } from '../../../i18n';
-import { formatDateTime, formatError } from '../../../i18n/format';
-import { useShop } from '../../../store/shopContext';
+import { Button, Card, Divider, Text, ValueRow, type ButtonProps } from '../../components/common';
+import { Banner } from '../../components/feedback';
+import { Sheet } from '../../components/layout';
+import { t } from '../../i18n';
+import { formatDateTime, formatError } from '../../i18n/format';
+import { useShop } from '../../store/shopContext';
 
 type EntryAction = Pick<ButtonProps, 'label' | 'onPress'>;
 
