@@ -15,7 +15,7 @@ export type TabParams = {
   Menu: undefined;
 };
 
-export interface StackRoutes {
+export type StackParams = {
   SignIn: undefined;
   SignInCode: { email: string };
   Setup: undefined;
@@ -64,9 +64,7 @@ export interface StackRoutes {
   Staff: undefined;
   Subscription: undefined;
   AccountDeletion: undefined;
-}
-
-export type StackParams = { [Name in keyof StackRoutes]: StackRoutes[Name] };
+};
 
 /** The screen that shows the record to which a `refType` and `refId` point. */
 export const DETAIL_ROUTE_BY_REF_TYPE = {

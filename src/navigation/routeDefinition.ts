@@ -2,7 +2,7 @@ import type { Permission } from '@tezgah/domain';
 import type { ComponentType } from 'react';
 import type { ScreenProps, StackParams } from '../routes';
 
-export interface RouteDefinition<Name extends keyof StackParams> {
+interface RouteDefinition<Name extends keyof StackParams> {
   component: ComponentType<ScreenProps<Name>>;
   /** A form slides up from the bottom. */
   isForm?: boolean;
