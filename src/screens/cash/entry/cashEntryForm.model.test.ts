@@ -23,7 +23,7 @@ describe('the cash entry form', () => {
   });
 
   it('takes the kind of the entry from its category', () => {
-    expect(schema.parse(createValues({ category: 'owner_withdrawal' })).kind).toBe('withdrawal');
+    expect(schema.parse(createValues({ note: 'owner_withdrawal' })).kind).toBe('withdrawal');
   });
 
   it('chooses the category that the note of a draft names', () => {
@@ -31,7 +31,7 @@ describe('the cash entry form', () => {
   });
 
   it('never saves an expense category once the direction is income', () => {
-    const values = { ...createValues({ category: 'meals' }), direction: 'in' };
+    const values = { ...createValues({ note: 'meals' }), direction: 'in' };
 
     expect(schema.parse(values)).toMatchObject({ kind: 'income', category: 'other_income' });
   });

@@ -20,11 +20,10 @@ import {
 /** The initial values of an income or expense. */
 export interface CashEntryDraft {
   direction: CashDirection;
-  amount?: number | null;
-  method?: PaymentMethod | null;
-  /** A category's stored or translated name. Without it, a `note` that is such a name chooses. */
-  category?: string | null;
-  note?: string | null;
+  amount?: number;
+  method?: PaymentMethod;
+  /** A note that is a category's stored or translated name also selects that category. */
+  note?: string;
 }
 
 type CashEntry = Pick<CashMove, 'amount' | 'method' | 'category' | 'note'> & {
@@ -77,7 +76,7 @@ export function toCashEntryFormValues(
   function getCategoryId(direction: CashDirection): string {
     const candidates = filterByDirection(categories, direction);
     const category =
-      findCategoryByName(candidates, draft.category ?? draft.note ?? '') ??
+      findCategoryByName(candidates, draft.note ?? '') ??
       findCategoryByName(candidates, FALLBACK_CATEGORY_BY_DIRECTION[direction]);
     return category?.id ?? '';
   }

@@ -1,4 +1,3 @@
-import { resolveTotalDiscount } from '@tezgah/domain';
 import { createLineInput } from '../../../../packages/domain/test/builders';
 import { addStockItem, putLine, stepLineQuantity } from './cart.model';
 
@@ -36,12 +35,5 @@ describe('the cart', () => {
       { qty: 3000 },
       { qty: 1000 },
     ]);
-  });
-
-  it('keeps "make the total" as the amount that it deducts', () => {
-    expect(resolveTotalDiscount({ kind: 'total', value: 100_000 }, [createLineInput()])).toEqual({
-      kind: 'amount',
-      value: 20_000,
-    });
   });
 });

@@ -3,7 +3,7 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { Column } from '../../../components/common';
 import { toTint, useTheme } from '../../../theme';
 import { DrawingSurface } from '../../attachments/components/DrawingSurface';
-import { extendPattern, getDotCenter, PATTERN_DOTS, PATTERN_SIZE } from './screenLock.model';
+import { extendPattern, getDotCenter, PATTERN_DOTS, PATTERN_SIZE } from './pattern.model';
 
 const PAD_SIZE = 210;
 

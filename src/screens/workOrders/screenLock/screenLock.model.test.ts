@@ -1,14 +1,4 @@
-import { extendPattern, getDotCenter, screenLockSchema } from './screenLock.model';
-
-it.each([
-  ['', '1', '1'],
-  ['1', '3', '123'],
-  ['21', '3', '213'],
-  ['1', '6', '16'],
-  ['12', '1', '12'],
-])('extends the pattern "%s" by the dot %s to "%s"', (pattern, dot, expected) => {
-  expect(extendPattern(pattern, getDotCenter(dot))).toBe(expected);
-});
+import { screenLockSchema } from './screenLock.model';
 
 it.each([
   ['pin', '12a4'],
