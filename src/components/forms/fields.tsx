@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { formatAmountInput } from '../../i18n/format';
 import { Input, type InputProps } from './Input';
+import { amountSchema } from './schemas';
 import { ChipSelector, TileSelector, type SelectorProps } from './Selectors';
 import { SwitchRow, type ToggleProps } from './Toggles';
 
@@ -15,22 +16,41 @@ export type BoundProps<Values extends FieldValues, Props> = Omit<
   name: FieldPath<Values>;
 };
 
+interface TextFieldProps extends InputProps {
+  /** Rewrites the text when the input loses focus. */
+  normalizeText?: (text: string) => string;
+}
+
 export function TextField<Values extends FieldValues>({
   control,
   name,
+  normalizeText,
   ...props
-}: BoundProps<Values, InputProps>): ReactNode {
+}: BoundProps<Values, TextFieldProps>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+
+  function handleBlur(): void {
+    const text = normalizeText?.(field.value) ?? field.value;
+    if (text !== field.value) field.onChange(text);
+    field.onBlur();
+  }
+
   return (
     <Input
       ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onBlur={handleBlur}
       error={fieldState.error?.message}
       {...props}
     />
   );
+}
+
+/** Shows the amount that will be saved: `2.500` becomes `2.500,00`. Invalid text stays as typed. */
+function normalizeAmountText(text: string): string {
+  const { data: amount } = amountSchema.safeParse(text);
+  return amount === undefined ? text : formatAmountInput(amount);
 }
 
 export function AmountField<Values extends FieldValues>(
@@ -41,6 +61,7 @@ export function AmountField<Values extends FieldValues>(
       prefix="₺"
       placeholder={formatAmountInput(0)}
       keyboardType="decimal-pad"
+      normalizeText={normalizeAmountText}
       selectTextOnFocus
       {...props}
     />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createSale,
   createStockItem,
@@ -114,6 +114,19 @@ describe('the item form', () => {
     await pressControl('Kaydet');
 
     expect(await screen.findByRole('button', { name: /^Kırılmaz cam/ })).toBeEnabled();
+  });
+
+  it.each([
+    ['2.500', '2.500,00'],
+    ['2,500', '2,500'],
+    ['', ''],
+  ])('shows the price "%s" as "%s" once its input loses focus', async (text, expected) => {
+    await renderApp(await createOfflinePhone(), 'StockItemForm');
+    await enterText('Satış fiyatı', text);
+
+    await act(async () => fireEvent(screen.getByLabelText('Satış fiyatı'), 'blur'));
+
+    expect(screen.getByLabelText('Satış fiyatı')).toHaveDisplayValue(expected);
   });
 
   it('saves an edit of an item that keeps its own barcode', async () => {
