@@ -5,11 +5,11 @@ import { Sheet, type SheetProps } from '../layout';
 import { useDiscardGuard } from './useDiscardGuard';
 import type { FormSubmission } from './useValidatedForm';
 
-interface FormSheetProps extends Omit<SheetProps, 'isSwipeable'> {
+interface FormSheetProps extends Omit<SheetProps, 'isSwipeable' | 'footer'> {
   form: FormSubmission;
   /** Overrides for the save button, which is a write action by default. */
   submitButton?: Partial<ButtonProps>;
-  /** Shown under the save button. */
+  /** Shown under the inputs. */
   secondaryButton?: ButtonProps;
 }
 
@@ -23,16 +23,10 @@ export function FormSheet({
   ...sheetProps
 }: FormSheetProps): ReactNode {
   const leaveForm = useDiscardGuard(form);
+  const saveButton = <Button label={t('common.save')} onPress={form.submitForm} isLoading={form.isSubmitting} isWriteAction {...submitButton} />;
   return (
-    <Sheet {...sheetProps} isSwipeable={!form.isDirty} onClose={() => leaveForm(onClose)}>
+    <Sheet {...sheetProps} isSwipeable={!form.isDirty} footer={saveButton} onClose={() => leaveForm(onClose)}>
       {children}
-      <Button
-        label={t('common.save')}
-        onPress={form.submitForm}
-        isLoading={form.isSubmitting}
-        isWriteAction
-        {...submitButton}
-      />
       {secondaryButton && <Button variant="secondary" {...secondaryButton} />}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,8 @@ export interface SheetProps {
   isFullHeight?: boolean;
   /** Set it to false while `onClose` may keep the sheet open. */
   isSwipeable?: boolean;
+  /** Stays under the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -42,6 +44,7 @@ function OpenSheet({
   onClose,
   isFullHeight = false,
   isSwipeable = true,
+  footer,
   children,
 }: SheetProps): ReactNode {
   const { colors } = useTheme();
@@ -49,6 +52,10 @@ function OpenSheet({
   const { subscribeToBackButton } = usePlatform();
   const handleBackPress = useEffectEvent(onClose);
   const { focus, scrollViewRef, contentRef, scrollToFocusedInput } = useSheetKeyboard();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + SPACING.lg;
+  // The sheet takes its height from the scrolling content alone, which therefore adds the footer's.
+  const contentPadding = footer ? footerHeight : bottomPadding;
 
   useEffect(() => subscribeToBackButton(() => handleBackPress()), [subscribeToBackButton]);
 
@@ -91,7 +98,7 @@ function OpenSheet({
           >
             <View
               ref={contentRef}
-              style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+              style={[styles.content, { paddingBottom: contentPadding }]}
             >
               <Column>
                 <Text role="heading" variant="heading">
@@ -104,6 +111,11 @@ function OpenSheet({
               </ErrorBoundary>
             </View>
           </BottomSheetScrollView>
+          {footer ? (
+            <View style={[styles.footer, { paddingBottom: bottomPadding }]} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              {footer}
+            </View>
+          ) : null}
         </BottomSheet>
       </Animated.View>
     </Portal>
@@ -125,5 +137,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     borderRadius: RADII.pill,
   },
+  footer: { paddingTop: SPACING.md, paddingHorizontal: GUTTER },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
 });
