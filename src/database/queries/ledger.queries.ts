@@ -1,4 +1,10 @@
-import { OPEN_STATUSES, type Instant, type LedgerEntry, type Payment } from '@tezgah/domain';
+import {
+  getBalanceWithoutDeposits,
+  OPEN_STATUSES,
+  type Instant,
+  type LedgerEntry,
+  type Payment,
+} from '@tezgah/domain';
 import {
   and,
   desc,
@@ -11,6 +17,7 @@ import {
   max,
   ne,
   sql,
+  type SQL,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Executor } from '../database';
@@ -35,6 +42,7 @@ export interface AccountSummary {
   lastPaymentAt: Instant | null;
   /** The deposits of the customer's open work orders, which the balance already credits. */
   openDepositTotal: number;
+  balanceWithoutDeposits: number;
 }
 
 /**
@@ -95,6 +103,12 @@ export async function listLedgerEntries(
   return addRunningBalances(entries, latestBalance, (entry) => entry.amount);
 }
 
+const hasOpenDeposit = and(inArray(workOrders.status, OPEN_STATUSES), gt(workOrders.paid, 0));
+
+/** An aggregate over `workOrders`: the deposits of the open ones, or null when there are none. */
+export const openDepositSum: SQL<number | null> =
+  sql`sum(${workOrders.paid}) filter (where ${hasOpenDeposit})`;
+
 export async function getAccountSummary(
   executor: Executor,
   customerId: string,
@@ -109,18 +123,15 @@ export async function getAccountSummary(
         isNull(payments.voidedAt),
       ),
     );
+  const customer = await findCustomer(executor, customerId);
   const [openDeposits] = await executor
-    .select({ total: sql<number | null>`sum(${workOrders.paid})` })
+    .select({ total: openDepositSum })
     .from(workOrders)
-    .where(
-      and(
-        eq(workOrders.customerId, customerId),
-        inArray(workOrders.status, OPEN_STATUSES),
-        gt(workOrders.paid, 0),
-      ),
-    );
+    .where(eq(workOrders.customerId, customerId));
+  const openDepositTotal = openDeposits?.total ?? 0;
   return {
     lastPaymentAt: lastPayment?.at ?? null,
-    openDepositTotal: openDeposits?.total ?? 0,
+    openDepositTotal,
+    balanceWithoutDeposits: getBalanceWithoutDeposits(customer?.balance ?? 0, openDepositTotal),
   };
 }

@@ -10,6 +10,7 @@ import type { Executor } from '../database';
 import { devices } from '../tables/customer.tables';
 import { workOrders } from '../tables/workOrder.tables';
 import { findCustomer, listCustomers } from './customer.queries';
+import { openDepositSum } from './ledger.queries';
 import { listWorkOrderSummaries, type WorkOrderSummary } from './workOrderList.queries';
 
 const MATCH_PAGE = { limit: 5, offset: 0 };
@@ -19,6 +20,7 @@ const FAULT_SAMPLE_SIZE = 300;
 export interface ReturningCustomer extends Customer {
   /** Deleted devices too, because a new order restores its device. */
   devices: Device[];
+  openDepositTotal: number;
   orderCount: number;
   /** Newest first. */
   recentOrders: WorkOrderSummary[];
@@ -48,8 +50,12 @@ async function addHistories(executor: Executor, matches: Customer[]): Promise<Re
     .from(devices)
     .where(inArray(devices.customerId, customerIds))
     .orderBy(asc(devices.id));
-  const orderCounts = await executor
-    .select({ customerId: workOrders.customerId, orderCount: count() })
+  const orderTotals = await executor
+    .select({
+      customerId: workOrders.customerId,
+      orderCount: count(),
+      openDepositTotal: openDepositSum,
+    })
     .from(workOrders)
     .where(isMatchOrder)
     .groupBy(workOrders.customerId);
@@ -68,7 +74,8 @@ async function addHistories(executor: Executor, matches: Customer[]): Promise<Re
     return {
       ...customer,
       devices: matchDevices.filter(isOwnRow),
-      orderCount: orderCounts.find(isOwnRow)?.orderCount ?? 0,
+      openDepositTotal: orderTotals.find(isOwnRow)?.openDepositTotal ?? 0,
+      orderCount: orderTotals.find(isOwnRow)?.orderCount ?? 0,
       recentOrders: recentOrders.filter(isOwnRow),
     };
   });

@@ -19,7 +19,7 @@ export const accounts = {
     settled: 'Owes nothing',
     lastPayment: 'Last payment: {{day}}',
     noPayment: 'No payment yet',
-    openDeposits: 'Counts {{amount}} in deposits',
+    withoutDeposits: 'Without {{amount}} in deposits: {{balance}}',
   },
   ledger: {
     title: 'Account history',

@@ -19,7 +19,7 @@ export const accounts = {
     settled: 'Borcu yok',
     lastPayment: 'Son ödeme: {{day}}',
     noPayment: 'Henüz ödeme yapmadı',
-    openDeposits: '{{amount}} kapora hesaba katıldı',
+    withoutDeposits: '{{amount}} kapora hariç: {{balance}}',
   },
   ledger: {
     title: 'Hesap hareketleri',

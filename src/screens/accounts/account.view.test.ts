@@ -1,5 +1,5 @@
 import {
-  formatAccountCaption,
+  formatBalanceWithoutDeposits,
   toBalanceView,
   toLedgerRowView,
   toPaymentRowView,
@@ -33,14 +33,19 @@ describe('toBalanceView', () => {
   });
 });
 
-describe('formatAccountCaption', () => {
-  it('says that the balance counts the deposits of open orders', () => {
-    const summary = { lastPaymentAt: '2027-01-07T09:00:00.000Z', openDepositTotal: 50_000 };
-
-    expect(formatAccountCaption(summary, TODAY)).toBe(
-      'Son ödeme: Dün · ₺500,00 kapora hesaba katıldı',
-    );
-  });
+describe('formatBalanceWithoutDeposits', () => {
+  it.each([
+    [50_000, 30_000, '₺500,00 kapora hariç: ₺300,00 borç'],
+    [50_000, 0, '₺500,00 kapora hariç: Borcu yok'],
+    [0, 30_000, null],
+  ])(
+    'formats deposits of %i beside a balance of %i',
+    (openDepositTotal, balanceWithoutDeposits, expectedText) => {
+      expect(formatBalanceWithoutDeposits({ openDepositTotal, balanceWithoutDeposits })).toBe(
+        expectedText,
+      );
+    },
+  );
 });
 
 describe('toLedgerRowView', () => {

@@ -36,19 +36,21 @@ export function toBalanceView(balance: number): BalanceView {
   return { label: t('accounts.balance.settled'), amount, color: 'textPrimary' };
 }
 
-export function formatAccountCaption(
-  { lastPaymentAt, openDepositTotal }: AccountSummary,
-  today: ShopDay,
-): string {
-  return joinParts(
-    lastPaymentAt
-      ? t('accounts.balance.lastPayment', {
-          day: formatRelativeDay(toShopDay(lastPaymentAt), today),
-        })
-      : t('accounts.balance.noPayment'),
-    openDepositTotal > 0 &&
-      t('accounts.balance.openDeposits', { amount: formatAmount(openDepositTotal) }),
-  );
+/** `₺500,00 kapora hariç: ₺300,00 borç`; null when no open order has a deposit. */
+export function formatBalanceWithoutDeposits(summary: AccountSummary): string | null {
+  if (summary.openDepositTotal === 0) return null;
+  return t('accounts.balance.withoutDeposits', {
+    amount: formatAmount(summary.openDepositTotal),
+    balance:
+      getBalanceBadge(summary.balanceWithoutDeposits)?.label ?? t('accounts.balance.settled'),
+  });
+}
+
+export function formatLastPayment({ lastPaymentAt }: AccountSummary, today: ShopDay): string {
+  if (!lastPaymentAt) return t('accounts.balance.noPayment');
+  return t('accounts.balance.lastPayment', {
+    day: formatRelativeDay(toShopDay(lastPaymentAt), today),
+  });
 }
 
 function getLedgerIcon(entry: LedgerRow): Pick<ListRowProps, 'icon' | 'tone'> {

@@ -17,7 +17,10 @@ export function toCustomerCardView({ name, phone, balance }: Customer): RecordCa
 }
 
 /** `Ayla Kaya · ₺1.500,00 borç`. */
-export function formatNameWithBalance({ name, balance }: Customer): string {
+export function formatNameWithBalance({
+  name,
+  balance,
+}: Pick<Customer, 'name' | 'balance'>): string {
   return joinParts(name, getBalanceBadge(balance)?.label);
 }
 

@@ -13,7 +13,7 @@ export const { useLedgerEntriesInfiniteQuery, useAccountSummaryQuery } = dataApi
       ]),
     ),
     accountSummary: build.query(
-      defineQuery(getAccountSummary, ['ledgerEntries', 'payments', 'workOrders']),
+      defineQuery(getAccountSummary, ['customers', 'payments', 'workOrders']),
     ),
   }),
 });

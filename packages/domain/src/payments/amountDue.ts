@@ -15,3 +15,8 @@ export function getResultingBalance(
 ): number {
   return balance + posting.total - posting.paid;
 }
+
+/** Adds back the deposits of open orders, which `balance` credits before their debit is posted. */
+export function getBalanceWithoutDeposits(balance: number, openDepositTotal: number): number {
+  return balance + openDepositTotal;
+}

@@ -61,9 +61,7 @@ function CollectionOutcome({
   );
 }
 
-export function CollectionFields({ form, customer }: CollectionFormState): ReactNode {
-  const balance = customer?.balance ?? 0;
-
+export function CollectionFields({ form, balance }: CollectionFormState): ReactNode {
   function enterWholeDebt(): void {
     form.setValue('amount', formatAmountInput(balance), {
       shouldDirty: true,
@@ -80,6 +78,7 @@ export function CollectionFields({ form, customer }: CollectionFormState): React
         label={t('payments.receivedAmount')}
         returnKeyType="done"
         trailing={
+          balance !== null &&
           balance > 0 && (
             <Button
               variant="text"
@@ -90,7 +89,7 @@ export function CollectionFields({ form, customer }: CollectionFormState): React
           )
         }
       />
-      {customer && <CollectionOutcome form={form} balance={balance} />}
+      {balance !== null && <CollectionOutcome form={form} balance={balance} />}
       <EntryNoteField form={form} name="note" />
     </>
   );

@@ -1,8 +1,10 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { FormScreen, SelectInput } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { formatPhone, joinParts } from '../../../i18n/format';
+import { useCustomerQuery } from '../../../store/endpoints/customer.endpoints';
 import { CustomerSearchSheet } from '../../customers/components/CustomerSearchSheet';
 import { getBalanceBadge } from '../../customers/customer.view';
 import { CollectionFields } from './CollectionFields';
@@ -18,8 +20,9 @@ interface CollectionFormProps {
 
 /** A collection as a whole screen, on which the customer can be chosen or changed. */
 export function CollectionForm({ draft, header, onSaved }: CollectionFormProps): ReactNode {
-  const { form, customer } = useCollectionForm(draft, onSaved);
+  const { form, balance } = useCollectionForm(draft, onSaved);
   const { field, fieldState } = useController({ control: form.control, name: 'customerId' });
+  const { currentData: customer } = useCustomerQuery(field.value || skipToken);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   function selectCustomer(customerId: string): void {
@@ -40,13 +43,13 @@ export function CollectionForm({ draft, header, onSaved }: CollectionFormProps):
         value={customer?.name ?? ''}
         hint={
           customer
-            ? joinParts(formatPhone(customer.phone), getBalanceBadge(customer.balance)?.label)
+            ? joinParts(formatPhone(customer.phone), getBalanceBadge(balance ?? 0)?.label)
             : undefined
         }
         error={fieldState.error?.message}
         onPress={() => setIsSearchOpen(true)}
       />
-      <CollectionFields form={form} customer={customer} />
+      <CollectionFields form={form} balance={balance} />
       {isSearchOpen && (
         <CustomerSearchSheet onSelect={selectCustomer} onClose={() => setIsSearchOpen(false)} />
       )}

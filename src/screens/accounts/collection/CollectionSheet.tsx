@@ -8,12 +8,14 @@ import { useCollectionForm } from './useCollectionForm';
 
 interface CollectionSheetProps {
   customer: Customer;
+  /** The customer's balance without the deposits of open orders. */
+  balance: number;
   onClose: () => void;
 }
 
 /** Takes a collection from `customer`, starting from their whole debt. */
-export function CollectionSheet({ customer, onClose }: CollectionSheetProps): ReactNode {
-  const { id, balance } = customer;
+export function CollectionSheet({ customer, balance, onClose }: CollectionSheetProps): ReactNode {
+  const { id, name } = customer;
   const formState = useCollectionForm(
     { customerId: id, amount: balance > 0 ? balance : undefined },
     onClose,
@@ -21,7 +23,7 @@ export function CollectionSheet({ customer, onClose }: CollectionSheetProps): Re
   return (
     <FormSheet
       title={t('accounts.collection.title')}
-      subtitle={formatNameWithBalance(customer)}
+      subtitle={formatNameWithBalance({ name, balance })}
       form={formState.form}
       submitButton={{ label: t('accounts.collection.submit') }}
       onClose={onClose}

@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { Customer } from '@tezgah/domain';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useToast } from '../../../components/feedback';
@@ -7,7 +6,7 @@ import { useValidatedForm, type ValidatedForm } from '../../../components/forms'
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
 import { createId } from '../../../platform/createId';
-import { useCustomerQuery } from '../../../store/endpoints/customer.endpoints';
+import { useAccountSummaryQuery } from '../../../store/endpoints/ledger.endpoints';
 import { useSaveMutations } from '../../../store/hooks';
 import {
   collectionFormSchema,
@@ -19,8 +18,8 @@ import {
 
 export interface CollectionFormState {
   form: ValidatedForm<CollectionFormValues>;
-  /** Null until a customer is chosen and loaded. */
-  customer: Customer | null;
+  /** Without the deposits of open orders; null until a customer is chosen and loaded. */
+  balance: number | null;
 }
 
 export function useCollectionForm(
@@ -35,11 +34,12 @@ export function useCollectionForm(
     onSubmit: saveCollection,
   });
   const selectedCustomerId = useWatch({ control: form.control, name: 'customerId' });
-  const { currentData: customer = null } = useCustomerQuery(selectedCustomerId || skipToken);
+  const { currentData: summary } = useAccountSummaryQuery(selectedCustomerId || skipToken);
+  const balance = summary?.balanceWithoutDeposits ?? null;
 
   async function saveCollection(collection: z.output<typeof collectionFormSchema>): Promise<void> {
     const { customerId, method, note } = collection;
-    const { paid } = settleCollection(customer?.balance ?? 0, collection);
+    const { paid } = settleCollection(balance ?? 0, collection);
     await saveMutations({
       name: 'recordPayment',
       input: { id: createId(), customerId, amount: paid, method, note },
@@ -48,5 +48,5 @@ export function useCollectionForm(
     onSaved(customerId);
   }
 
-  return { form, customer };
+  return { form, balance };
 }

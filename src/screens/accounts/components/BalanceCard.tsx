@@ -8,7 +8,7 @@ import { useShop } from '../../../store/shopContext';
 import { BalanceFigure } from '../../entries/BalanceFigure';
 import { listDebtMessages } from '../../messages/message.view';
 import { MessageSheet } from '../../messages/MessageSheet';
-import { formatAccountCaption, toBalanceView } from '../account.view';
+import { formatBalanceWithoutDeposits, formatLastPayment, toBalanceView } from '../account.view';
 import { CollectionSheet } from '../collection/CollectionSheet';
 import { getRefundableAdvance } from '../refund/advanceRefund.model';
 import { AdvanceRefundSheet } from '../refund/AdvanceRefundSheet';
@@ -20,18 +20,21 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
   const refundableAdvance = summary
     ? getRefundableAdvance(customer.balance, summary.openDepositTotal)
     : 0;
+  const depositText = summary && formatBalanceWithoutDeposits(summary);
+  const hasDebt = (summary?.balanceWithoutDeposits ?? customer.balance) > 0;
   const closeSheet = (): void => setSheet(null);
 
   return (
     <Card>
       <Column>
         <BalanceFigure {...toBalanceView(customer.balance)} />
-        {summary && <Text variant="metadata">{formatAccountCaption(summary, today)}</Text>}
+        {depositText ? <Text weight="semibold">{depositText}</Text> : null}
+        {summary && <Text variant="metadata">{formatLastPayment(summary, today)}</Text>}
       </Column>
       <Row align="stretch">
         <Button
           label={t('accounts.collection.action')}
-          variant={customer.balance > 0 ? 'primary' : 'secondary'}
+          variant={hasDebt ? 'primary' : 'secondary'}
           onPress={() => setSheet('collection')}
           isWriteAction
           isFlexible
@@ -55,7 +58,13 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
           />
         )}
       </Row>
-      {sheet === 'collection' && <CollectionSheet customer={customer} onClose={closeSheet} />}
+      {sheet === 'collection' && summary && (
+        <CollectionSheet
+          customer={customer}
+          balance={summary.balanceWithoutDeposits}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'reminder' && (
         <MessageSheet
           customer={customer}

@@ -7,9 +7,11 @@ import {
   type StockItem,
 } from '@tezgah/domain';
 import type { Dashboard } from '../../../database/queries/dashboard.queries';
+import type { AccountSummary } from '../../../database/queries/ledger.queries';
 import type { Report } from '../../../database/queries/report.queries';
 import { t } from '../../../i18n';
 import { formatAmount, formatDayRange, joinParts } from '../../../i18n/format';
+import { formatBalanceWithoutDeposits } from '../../accounts/account.view';
 import { toFigureViews } from '../../dashboard/dashboard.view';
 import { formatDocumentCounts } from '../../reports/report.view';
 import { formatUnits, getLevelBadge } from '../../stock/stockItem.view';
@@ -74,12 +76,15 @@ export function toDashboardAnswer(metric: DashboardMetric, dashboard: Dashboard)
   return answerByMetric[metric];
 }
 
-export function toBalanceAnswer({ name, balance }: Customer): AnswerView {
+export function toBalanceAnswer({ name, balance }: Customer, summary?: AccountSummary): AnswerView {
   const side = balance > 0 ? 'debt' : 'advance';
   return {
     label: name,
     value: formatAmount(Math.abs(balance)),
-    caption: t(`assistant.answer.${balance === 0 ? 'settled' : side}`),
+    caption: joinParts(
+      t(`assistant.answer.${balance === 0 ? 'settled' : side}`),
+      summary && formatBalanceWithoutDeposits(summary),
+    ),
   };
 }
 

@@ -3,6 +3,8 @@ import { DAY_MS } from '@tezgah/domain';
 import {
   createCustomer,
   createSale,
+  createWorkOrder,
+  payWorkOrder,
   recordPayment,
 } from '../../../../packages/domain/test/builders';
 import { createOfflinePhone, renderApp } from '../../../../test/support/testPhone';
@@ -65,6 +67,19 @@ describe('a collection', () => {
 
     await screen.findByLabelText('Borcu yok: ₺0,00');
     expect(await phone.listRecords('cashMoves')).toMatchObject([{ amount: 120_000 }]);
+  });
+
+  it("takes a whole debt that an open order's deposit partly offsets", async () => {
+    const phone = await createOfflinePhone();
+    const order = await createWorkOrder(phone);
+    await createSale(phone, { customerId: order.customerId, payments: [] });
+    await payWorkOrder(phone, order, 50_000);
+    await renderApp(phone, 'CustomerDetail', { id: order.customerId });
+    await pressControl('Tahsilat yap');
+
+    await pressControl('Tahsilatı kaydet');
+
+    expect(await screen.findByText('₺500,00 kapora hariç: Borcu yok')).toBeOnTheScreen();
   });
 
   it('keeps the change as an advance on request', async () => {

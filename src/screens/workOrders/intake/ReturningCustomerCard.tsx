@@ -1,3 +1,4 @@
+import { getBalanceWithoutDeposits } from '@tezgah/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
@@ -79,8 +80,8 @@ export function ReturningCustomerCard({
   isSelected,
   onSelect,
 }: ReturningCustomerCardProps): ReactNode {
-  const { name, phone, balance, orderCount } = customer;
-  const balanceBadge = getBalanceBadge(balance);
+  const { name, phone, balance, openDepositTotal, orderCount } = customer;
+  const balanceBadge = getBalanceBadge(getBalanceWithoutDeposits(balance, openDepositTotal));
   return (
     <Card tone={isSelected ? 'success' : undefined}>
       <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect(customer)}>

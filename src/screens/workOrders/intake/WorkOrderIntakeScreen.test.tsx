@@ -5,6 +5,7 @@ import {
   createDevice,
   createWorkOrder,
   deliverWorkOrder,
+  payWorkOrder,
 } from '../../../../packages/domain/test/builders';
 import { createOfflinePhone, renderApp } from '../../../../test/support/testPhone';
 import { enterText, pressControl } from '../../../../test/support/userActions';
@@ -47,11 +48,13 @@ it('opens an order for a new customer with every detail that was entered', async
   ]);
 });
 
-it('shows the debt of a returning customer', async () => {
+it("shows a returning customer's debt, which an open order's deposit does not offset", async () => {
   const phone = await createOfflinePhone();
   const order = await createWorkOrder(phone);
   await addWorkOrderLine(phone, order);
   await deliverWorkOrder(phone, order);
+  const { customerId, deviceId } = order;
+  await payWorkOrder(phone, await createWorkOrder(phone, { customerId, deviceId }), 200_000);
 
   await lookUpNumber(phone);
 
