@@ -39,6 +39,21 @@ it('opens the new order of a stored customer and device with one tap', async () 
   ]);
 });
 
+it('leaves no empty intake behind an order that was dictated from it', async () => {
+  const phone = await createOwnerPhone();
+  await createDevice(phone);
+  phone.platform.recorder.sentence = SENTENCE;
+  await renderApp(phone, 'WorkOrderIntake');
+  await pressControl('Konuşarak doldur');
+  await screen.findByText('Kayıtlı müşteri');
+  await pressControl('İş emrini aç');
+  await screen.findByText('İş emri #1');
+
+  await pressControl('Geri');
+
+  expect(await screen.findByRole('button', { name: 'Sesli komut' })).toBeOnTheScreen();
+});
+
 it('fills the form in anew from a corrected transcript', async () => {
   const phone = await createOwnerPhone();
   await renderApp(phone);

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
@@ -40,7 +40,7 @@ function LoadedIntakeForm({ draft, header, onSaved }: IntakeFormProps): ReactNod
           <IconButton
             icon={Mic}
             label={t('intake.dictate')}
-            onPress={() => navigation.navigate('Assistant')}
+            onPress={() => navigation.dispatch(StackActions.replace('Assistant'))}
           />
         )
       }
