@@ -49,9 +49,9 @@ describe('the candidates for an invoice', () => {
     await addWorkOrderLine(client, workOrder);
     const { statusChangedAt } = await deliverWorkOrder(client, workOrder);
 
-    expect(await client.runQuery(listInvoiceCandidates, toShopDay(statusChangedAt))).toMatchObject([
-      { refType: 'work_order', customerName: 'Ayla Kaya', total: 120_000 },
-    ]);
+    expect(
+      await client.runQuery(listInvoiceCandidates, { today: toShopDay(statusChangedAt) }),
+    ).toMatchObject([{ refType: 'work_order', customerName: 'Ayla Kaya', total: 120_000 }]);
   });
 
   it.each([
@@ -60,14 +60,16 @@ describe('the candidates for an invoice', () => {
   ])('hold a sale whose invoice is %s %i times', async (status, expectedCount) => {
     const { createdAt } = await storeIssuedInvoice(client, { status });
 
-    expect(await client.runQuery(listInvoiceCandidates, toShopDay(createdAt))).toHaveLength(
-      expectedCount,
-    );
+    expect(
+      await client.runQuery(listInvoiceCandidates, { today: toShopDay(createdAt) }),
+    ).toHaveLength(expectedCount);
   });
 
   it('drop a sale on its eighth day', async () => {
     const { at } = await createSale(client);
 
-    expect(await client.runQuery(listInvoiceCandidates, addShopDays(toShopDay(at), 8))).toEqual([]);
+    expect(
+      await client.runQuery(listInvoiceCandidates, { today: addShopDays(toShopDay(at), 8) }),
+    ).toEqual([]);
   });
 });

@@ -59,17 +59,18 @@ function hasNoLiveInvoice(executor: Executor, refId: SQLiteColumn): SQL {
 /** Lists the newest documents whose invoice is not yet overdue. */
 export async function listInvoiceCandidates(
   executor: Executor,
-  today: ShopDay,
+  { today, customerId }: { today: ShopDay; customerId?: string },
 ): Promise<InvoiceCandidate[]> {
   const start = getDayStart(addShopDays(today, -INVOICE_DUE_DAY_COUNT));
   const candidates: InvoiceCandidate[] = [];
   for (const { refType, table, postedAt, isInvoiceable } of CANDIDATE_SOURCES) {
-    const { id, number, total, customerId } = table;
+    const { id, number, total } = table;
+    const isOfCustomer = customerId ? eq(table.customerId, customerId) : undefined;
     const rows = await executor
       .select({ refId: id, number, total, postedAt, customerName: customers.name })
       .from(table)
-      .leftJoin(customers, eq(customers.id, customerId))
-      .where(and(gte(postedAt, start), isInvoiceable, hasNoLiveInvoice(executor, id)))
+      .leftJoin(customers, eq(customers.id, table.customerId))
+      .where(and(gte(postedAt, start), isOfCustomer, isInvoiceable, hasNoLiveInvoice(executor, id)))
       .orderBy(desc(postedAt))
       .limit(MAX_CANDIDATE_COUNT);
     candidates.push(...rows.map((row) => ({ ...row, refType })));

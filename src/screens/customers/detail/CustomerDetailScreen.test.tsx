@@ -153,6 +153,23 @@ describe('the account', () => {
   });
 });
 
+describe('the empty invoices tab', () => {
+  it("offers to invoice only this customer's sales", async () => {
+    const phone = await createOfflinePhone();
+    const { id } = await createCustomer(phone);
+    await createSale(phone, { customerId: id });
+    await createSale(phone);
+    await renderApp(phone, 'CustomerDetail', { id });
+    await pressControl('Faturalar', 'radio');
+
+    await pressControl('Fatura kes');
+
+    expect(await screen.findByRole('button', { name: /7 gün kaldı/ })).toHaveTextContent(
+      /Ayla Kaya/,
+    );
+  });
+});
+
 describe('the profile tab', () => {
   it('shows the invoice details', async () => {
     const phone = await createOfflinePhone();

@@ -46,10 +46,16 @@ function CandidateList({ candidates, onSelect }: CandidateListProps): ReactNode 
   );
 }
 
+interface NewInvoiceSheetProps {
+  /** Limits the offered documents to those of one customer. */
+  customerId?: string;
+  onClose: () => void;
+}
+
 /** Asks which sale or work order to invoice. */
-export function NewInvoiceSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function NewInvoiceSheet({ customerId, onClose }: NewInvoiceSheetProps): ReactNode {
   const navigation = useNavigation();
-  const candidatesQuery = useInvoiceCandidatesQuery(useShop().today);
+  const candidatesQuery = useInvoiceCandidatesQuery({ today: useShop().today, customerId });
 
   function openSales(): void {
     onClose();
