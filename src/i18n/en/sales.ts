@@ -26,7 +26,6 @@ export const sales = {
     decrease: '{{name}}: decrease',
     remove: '{{name}}: remove',
     submit: 'Complete sale',
-    saved: 'Sale saved',
     empty: {
       title: 'The cart is empty',
       message: 'Scan a barcode or search by name.',

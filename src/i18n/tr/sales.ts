@@ -26,7 +26,6 @@ export const sales = {
     decrease: '{{name}}: azalt',
     remove: '{{name}}: çıkar',
     submit: 'Satışı tamamla',
-    saved: 'Satış kaydedildi',
     empty: {
       title: 'Sepet boş',
       message: 'Barkodu okutun veya ürünü adıyla arayın.',

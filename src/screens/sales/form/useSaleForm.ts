@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useToast } from '../../../components/feedback';
 import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
-import { t } from '../../../i18n';
+import { usePlatform } from '../../../platform/adapters';
 import { createId } from '../../../platform/createId';
 import { useSaveMutations } from '../../../store/hooks';
 import { useNegativeStockWarning } from '../../stock/useNegativeStockWarning';
@@ -20,6 +20,7 @@ export interface SaleFormOptions {
 
 export function useSaleForm({ draft, onSaved }: SaleFormOptions): ValidatedForm<SaleFormValues> {
   const saveMutations = useSaveMutations();
+  const { playHaptic } = usePlatform();
   const showToast = useToast();
   const confirmDeductions = useNegativeStockWarning();
   const [defaultValues] = useState(() => toSaleFormValues(draft));
@@ -31,7 +32,8 @@ export function useSaleForm({ draft, onSaved }: SaleFormOptions): ValidatedForm<
       const id = createId();
       const payments = tender.payments.map((payment) => ({ ...payment, id: createId() }));
       await saveMutations({ name: 'createSale', input: { ...sale, id, payments } });
-      showToast(t('sales.form.saved'));
+      // The receipt confirms the sale; a toast would cover its share button.
+      playHaptic('success');
       return onSaved(id, tender.change);
     },
   });
