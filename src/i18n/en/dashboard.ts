@@ -3,6 +3,7 @@ export const dashboard = {
   cashChange: 'Today {{amount}}',
   noCashChange: 'No change today',
   turnover: 'Turnover today',
+  turnoverCaption: '{{documentCount, plural(noun: sale)}}, excl. VAT',
   receivables: 'Total owed',
   debtorCount: '{{customerCount, plural(noun: customer)}}',
   noDebtors: 'Nobody owes you',

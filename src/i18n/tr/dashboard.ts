@@ -3,6 +3,7 @@ export const dashboard = {
   cashChange: 'Bugün {{amount}}',
   noCashChange: 'Bugün değişmedi',
   turnover: 'Bugünkü ciro',
+  turnoverCaption: '{{documentCount}} işlem, KDV hariç',
   receivables: 'Alacaklar',
   debtorCount: '{{customerCount}} müşteri',
   noDebtors: 'Borçlu müşteri yok',

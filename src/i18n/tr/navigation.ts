@@ -21,5 +21,6 @@ export const navigation = {
     Sync: 'Gönderilmeyi bekleyen kayıtlar',
     Subscription: 'Kullanım süresi ve planlar',
     Settings: 'Hesap, dil ve tema',
+    ownerSettings: 'Dükkan, ekip, Excel ve hesap',
   },
 };

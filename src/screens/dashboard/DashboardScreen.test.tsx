@@ -18,7 +18,7 @@ describe('the dashboard', () => {
     await createSale(phone);
 
     expect(await screen.findByLabelText('Kasa: ₺1.200,00. Bugün +₺1.200,00')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Bugünkü ciro: ₺1.000,00. 0 teslimat, 1 satış')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Bugünkü ciro: ₺1.000,00. 1 işlem, KDV hariç')).toBeOnTheScreen();
   });
 
   it.each([

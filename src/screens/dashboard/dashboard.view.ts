@@ -11,7 +11,6 @@ import type { BadgeProps } from '../../components/common';
 import type { Dashboard } from '../../database/queries/dashboard.queries';
 import { t } from '../../i18n';
 import { formatAmount, formatSignedAmount } from '../../i18n/format';
-import { formatDocumentCounts } from '../reports/report.view';
 
 /** A shop that never takes one of the steps, such as keeping stock, stops being asked to. */
 const FIRST_STEPS_DAY_COUNT = 14;
@@ -38,7 +37,9 @@ export function toFigureViews(
     turnover: {
       label: t('dashboard.turnover'),
       value: formatAmount(dashboard.turnover),
-      caption: formatDocumentCounts(dashboard),
+      caption: t('dashboard.turnoverCaption', {
+        documentCount: dashboard.deliveryCount + dashboard.saleCount,
+      }),
     },
     receivables: {
       label: t('dashboard.receivables'),

@@ -10,6 +10,7 @@ import { MENU_SECTIONS } from './menuEntries';
 
 export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactNode {
   const { business, member, hasPermission } = useShop();
+  const settingsKey = hasPermission('manageBusiness') ? 'ownerSettings' : 'Settings';
   return (
     <Screen variant="tab" title={t('navigation.Menu')}>
       <ScreenContent>
@@ -29,7 +30,9 @@ export function MenuScreen({ navigation }: TabScreenProps<'Menu'>): ReactNode {
                   icon={icon}
                   tone={tone}
                   title={t(`navigation.${route}`)}
-                  subtitle={t(`navigation.descriptions.${route}`)}
+                  subtitle={t(
+                    `navigation.descriptions.${route === 'Settings' ? settingsKey : route}`,
+                  )}
                   onPress={() => navigation.navigate(route)}
                 />
               ))}
