@@ -7,7 +7,7 @@ import { browserRecorder } from './browserRecorder';
 
 /** Replaces the device features that a browser lacks. */
 export function createBrowserStandIns(): Partial<PlatformAdapters> {
-  preventSheetContainerScrolling();
+  correctBrowserStyles();
   return {
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),
@@ -42,9 +42,11 @@ function subscribeToBackButton(listener: () => void): () => void {
   return () => void backListeners.splice(backListeners.indexOf(listener), 1);
 }
 
-/** A browser scrolls even hidden overflow to reveal a focused input, which displaces a sheet. */
-function preventSheetContainerScrolling(): void {
+function correctBrowserStyles(): void {
   const styleSheet = new CSSStyleSheet();
+  // A browser scrolls even hidden overflow to reveal a focused input, which displaces a sheet.
   styleSheet.insertRule('[role="dialog"] > div { overflow: clip !important }');
+  // react-native-web ignores `thumbColor` while a switch is on.
+  styleSheet.insertRule('div:has(+ input[role="switch"]) { background-color: white !important }');
   document.adoptedStyleSheets.push(styleSheet);
 }

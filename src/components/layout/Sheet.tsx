@@ -51,10 +51,10 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const { subscribeToBackButton } = usePlatform();
   const handleBackPress = useEffectEvent(onClose);
-  const { focus, scrollViewRef, contentRef, scrollToFocusedInput } = useSheetKeyboard();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { focus, scrollViewRef, contentRef, scrollToFocusedInput } = useSheetKeyboard(footerHeight);
   const bottomPadding = insets.bottom + SPACING.lg;
-  // The sheet takes its height from the scrolling content alone, which therefore adds the footer's.
+  // The sheet takes its height from the scrolling content alone, so the footer covers its padding.
   const contentPadding = footer ? footerHeight : bottomPadding;
 
   useEffect(() => subscribeToBackButton(() => handleBackPress()), [subscribeToBackButton]);
@@ -112,7 +112,7 @@ function OpenSheet({
             </View>
           </BottomSheetScrollView>
           {footer ? (
-            <View style={[styles.footer, { paddingBottom: bottomPadding }]} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            <View style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding, backgroundColor: colors.background }]} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
               {footer}
             </View>
           ) : null}

@@ -28,7 +28,7 @@ interface SheetKeyboard {
  * Keeps a sheet's focused input above the keyboard. The sheet moves only when it sees the keyboard
  * open, so a keyboard that is already open is closed first.
  */
-export function useSheetKeyboard(): SheetKeyboard {
+export function useSheetKeyboard(footerHeight: number): SheetKeyboard {
   const [canAutoFocus, setCanAutoFocus] = useState(() => !KeyboardController.isVisible());
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -51,7 +51,7 @@ export function useSheetKeyboard(): SheetKeyboard {
   function scrollToFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (!contentRef.current) return;
     focusedInputRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
-      const offset = y + height + INPUT_CLEARANCE - layout.height;
+      const offset = y + height + INPUT_CLEARANCE + footerHeight - layout.height;
       if (offset > 0) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
     });
   }
