@@ -23,9 +23,22 @@ export function FormSheet({
   ...sheetProps
 }: FormSheetProps): ReactNode {
   const leaveForm = useDiscardGuard(form);
-  const saveButton = <Button label={t('common.save')} onPress={form.submitForm} isLoading={form.isSubmitting} isWriteAction {...submitButton} />;
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      onPress={form.submitForm}
+      isLoading={form.isSubmitting}
+      isWriteAction
+      {...submitButton}
+    />
+  );
   return (
-    <Sheet {...sheetProps} isSwipeable={!form.isDirty} footer={saveButton} onClose={() => leaveForm(onClose)}>
+    <Sheet
+      {...sheetProps}
+      isSwipeable={!form.isDirty}
+      footer={saveButton}
+      onClose={() => leaveForm(onClose)}
+    >
       {children}
       {secondaryButton && <Button variant="secondary" {...secondaryButton} />}
     </Sheet>

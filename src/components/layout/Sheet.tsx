@@ -96,10 +96,7 @@ function OpenSheet({
             keyboardShouldPersistTaps="handled"
             onLayout={scrollToFocusedInput}
           >
-            <View
-              ref={contentRef}
-              style={[styles.content, { paddingBottom: contentPadding }]}
-            >
+            <View ref={contentRef} style={[styles.content, { paddingBottom: contentPadding }]}>
               <Column>
                 <Text role="heading" variant="heading">
                   {title}
@@ -112,7 +109,17 @@ function OpenSheet({
             </View>
           </BottomSheetScrollView>
           {footer ? (
-            <View style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding, backgroundColor: colors.background }]} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            <View
+              style={[
+                styles.footer,
+                {
+                  marginTop: -footerHeight,
+                  paddingBottom: bottomPadding,
+                  backgroundColor: colors.background,
+                },
+              ]}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
               {footer}
             </View>
           ) : null}
