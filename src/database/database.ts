@@ -7,8 +7,9 @@ import migrationScripts from './migrations/bundle.json';
 export type Executor = SqliteRemoteDatabase;
 
 function isStorageFull(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  return error.message.includes('database or disk is full') || isStorageFull(error.cause);
+  if (typeof error !== 'object' || error === null) return false;
+  const { message, cause }: Partial<Error> = error;
+  return message?.includes('database or disk is full') || isStorageFull(cause);
 }
 
 /** One SQLite connection, used by one caller at a time, so that no read joins a transaction. */
