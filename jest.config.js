@@ -14,17 +14,19 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'lucide-react-native',
   'uuid',
-  'victory',
+  'victory-native',
 ];
 
 function createAppProject(displayName, platform, testMatch) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const transformer = ['<rootDir>/test/support/babelTransformer.js', { platform }];
   return {
     displayName,
+    // Projects with one id share their cache directory.
+    id: `tezgah-${platform}`,
     preset: `jest-expo/${platform}`,
     testMatch,
     modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/bench'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     // Jest has no XMLHttpRequest, so the tests reach the server through Node's transport.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
@@ -38,10 +40,22 @@ module.exports = {
   workerIdleMemoryLimit: '2GB',
   projects: [
     {
-      displayName: 'domain',
-      roots: ['<rootDir>/packages/domain/src', '<rootDir>/packages/domain/test'],
+      // Rules, models, views and queries need no React Native, whose set-up is slow.
+      displayName: 'logic',
+      roots: ['<rootDir>/packages/domain/src', '<rootDir>/packages/domain/test', '<rootDir>/src'],
+      testMatch: ['**/*.test.ts', '!**/src/platform/**'],
+      transform: {
+        '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+      },
+      moduleNameMapper: {
+        '^@tezgah/domain$': '<rootDir>/packages/domain/src/index.ts',
+        '^lucide-react-native/icons/': '<rootDir>/test/support/EmptyIcon.ts',
+      },
     },
-    createAppProject('ios', 'ios', ['<rootDir>/src/**/*.test.{ts,tsx}']),
+    createAppProject('ios', 'ios', [
+      '<rootDir>/src/**/*.test.tsx',
+      '<rootDir>/src/platform/**/*.test.ts',
+    ]),
     createAppProject('android', 'android', ['<rootDir>/src/**/*.test.tsx']),
     {
       ...createAppProject('acceptance', 'ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),

@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React captures a stack for each element that it creates, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
