@@ -1,4 +1,4 @@
-/** `npm run dev`: runs the dev server and Expo until either ends. Arguments go to `expo start`. */
+/** `npm run dev`: runs the dev server and Expo. Arguments go to `expo start`. */
 const { startExpo, startServer } = require('./processes');
 
 async function main() {
@@ -6,12 +6,13 @@ async function main() {
   const expo = startExpo(server.url, ['--dev-client', ...process.argv.slice(2)], {
     stdio: 'inherit',
   });
-  const children = [server.child, expo];
 
   function stopChildren() {
-    for (const child of children) child.kill();
+    server.child.kill();
+    expo.kill();
   }
-  for (const child of children) child.once('exit', stopChildren);
+  // Expo outlives a stopped server, so that the app can be tried without one.
+  expo.once('exit', stopChildren);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stopChildren);
 }
 
