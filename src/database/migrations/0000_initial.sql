@@ -118,7 +118,7 @@ CREATE TABLE `customers` (
 	`sort_key` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `customers_by_name` ON `customers` (`sort_key`,`id`);--> statement-breakpoint
+CREATE INDEX `customers_by_name` ON `customers` (`sort_key`,`id`,`deleted`);--> statement-breakpoint
 CREATE INDEX `customers_by_balance` ON `customers` (`balance`,`id`);--> statement-breakpoint
 CREATE INDEX `customers_deleted` ON `customers` (`deleted`) WHERE deleted;--> statement-breakpoint
 CREATE TABLE `devices` (
@@ -174,7 +174,7 @@ CREATE TABLE `invoices` (
 	`deleted` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `invoices_by_creation` ON `invoices` (`created_at`);--> statement-breakpoint
+CREATE INDEX `invoices_by_creation` ON `invoices` (`created_at`,`id`,`deleted`);--> statement-breakpoint
 CREATE INDEX `invoices_by_status` ON `invoices` (`status`,`created_at`);--> statement-breakpoint
 CREATE INDEX `invoices_by_customer` ON `invoices` (`customer_id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_ref` ON `invoices` (`ref_id`);--> statement-breakpoint
@@ -227,7 +227,7 @@ CREATE TABLE `sales` (
 );
 --> statement-breakpoint
 CREATE INDEX `sales_by_time` ON `sales` (`at`);--> statement-breakpoint
-CREATE INDEX `sales_by_customer` ON `sales` (`customer_id`,`at`);--> statement-breakpoint
+CREATE INDEX `sales_by_customer` ON `sales` (`customer_id`,`at`,`id`);--> statement-breakpoint
 CREATE INDEX `sales_on_account` ON `sales` (`at`) WHERE paid < total;--> statement-breakpoint
 CREATE INDEX `sales_with_returns` ON `sales` (`at`) WHERE returned_total > 0;--> statement-breakpoint
 CREATE TABLE `search_tokens` (
@@ -254,7 +254,7 @@ CREATE TABLE `stock_items` (
 	`sort_key` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `stock_items_by_name` ON `stock_items` (`sort_key`,`id`);--> statement-breakpoint
+CREATE INDEX `stock_items_by_name` ON `stock_items` (`sort_key`,`id`,`deleted`);--> statement-breakpoint
 CREATE INDEX `stock_items_by_barcode` ON `stock_items` (`barcode_key`);--> statement-breakpoint
 CREATE INDEX `stock_items_low` ON `stock_items` (`sort_key`,`id`) WHERE not deleted and qty <= min_qty;--> statement-breakpoint
 CREATE INDEX `stock_items_out` ON `stock_items` (`sort_key`,`id`) WHERE not deleted and qty <= 0;--> statement-breakpoint
@@ -271,7 +271,7 @@ CREATE TABLE `stock_moves` (
 	`ref_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `stock_moves_by_item` ON `stock_moves` (`stock_item_id`,`at`);--> statement-breakpoint
+CREATE INDEX `stock_moves_by_item` ON `stock_moves` (`stock_item_id`,`at`,`ref_id`,`reason`);--> statement-breakpoint
 CREATE INDEX `stock_moves_by_reversal` ON `stock_moves` (`reversal_of_id`) WHERE reversal_of_id is not null;--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY NOT NULL,
@@ -385,6 +385,6 @@ CREATE TABLE `work_orders` (
 --> statement-breakpoint
 CREATE INDEX `work_orders_by_creation` ON `work_orders` (`created_at`);--> statement-breakpoint
 CREATE INDEX `work_orders_by_status` ON `work_orders` (`status`,`status_changed_at`);--> statement-breakpoint
-CREATE INDEX `work_orders_by_customer` ON `work_orders` (`customer_id`);--> statement-breakpoint
-CREATE INDEX `work_orders_by_device` ON `work_orders` (`device_id`);--> statement-breakpoint
+CREATE INDEX `work_orders_by_customer` ON `work_orders` (`customer_id`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `work_orders_by_device` ON `work_orders` (`device_id`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `work_orders_by_tracking_token` ON `work_orders` (`tracking_token`);

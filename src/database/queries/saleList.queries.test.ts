@@ -67,6 +67,54 @@ describe('listSales', () => {
   });
 });
 
+describe('listSales with a search for an item', () => {
+  const FIRST_ROW = { limit: 1, offset: 0 };
+  let line;
+
+  beforeEach(async () => {
+    line = { stockItemId: (await createStockItem(client, { name: 'Kılıf' })).id };
+    client.setTime('2026-03-09T09:00Z');
+  });
+
+  it('counts a sale with two matching lines as one row', async () => {
+    const olderSale = await createSale(client, { lines: [line] });
+    client.setTime('2026-03-10T09:00Z');
+    await createSale(client, { lines: [line, line], payments: [{ amount: 240_000 }] });
+
+    expect(await listPage({ search: 'kilif' }, { limit: 1, offset: 1 })).toMatchObject([
+      { id: olderSale.id },
+    ]);
+  });
+
+  it('applies the filter before it limits the page', async () => {
+    const { id: customerId } = await createCustomer(client);
+    const unpaidSale = await createSale(client, { customerId, lines: [line], payments: [] });
+    client.setTime('2026-03-10T09:00Z');
+    await createSale(client, { lines: [line] });
+
+    expect(await listPage({ search: 'kilif', filter: 'onAccount' }, FIRST_ROW)).toMatchObject([
+      { id: unpaidSale.id },
+    ]);
+  });
+
+  it('orders a sale by its own time, not by that of its return', async () => {
+    const { id: customerId } = await createCustomer(client);
+    const saleLineId = createTestId();
+    const lines = [{ ...line, id: saleLineId }];
+    const returnedSale = await createSale(client, { customerId, lines, payments: [] });
+    client.setTime('2026-03-10T09:00Z');
+    const newerSale = await createSale(client, { lines: [line] });
+    client.setTime('2026-03-11T09:00Z');
+    await client.saveMutation('createSaleReturn', {
+      id: createTestId(),
+      saleId: returnedSale.id,
+      lines: [{ saleLineId, qty: 1000 }],
+    });
+
+    expect(await listPage({ search: 'kilif' }, FIRST_ROW)).toMatchObject([{ id: newerSale.id }]);
+  });
+});
+
 describe('countSales', () => {
   it('counts the sales of each filter', async () => {
     const { id: customerId } = await createCustomer(client);

@@ -1,17 +1,6 @@
 import { toInstantRange, toShopDay, type Sale, type ShopDay } from '@tezgah/domain';
-import {
-  and,
-  desc,
-  eq,
-  exists,
-  getTableColumns,
-  gte,
-  inArray,
-  lt,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt, or, sql, type SQL } from 'drizzle-orm';
+import { isOneOf } from '../bulkStatements';
 import type { Executor } from '../database';
 import type { Page } from '../page';
 import { createPageCondition } from '../pageCondition';
@@ -46,41 +35,66 @@ const CONDITION_BY_FILTER: Record<SaleFilter, SQL | undefined> = {
   returned: sql`${sales.returnedTotal} > 0`,
 };
 
-/** An estimate, which only chooses between two plans with the same result. */
-const SALE_COUNT_PER_ITEM = 10;
+/** An item's cost in candidate rows. It only chooses between two plans with the same result. */
+const CANDIDATE_COUNT_PER_ITEM = 4;
 
 const itemNames = sql<string>`(
   select group_concat(${lines.description}, ', ' order by ${lines.position})
   from ${lines} where ${lines.refId} = ${sales.id})`;
 
-/** A sale is found by its number, its customer, or a stock item that it sold. */
-async function planSaleSearch(executor: Executor, search: string): Promise<SearchPlan | undefined> {
+async function listMatchingItemIds(executor: Executor, search: string): Promise<string[]> {
+  const plan = await planSearch(executor, search, { stockItems: stockItems.id });
+  if (!plan?.candidateCount) return [];
+  const items = await executor
+    .select({ id: stockItems.id })
+    .from(stockItems)
+    .where(plan.indexCondition);
+  return items.map(({ id }) => id);
+}
+
+/**
+ * Selects the ids of the newest `rowCount` sales that satisfy `filter` and sold one of `itemIds`.
+ * A sale's stock moves have its time and id, so their index sorts the sales without reading them.
+ */
+function selectNewestSaleIds(itemIds: string[], filter: SQL | undefined, rowCount: number): SQL {
+  const { stockItemId, reason, at, refId } = stockMoves;
+  const condition = and(
+    isOneOf(stockItemId, itemIds),
+    eq(reason, 'sale'),
+    filter && sql`exists (select 1 from ${sales} where ${sales.id} = ${refId} and ${filter})`,
+  );
+  return sql`select ref_id from (
+    select distinct ${at}, ${refId} from ${stockMoves} where ${condition}
+    order by ${at} desc, ${refId} desc limit ${rowCount})`;
+}
+
+/**
+ * A sale is found by its number, its customer, or a stock item that it sold. The plan omits the
+ * items' older sales, so it is valid only for `page` of the sales that satisfy `filter`.
+ */
+async function planSaleSearch(
+  executor: Executor,
+  search: string,
+  filter: SQL | undefined,
+  page: Page,
+): Promise<SearchPlan | undefined> {
   const salePlan = await planSearch(executor, search, {
     sales: sales.id,
     customers: sales.customerId,
   });
-  const itemPlan = await planSearch(executor, search, { stockItems: stockItems.id });
-  if (!salePlan || !itemPlan || itemPlan.candidateCount === 0) return salePlan;
+  const itemIds = await listMatchingItemIds(executor, search);
+  if (!salePlan || itemIds.length === 0) return salePlan;
 
-  const itemIds = executor
-    .select({ id: stockItems.id })
-    .from(stockItems)
-    .where(itemPlan.indexCondition);
-  // With `or` in place of this union, SQLite scans every sale.
-  const saleIds = executor
-    .select({ id: stockMoves.refId })
-    .from(stockMoves)
-    .where(inArray(stockMoves.stockItemId, itemIds))
-    .unionAll(executor.select({ id: sales.id }).from(sales).where(salePlan.indexCondition));
-  const matchingLines = executor
-    .select({ id: lines.id })
-    .from(lines)
-    .innerJoin(stockItems, eq(stockItems.id, lines.stockItemId))
-    .where(and(eq(lines.refId, sales.id), itemPlan.scanCondition));
+  const hasMatchingLine = sql`exists (
+    select 1 from ${lines}
+    where ${lines.refId} = ${sales.id} and ${isOneOf(lines.stockItemId, itemIds)})`;
   return {
-    indexCondition: inArray(sales.id, saleIds),
-    scanCondition: or(salePlan.scanCondition, exists(matchingLines)),
-    candidateCount: salePlan.candidateCount + itemPlan.candidateCount * SALE_COUNT_PER_ITEM,
+    // With `or` in place of this union, SQLite scans every sale.
+    indexCondition: sql`${sales.id} in (
+      ${selectNewestSaleIds(itemIds, filter, page.offset + page.limit)}
+      union all select ${sales.id} from ${sales} where ${salePlan.indexCondition})`,
+    scanCondition: or(salePlan.scanCondition, hasMatchingLine),
+    candidateCount: salePlan.candidateCount + itemIds.length * CANDIDATE_COUNT_PER_ITEM,
   };
 }
 
@@ -111,14 +125,15 @@ export async function listSales(
   { filter, search = '', customerId }: SaleListParams,
   page: Page,
 ): Promise<SaleSummary[]> {
+  const filterCondition = and(
+    CONDITION_BY_FILTER[filter],
+    customerId ? eq(sales.customerId, customerId) : undefined,
+  );
   const list = {
     table: sales,
-    filter: and(
-      CONDITION_BY_FILTER[filter],
-      customerId ? eq(sales.customerId, customerId) : undefined,
-    ),
+    filter: filterCondition,
     order: [desc(sales.at), desc(sales.id)],
-    search: await planSaleSearch(executor, search),
+    search: await planSaleSearch(executor, search, filterCondition, page),
   };
   const rows = await executor
     .select({ ...getTableColumns(sales), customerName: customers.name, itemNames })

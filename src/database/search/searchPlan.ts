@@ -6,6 +6,12 @@ import { getQueryTerms } from './searchTerms';
 
 const LAST_CODE_POINT = '\u{10ffff}';
 
+/** Counting stops here: a prefix such as `5` starts a token of every customer. */
+const MAX_TOKEN_COUNT = 4000;
+
+/** Collecting up to this many ids once costs less than a token lookup for each scanned row. */
+const MAX_ID_SET_SIZE = 1500;
+
 /** For each table whose tokens find a row, the row's column that holds that table's id. */
 type IdColumns = Partial<Record<TableName, Column>>;
 
@@ -22,7 +28,7 @@ export interface SearchPlan {
 /** A term with those of the `IdColumns` whose tables have a token for it. */
 interface CountedTerm {
   prefix: string;
-  sources: { tableName: string; idColumn: Column }[];
+  sources: { tableName: TableName; idColumn: Column; tokenCount: number }[];
   tokenCount: number;
 }
 
@@ -36,21 +42,36 @@ function isTokenPrefix(prefix: string | SQL): SQL {
   return sql`token >= ${prefix} and token < ${prefix} || ${LAST_CODE_POINT}`;
 }
 
+function selectRecordIds(tableName: TableName, prefix: string): SQL {
+  return sql`(
+    select record_id from ${searchTokens}
+    where table_name = ${tableName} and ${isTokenPrefix(prefix)})`;
+}
+
+function hasToken(idColumn: Column, prefix: string): SQL {
+  return sql`exists (
+    select 1 from ${searchTokens} where record_id = ${idColumn} and ${isTokenPrefix(prefix)})`;
+}
+
 function matchesByIndex({ prefix, sources }: CountedTerm): SQL | undefined {
   return or(
     ...sources.map(
-      ({ tableName, idColumn }) => sql`${idColumn} in (
-        select record_id from ${searchTokens}
-        where table_name = ${tableName} and ${isTokenPrefix(prefix)})`,
+      ({ tableName, idColumn }) => sql`${idColumn} in ${selectRecordIds(tableName, prefix)}`,
     ),
   );
 }
 
+function matchesByLookup({ prefix, sources }: CountedTerm): SQL | undefined {
+  return or(...sources.map(({ idColumn }) => hasToken(idColumn, prefix)));
+}
+
+/** The unary `+` makes SQLite test each scanned row against the ids, and not start from them. */
 function matchesByScan({ prefix, sources }: CountedTerm): SQL | undefined {
   return or(
-    ...sources.map(
-      ({ idColumn }) => sql`exists (
-        select 1 from ${searchTokens} where record_id = ${idColumn} and ${isTokenPrefix(prefix)})`,
+    ...sources.map(({ tableName, idColumn, tokenCount }) =>
+      tokenCount > MAX_ID_SET_SIZE
+        ? hasToken(idColumn, prefix)
+        : sql`+${idColumn} in ${selectRecordIds(tableName, prefix)}`,
     ),
   );
 }
@@ -66,8 +87,10 @@ async function countTermTokens(
       prefix: sql<string>`prefixes.value`,
       tableName: sql<TableName>`tables.value`,
       tokenCount: sql<number>`(
-        select count(*) from ${searchTokens}
-        where table_name = tables.value and ${isTokenPrefix(sql`prefixes.value`)})`,
+        select count(*) from (
+          select 1 from ${searchTokens}
+          where table_name = tables.value and ${isTokenPrefix(sql`prefixes.value`)}
+          limit ${MAX_TOKEN_COUNT}))`,
     })
     .from(sql`json_each(${JSON.stringify(prefixes)}) as prefixes`)
     .crossJoin(sql`json_each(${JSON.stringify(Object.keys(idColumns))}) as tables`);
@@ -78,7 +101,7 @@ async function countTermTokens(
       prefix,
       sources: termCounts.flatMap(({ tableName, tokenCount }) => {
         const idColumn = idColumns[tableName];
-        return idColumn && tokenCount > 0 ? { tableName, idColumn } : [];
+        return idColumn && tokenCount > 0 ? { tableName, idColumn, tokenCount } : [];
       }),
       tokenCount: sumBy(termCounts, (row) => row.tokenCount),
     };
@@ -100,7 +123,7 @@ export async function planSearch(
   if (!rarestTerm) return undefined;
   if (rarestTerm.tokenCount === 0) return EMPTY_PLAN;
   return {
-    indexCondition: and(matchesByIndex(rarestTerm), ...otherTerms.map(matchesByScan)),
+    indexCondition: and(matchesByIndex(rarestTerm), ...otherTerms.map(matchesByLookup)),
     scanCondition: and(...terms.map(matchesByScan)),
     candidateCount: rarestTerm.tokenCount,
   };

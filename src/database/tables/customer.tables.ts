@@ -23,7 +23,8 @@ export const customers = sqliteTable(
     ...sortKeyColumn,
   },
   (table) => [
-    index('customers_by_name').on(table.sortKey, table.id),
+    // With `deleted`, a search scans the list without reading its rows.
+    index('customers_by_name').on(table.sortKey, table.id, table.deleted),
     index('customers_by_balance').on(table.balance, table.id),
     index('customers_deleted')
       .on(table.deleted)

@@ -35,7 +35,8 @@ export const invoices = sqliteTable(
     ...deletedColumn,
   },
   (table) => [
-    index('invoices_by_creation').on(table.createdAt),
+    // With `deleted`, a search scans the list without reading its rows.
+    index('invoices_by_creation').on(table.createdAt, table.id, table.deleted),
     index('invoices_by_status').on(table.status, table.createdAt),
     index('invoices_by_customer').on(table.customerId),
     index('invoices_by_ref').on(table.refId),

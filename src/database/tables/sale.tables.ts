@@ -16,7 +16,7 @@ export const sales = sqliteTable(
   },
   (table) => [
     index('sales_by_time').on(table.at),
-    index('sales_by_customer').on(table.customerId, table.at),
+    index('sales_by_customer').on(table.customerId, table.at, table.id),
     index('sales_on_account')
       .on(table.at)
       .where(sql`paid < total`),

@@ -21,7 +21,8 @@ export const stockItems = sqliteTable(
     ...sortKeyColumn,
   },
   (table) => [
-    index('stock_items_by_name').on(table.sortKey, table.id),
+    // With `deleted`, a search scans the list without reading its rows.
+    index('stock_items_by_name').on(table.sortKey, table.id, table.deleted),
     index('stock_items_by_barcode').on(table.barcodeKey),
     index('stock_items_low')
       .on(table.sortKey, table.id)
@@ -45,7 +46,8 @@ export const stockMoves = sqliteTable(
     refId: text(),
   },
   (table) => [
-    index('stock_moves_by_item').on(table.stockItemId, table.at),
+    // The trailing columns cover the search for the sales of an item.
+    index('stock_moves_by_item').on(table.stockItemId, table.at, table.refId, table.reason),
     index('stock_moves_by_reversal')
       .on(table.reversalOfId)
       .where(sql`reversal_of_id is not null`),

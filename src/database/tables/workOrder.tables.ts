@@ -36,8 +36,9 @@ export const workOrders = sqliteTable(
   (table) => [
     index('work_orders_by_creation').on(table.createdAt),
     index('work_orders_by_status').on(table.status, table.statusChangedAt),
-    index('work_orders_by_customer').on(table.customerId),
-    index('work_orders_by_device').on(table.deviceId),
+    // The trailing columns let a search sort its matches without reading their rows.
+    index('work_orders_by_customer').on(table.customerId, table.createdAt, table.id),
+    index('work_orders_by_device').on(table.deviceId, table.createdAt, table.id),
     index('work_orders_by_tracking_token').on(table.trackingToken),
   ],
 );
