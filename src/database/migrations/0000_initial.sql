@@ -175,6 +175,7 @@ CREATE TABLE `invoices` (
 );
 --> statement-breakpoint
 CREATE INDEX `invoices_by_creation` ON `invoices` (`created_at`,`id`,`deleted`);--> statement-breakpoint
+CREATE INDEX `invoices_by_id` ON `invoices` (`id`,`deleted`,`created_at`);--> statement-breakpoint
 CREATE INDEX `invoices_by_status` ON `invoices` (`status`,`created_at`);--> statement-breakpoint
 CREATE INDEX `invoices_by_customer` ON `invoices` (`customer_id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_ref` ON `invoices` (`ref_id`);--> statement-breakpoint

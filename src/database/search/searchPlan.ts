@@ -76,24 +76,30 @@ function matchesByScan({ prefix, sources }: CountedTerm): SQL | undefined {
   );
 }
 
+/** If one prefix has no token, no row can match, so nothing is counted and every count is 0. */
 async function countTermTokens(
   executor: Executor,
   prefixes: string[],
   idColumns: IdColumns,
 ): Promise<CountedTerm[]> {
   if (prefixes.length === 0) return [];
+  const prefixRows = sql`json_each(${JSON.stringify(prefixes)}) as prefixes`;
+  const tableRows = sql`json_each(${JSON.stringify(Object.keys(idColumns))}) as tables`;
+  const isMatch = sql`table_name = tables.value and ${isTokenPrefix(sql`prefixes.value`)}`;
+  const unmatchedPrefixes = sql`
+    select 1 from ${prefixRows}
+    where not exists (select 1 from ${tableRows} cross join ${searchTokens} where ${isMatch})`;
   const counts = await executor
     .select({
       prefix: sql<string>`prefixes.value`,
       tableName: sql<TableName>`tables.value`,
       tokenCount: sql<number>`(
-        select count(*) from (
-          select 1 from ${searchTokens}
-          where table_name = tables.value and ${isTokenPrefix(sql`prefixes.value`)}
-          limit ${MAX_TOKEN_COUNT}))`,
+        select count(*)
+        from (select 1 from ${searchTokens} where ${isMatch} limit ${MAX_TOKEN_COUNT}))`,
     })
-    .from(sql`json_each(${JSON.stringify(prefixes)}) as prefixes`)
-    .crossJoin(sql`json_each(${JSON.stringify(Object.keys(idColumns))}) as tables`);
+    .from(prefixRows)
+    .crossJoin(tableRows)
+    .where(sql`not exists (${unmatchedPrefixes})`.if(prefixes.length > 1));
 
   return prefixes.map((prefix) => {
     const termCounts = counts.filter((row) => row.prefix === prefix);

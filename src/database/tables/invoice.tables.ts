@@ -37,6 +37,8 @@ export const invoices = sqliteTable(
   (table) => [
     // With `deleted`, a search scans the list without reading its rows.
     index('invoices_by_creation').on(table.createdAt, table.id, table.deleted),
+    // Covers the sort of a search's matches, because an invoice's row is wide.
+    index('invoices_by_id').on(table.id, table.deleted, table.createdAt),
     index('invoices_by_status').on(table.status, table.createdAt),
     index('invoices_by_customer').on(table.customerId),
     index('invoices_by_ref').on(table.refId),
