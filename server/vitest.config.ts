@@ -7,6 +7,7 @@ export default defineConfig({
     globalSetup: './test/support/globalSetup.ts',
     // Each file has its own database and application, so the files can share loaded modules.
     isolate: false,
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
