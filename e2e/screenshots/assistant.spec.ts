@@ -40,7 +40,9 @@ test('recording and the queue', async ({ app }) => {
   await app.pressControl(t('assistant.speak'));
   await app.page.getByText(/^0:0[23]/).waitFor();
   await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 1000));
-  await captureState(app, 'listening', 'assistant.recording.listening.title');
+  await expect(app.getText(t('assistant.recording.listening.title'))).toBeVisible();
+  // A paused clock runs no idle callback, so `waitUntilStable` would never return.
+  await app.captureScreen('assistant-listening', { isMoving: true });
   await app.page.clock.resume();
   await captureState(app, 'queued', 'assistant.queue.offlineTitle');
   await app.pressControl(t('common.close'));
