@@ -20,7 +20,7 @@ test('the dashboard shows every figure without scrolling', async ({ app }) => {
 
 test("the turnover leads to the report, which charts last week's", async ({ app }) => {
   await app.pressControl(/^Bugünkü ciro:/);
-  await app.pressControl('Tarih seç');
+  await app.pressControl('Tarih');
 
   await app.pressControl('Geçen hafta', 'radio');
 

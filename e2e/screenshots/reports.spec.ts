@@ -25,13 +25,13 @@ test('dashboard, search and reports', async ({ app }) => {
 
   await app.pressText(t('dashboard.turnover'));
   await captureReport(app, 'report-day');
-  await app.pressControl(t('reports.presets.thisWeek'), 'radio');
+  await app.pressControl(t('reports.chips.thisWeek'), 'radio');
   await captureReport(app, 'report-week');
-  await app.pressControl(t('common.pickDate'));
+  await app.pressControl(t('reports.chips.custom'));
   await app.captureScreen('report-range');
   await app.pressControl(t('reports.presets.thisYear'), 'radio');
   await captureReport(app, 'report-year');
-  await app.pressControl(t('reports.presets.thisMonth'), 'radio');
+  await app.pressControl(t('reports.chips.thisMonth'), 'radio');
   await captureReport(app, 'report-month');
   await scrollToText(app, t('reports.sections.expenses'));
   await app.captureScreen('report-expenses');

@@ -9,6 +9,7 @@ export const reports = {
     thisYear: 'This year',
     lastYear: 'Last year',
   },
+  chips: { today: 'Today', thisWeek: 'Week', thisMonth: 'Month', custom: 'Dates' },
   range: { title: 'Period', startDate: 'First day', endDate: 'Last day', apply: 'Show report' },
   figures: {
     turnover: 'Turnover',
@@ -28,7 +29,7 @@ export const reports = {
     collections: 'Collections',
     vat: 'VAT on sales',
     technicians: 'Technicians',
-    statuses: 'Status of orders opened',
+    statuses: 'New orders by status',
   },
   columns: {
     figure: 'Figure',
@@ -46,7 +47,7 @@ export const reports = {
   intervalUnits: { hour: 'Hour', day: 'Day', month: 'Month', year: 'Year' },
   deliveryCount: '{{deliveryCount}} delivered',
   saleCount: '{{saleCount, plural(noun: sale)}}',
-  previousValue: 'Before: {{amount}} ({{range}})',
+  previousValue: 'Previous: {{amount}} ({{range}})',
   chart: {
     showChart: 'Chart',
     showTable: 'Table',

@@ -9,6 +9,7 @@ export const reports = {
     thisYear: 'Bu yıl',
     lastYear: 'Geçen yıl',
   },
+  chips: { today: 'Bugün', thisWeek: 'Bu hafta', thisMonth: 'Bu ay', custom: 'Tarih' },
   range: { title: 'Dönem', startDate: 'İlk gün', endDate: 'Son gün', apply: 'Raporu göster' },
   figures: {
     turnover: 'Ciro',

@@ -67,7 +67,7 @@ describe('the report', () => {
 
   it('charts a picked range of several months by month', async () => {
     await openWeekReport();
-    await pressControl('Tarih seç');
+    await pressControl('Tarih');
     await pressControl(/^İlk gün/);
     await enterText('Picked day', '2026-01-01');
 

@@ -1,4 +1,6 @@
 import { getChangePercent } from '@tezgah/domain';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { Slice } from '../../components/charts';
 import type { BadgeProps } from '../../components/common';
 import type { Report } from '../../database/queries/report.queries';
@@ -27,9 +29,9 @@ export interface ComparisonView {
 export interface RankingRow {
   name: string;
   caption: string;
-  amount: string;
   /** Sets the length of the row's bar. */
-  weight: number;
+  value: number;
+  valueText: string;
 }
 
 export function formatDocumentCounts({ deliveryCount, saleCount }: DocumentCounts): string {
@@ -38,8 +40,8 @@ export function formatDocumentCounts({ deliveryCount, saleCount }: DocumentCount
 
 function getChangeBadge(percent: number): BadgeProps {
   const magnitude = formatPercent(Math.abs(percent));
-  if (percent > 0) return { label: `+${magnitude}`, tone: 'success' };
-  if (percent < 0) return { label: `−${magnitude}`, tone: 'danger' };
+  if (percent > 0) return { label: `+${magnitude}`, tone: 'success', icon: TrendingUp };
+  if (percent < 0) return { label: `−${magnitude}`, tone: 'danger', icon: TrendingDown };
   return { label: magnitude, tone: 'neutral' };
 }
 
@@ -60,15 +62,15 @@ export function toComparisonView(
 }
 
 export function toTopItemRow({ name, qty, turnover }: TopItem): RankingRow {
-  return { name, caption: formatUnits(qty), amount: formatAmount(turnover), weight: turnover };
+  return { name, caption: formatUnits(qty), value: turnover, valueText: formatAmount(turnover) };
 }
 
 export function toTechnicianRow({ name, orderCount, turnover }: TechnicianTotal): RankingRow {
   return {
     name: name ?? t('reports.unassigned'),
-    caption: t('reports.deliveryCount', { deliveryCount: orderCount }),
-    amount: formatAmount(turnover),
-    weight: orderCount,
+    caption: formatAmount(turnover),
+    value: orderCount,
+    valueText: t('reports.deliveryCount', { deliveryCount: orderCount }),
   };
 }
 

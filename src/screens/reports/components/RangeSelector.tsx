@@ -4,11 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { Chip, ChipRow } from '../../../components/common';
 import { t } from '../../../i18n';
 import { useShop } from '../../../store/shopContext';
-import { findPresetName, getPresetRange, type PresetName } from '../reportRange.model';
+import { findPresetName, getPresetRange } from '../reportRange.model';
 import { RangeSheet } from './RangeSheet';
 
 /** The other presets are in the sheet. */
-const CHIP_PRESETS: PresetName[] = ['today', 'thisWeek', 'thisMonth'];
+const CHIP_PRESETS = ['today', 'thisWeek', 'thisMonth'] as const;
 
 interface RangeSelectorProps {
   range: DayRange;
@@ -32,14 +32,14 @@ export function RangeSelector({ range, onChange }: RangeSelectorProps): ReactNod
           <Chip
             key={name}
             role="radio"
-            label={t(`reports.presets.${name}`)}
+            label={t(`reports.chips.${name}`)}
             isSelected={name === presetName}
             onPress={() => onChange(getPresetRange(name, today))}
           />
         ))}
         <Chip
           icon={Calendar}
-          label={t('common.pickDate')}
+          label={t('reports.chips.custom')}
           isSelected={!CHIP_PRESETS.some((name) => name === presetName)}
           onPress={() => setIsSheetOpen(true)}
         />

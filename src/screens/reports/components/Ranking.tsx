@@ -4,13 +4,13 @@ import type { ColorName } from '../../../theme';
 import type { RankingRow } from '../report.view';
 
 export function Ranking({ rows, color }: { rows: RankingRow[]; color: ColorName }): ReactNode {
-  const maxWeight = Math.max(...rows.map((row) => row.weight));
-  return rows.map(({ name, caption, amount, weight }, index) => (
+  const maxValue = Math.max(...rows.map((row) => row.value));
+  return rows.map(({ name, caption, value, valueText }, index) => (
     <Column
       key={index}
       accessible
       role="group"
-      aria-label={`${name}: ${caption}, ${amount}`}
+      aria-label={`${name}: ${caption}, ${valueText}`}
       gap="xs"
     >
       <Row>
@@ -19,10 +19,10 @@ export function Ranking({ rows, color }: { rows: RankingRow[]; color: ColorName 
         </Text>
         <Text variant="metadata">{caption}</Text>
         <Text weight="semibold" isNumeric>
-          {amount}
+          {valueText}
         </Text>
       </Row>
-      <ProgressBar value={weight / maxWeight} color={color} />
+      <ProgressBar value={value / maxValue} color={color} />
     </Column>
   ));
 }
