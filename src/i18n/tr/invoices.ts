@@ -88,7 +88,7 @@ export const invoices = {
     title: 'Fatura ayarları',
     series: 'Fatura serileri',
     seriesHint:
-      'e-Fatura kullanıcısı olan alıcılara e-Fatura, diğerlerine e-Arşiv kesilir. Her seri yıl başında 1’den başlar.',
+      'Alıcı e-Fatura kullanmıyorsa e-Arşiv fatura kesilir. Her seri yıl başında 1’den başlar.',
     eArchivePrefix: 'e-Arşiv serisi',
     eInvoicePrefix: 'e-Fatura serisi',
     prefixHint: 'Başka bir programda kullanmadığınız iki ayrı seri yazın.',

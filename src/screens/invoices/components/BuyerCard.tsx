@@ -12,12 +12,13 @@ interface BuyerCardProps {
 }
 
 export function BuyerCard({ buyer, onEdit }: BuyerCardProps): ReactNode {
-  const { name, taxId, taxOffice, email, address = null, district = null, city = null } = buyer;
+  const { name, taxId, taxOffice, email, address, district = null, city = null } = buyer;
   const taxIdText =
     taxId && taxId !== ANONYMOUS_NATIONAL_ID && `${formatTaxIdLabel(taxId)} ${taxId}`;
   const details = [
     joinParts(taxIdText, taxOffice),
-    formatAddress({ address, district, city }),
+    address,
+    formatAddress({ address: null, district, city }),
     email,
   ];
   return (
@@ -31,8 +32,8 @@ export function BuyerCard({ buyer, onEdit }: BuyerCardProps): ReactNode {
         <Text variant="rowTitle" weight="medium">
           {name}
         </Text>
-        {details.filter(Boolean).map((detail) => (
-          <Text key={detail} color="textSecondary">
+        {details.filter(Boolean).map((detail, index) => (
+          <Text key={index} color="textSecondary">
             {detail}
           </Text>
         ))}
