@@ -88,7 +88,7 @@ export const assistant = {
   },
   unknown: {
     title: 'Bunu anlayamadım',
-    message: 'Cümleyi düzeltin, yeniden söyleyin veya kaydı elle açın.',
+    message: 'Cümleyi düzeltin, yeniden söyleyin veya elle ekleyin.',
     manualOptions: 'Elle ekle',
   },
   confirmed: {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ValueRow, type ButtonProps } from '../../../components/common';
+import { Divider, ValueRow, type ButtonProps } from '../../../components/common';
 import { QueryContent } from '../../../components/feedback';
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
@@ -14,16 +14,29 @@ import { AnswerCard } from './AnswerCard';
 
 const DETAIL_ROW_COUNT = 5;
 
+function DetailRows({ rows }: { rows: { id: string; label: string; value: string }[] }): ReactNode {
+  return (
+    <>
+      {rows.length > 0 && <Divider />}
+      {rows.slice(0, DETAIL_ROW_COUNT).map(({ id, label, value }) => (
+        <ValueRow key={id} label={label} value={value} />
+      ))}
+    </>
+  );
+}
+
 function LargestDebtors(): ReactNode {
   return (
     <QueryContent query={useCustomersInfiniteQuery({ search: '', filter: 'debtors' })}>
-      {({ pages: [debtors = []] }) =>
-        debtors
-          .slice(0, DETAIL_ROW_COUNT)
-          .map(({ id, name, balance }) => (
-            <ValueRow key={id} label={name} value={formatAmount(balance)} />
-          ))
-      }
+      {({ pages: [debtors = []] }) => (
+        <DetailRows
+          rows={debtors.map(({ id, name, balance }) => ({
+            id,
+            label: name,
+            value: formatAmount(balance),
+          }))}
+        />
+      )}
     </QueryContent>
   );
 }
@@ -31,11 +44,11 @@ function LargestDebtors(): ReactNode {
 function LowStockItems(): ReactNode {
   return (
     <QueryContent query={useStockItemsInfiniteQuery({ search: '', filter: 'low' })}>
-      {({ pages: [items = []] }) =>
-        items
-          .slice(0, DETAIL_ROW_COUNT)
-          .map(({ id, name, qty }) => <ValueRow key={id} label={name} value={formatUnits(qty)} />)
-      }
+      {({ pages: [items = []] }) => (
+        <DetailRows
+          rows={items.map(({ id, name, qty }) => ({ id, label: name, value: formatUnits(qty) }))}
+        />
+      )}
     </QueryContent>
   );
 }
