@@ -23,7 +23,7 @@ export const dashboard = {
   },
   attention: {
     title: 'Needs attention',
-    uncollectedDays: 'Ready {{dayCount, plural(noun: day)}}',
+    uncollectedDays: 'Ready for {{dayCount, plural(noun: day)}}',
     more: {
       overdue: '{{orderCount}} more overdue',
       uncollected: '{{orderCount}} more uncollected',
@@ -44,7 +44,7 @@ export const dashboard = {
     done: 'Done',
     workOrder: { title: 'Open your first work order', hint: 'A phone number, device and fault' },
     stockItem: { title: 'Enter your stock', hint: 'It goes down as you sell' },
-    customer: { title: 'Save your customers', hint: 'Know them when they come back' },
+    customer: { title: 'Save your customers', hint: 'Recognise them when they come back' },
     sale: { title: 'Make your first sale', hint: 'Cash, card, transfer or on account' },
   },
   search: {

@@ -54,7 +54,7 @@ export const dashboard = {
       title: 'Bütün dükkanda arayın',
       message: 'Ad, telefon, iş emri numarası, seri numarası, ürün adı veya barkod yazın.',
     },
-    scopes: { customers: 'Müşteriler', workOrders: 'İş emirleri', stockItems: 'Ürünler' },
+    scopes: { customers: 'Müşteriler', workOrders: 'İşler', stockItems: 'Ürünler' },
     more: {
       customers: 'Diğer müşterileri göster',
       workOrders: 'Diğer iş emirlerini göster',
