@@ -1,4 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 import { getLanguage } from '../../src/i18n';
 
@@ -12,15 +13,14 @@ const VARIANTS = [
 
 /** A spinner or a level meter never comes to rest. */
 const MAX_SCREENSHOT_COUNT = 8;
+const POLL_INTERVAL_MS = 60;
 
 /** Returns the first screenshot that equals the one before it, so that no transition is half done. */
 export async function waitUntilStable(page) {
   let image = await page.screenshot();
   for (let screenshotCount = 1; screenshotCount < MAX_SCREENSHOT_COUNT; screenshotCount += 1) {
     const previousImage = image;
-    await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 })),
-    );
+    await setTimeout(POLL_INTERVAL_MS);
     image = await page.screenshot();
     if (image.equals(previousImage)) break;
   }
