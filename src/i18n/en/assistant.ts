@@ -15,7 +15,7 @@ export const assistant = {
     silent: { title: 'I couldn’t hear you', hint: 'Move closer to the phone and try again.' },
     denied: {
       title: 'Microphone access needed',
-      hint: 'Allow the microphone in settings to speak commands. You can also type them.',
+      hint: 'Allow the microphone in settings, or type your command below.',
     },
   },
   examples: {

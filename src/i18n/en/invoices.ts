@@ -37,7 +37,7 @@ export const invoices = {
   },
   buyer: {
     title: 'Buyer',
-    anonymous: 'Unnamed consumer',
+    anonymous: 'Walk-in customer',
     taxIdHint: 'Required for companies, optional for individuals.',
     submit: 'Save and send',
   },
@@ -55,7 +55,7 @@ export const invoices = {
       draft: 'The invoice is being prepared for sending.',
       queued: 'It has its number and is on its way to the integrator.',
       sent: 'The integrator has received it. Its approval is pending.',
-      accepted: 'The invoice is issued. You can share it with the customer.',
+      accepted: 'The invoice is issued and ready to share.',
       rejected: 'The integrator refused the invoice.',
       cancelled: 'This invoice is void. You can issue a new one for the same document.',
     },
@@ -74,7 +74,7 @@ export const invoices = {
   },
   cancellation: {
     title: 'Cancel this invoice?',
-    message: 'This cannot be undone. The sale, its payments and the stock stay as they are.',
+    message: 'This cannot be undone. The sale, payments and stock do not change.',
     keep: 'Keep invoice',
     done: 'Invoice cancelled',
     refused: 'The integrator refused the cancellation.',
@@ -94,7 +94,7 @@ export const invoices = {
     prefixHint: 'Use two different series that no other program uses.',
     integrator: 'Integrator',
     integratorHint:
-      'Your integrator signs your invoices and delivers them to the tax authority. Ask them for your key.',
+      'Your integrator signs your invoices and delivers them to the tax authority. Ask it for your key.',
     keyStatus: 'Key',
     hasKey: 'Stored',
     hasNoKey: 'Not entered',

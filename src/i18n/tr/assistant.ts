@@ -15,7 +15,7 @@ export const assistant = {
     silent: { title: 'Sesinizi duyamadım', hint: 'Telefona yaklaşıp yeniden söyleyin.' },
     denied: {
       title: 'Mikrofon izni gerekli',
-      hint: 'Sesli komut için ayarlardan mikrofon iznini açın. Komutu yazarak da verebilirsiniz.',
+      hint: 'Ayarlardan mikrofon iznini açın veya komutu aşağıya yazın.',
     },
   },
   examples: {
