@@ -21,7 +21,8 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
     ? getRefundableAdvance(customer.balance, summary.openDepositTotal)
     : 0;
   const depositText = summary && formatBalanceWithoutDeposits(summary);
-  const hasDebt = (summary?.balanceWithoutDeposits ?? customer.balance) > 0;
+  const collectibleBalance = summary?.balanceWithoutDeposits ?? customer.balance;
+  const hasDebt = collectibleBalance > 0;
   const closeSheet = (): void => setSheet(null);
 
   return (
@@ -39,7 +40,7 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
           isWriteAction
           isFlexible
         />
-        {customer.balance > 0 && (
+        {hasDebt && (
           <Button
             label={t('messages.remind')}
             icon={MessageCircle}
@@ -68,7 +69,7 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
       {sheet === 'reminder' && (
         <MessageSheet
           customer={customer}
-          messages={listDebtMessages(customer, business.name)}
+          messages={listDebtMessages({ ...customer, balance: collectibleBalance }, business.name)}
           onClose={closeSheet}
         />
       )}

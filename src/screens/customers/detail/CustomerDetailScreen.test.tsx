@@ -27,6 +27,17 @@ async function createAdvance(phone) {
   return id;
 }
 
+it("offers a reminder for a debt that is smaller than an open order's deposit", async () => {
+  const phone = await createOfflinePhone();
+  const order = await createWorkOrder(phone);
+  await createSale(phone, { customerId: order.customerId, payments: [] });
+  await payWorkOrder(phone, order, 200_000);
+
+  await renderApp(phone, 'CustomerDetail', { id: order.customerId });
+
+  expect(await screen.findByText('Hatırlat')).toBeOnTheScreen();
+});
+
 describe('a collection', () => {
   it('lowers the debt on the card and in the ledger', async () => {
     await openCollection();
