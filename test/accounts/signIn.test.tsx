@@ -68,7 +68,7 @@ describe('a new owner', () => {
 
     await requestCode(createEmail());
 
-    expect(screen.getByText(/^Yeni kod için \d+ sn$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Yeni kod için \d+ sn bekleyin$/)).toBeOnTheScreen();
   });
 
   it('can repeat a setup whose reply was lost', async () => {

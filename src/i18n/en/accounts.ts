@@ -18,15 +18,14 @@ export const accounts = {
     advance: 'Advance',
     settled: 'Owes nothing',
     lastPayment: 'Last payment: {{day}}',
-    noPayment: 'No payment yet',
-    withoutDeposits: 'Without {{amount}} in deposits: {{balance}}',
+    noPayment: 'No payments recorded',
+    withoutDeposits: '{{balance}} excl. {{amount}} deposit',
   },
   ledger: {
     title: 'Account history',
     statement: 'Statement',
     emptyTitle: 'No account history',
-    emptyMessage:
-      'Deliveries, sales and payments appear here. Add any debt left in your paper book.',
+    emptyMessage: 'Deliveries, sales and payments appear here. Add any earlier debt.',
     addOpeningBalance: 'Add an opening balance',
   },
   payments: {
@@ -47,12 +46,12 @@ export const accounts = {
   },
   collection: {
     action: 'Take payment',
-    title: 'Collection',
-    customerRequired: 'Choose the customer who pays.',
+    title: 'Payment',
+    customerRequired: 'Choose the customer who is paying.',
     remainingDebt: 'Remaining debt',
     resultingAdvance: 'Total advance',
     keepChange: 'Keep the change as an advance',
-    submit: 'Save collection',
+    submit: 'Save payment',
     saved: '{{amount}} collected',
   },
   refund: {
@@ -69,8 +68,8 @@ export const accounts = {
     debit: 'Debit',
     credit: 'Credit',
     hints: {
-      debit: 'The customer owes more. The cash box does not change.',
-      credit: 'The customer owes less. The cash box does not change.',
+      debit: 'Raises the debt. The cash box does not change.',
+      credit: 'Lowers the debt. The cash box does not change.',
       openingBalance: 'Carried over from your paper book',
     },
     saved: 'Added to the account',

@@ -19,7 +19,7 @@ export const auth = {
     sentTo: 'We sent a 6-digit code to {{email}}. It is valid for 10 minutes.',
     incomplete: 'Enter all 6 digits of the code.',
     resend: 'Send a new code',
-    resendIn: 'New code in {{seconds}} s',
+    resendIn: 'You can ask for a new code in {{seconds}} s',
     resent: 'A new code is on its way',
   },
 };

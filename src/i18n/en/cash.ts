@@ -32,7 +32,7 @@ export const cash = {
     expense: 'Reduces net profit',
     purchase: 'Counts as a cost when sold',
     withdrawal: 'Does not affect profit',
-    income: 'Reported as other income',
+    income: 'Reported separately',
     capital: 'Does not affect profit',
   },
   directions: { in: 'Income', out: 'Expense' },
@@ -42,7 +42,7 @@ export const cash = {
   empty: {
     title: 'No movements yet',
     message:
-      'Sales and collections appear here by themselves. Enter any money already in the drawer with “Add income”, as “Owner’s deposit”.',
+      'Sales and collections appear here automatically. Enter any money already in the drawer with “Add income”, as “Owner’s deposit”.',
   },
   entry: {
     add: { in: 'Add income', out: 'Add expense' },
@@ -75,8 +75,8 @@ export const cash = {
   categoryForm: {
     title: 'New category',
     name: 'Category name',
-    kind: 'Kind',
-    duplicate: 'A category has this name. Enter another.',
+    kind: 'Type',
+    duplicate: 'This name is already in use. Enter another.',
     saved: 'Category added',
   },
   categoryDeletion: {

@@ -21,6 +21,6 @@ export const navigation = {
     Sync: 'Changes waiting to be sent',
     Subscription: 'Remaining time and plans',
     Settings: 'Account, language and theme',
-    ownerSettings: 'Shop, team, Excel and account',
+    ownerSettings: 'Shop, staff, Excel and account',
   },
 };

@@ -15,7 +15,7 @@ export const subscription = {
   planName: '{{monthCount, plural(noun: month)}}',
   monthlyPrice: '{{amount}} a month',
   planTerms:
-    'Prices include VAT. A plan covers the whole team, adds to your remaining time and does not renew by itself.',
+    'Prices include VAT. A plan covers the whole team, adds to your remaining time and does not renew automatically.',
   buy: 'Buy',
   restore: 'Restore purchase',
   ownerOnly: 'The shop’s owner manages the subscription.',

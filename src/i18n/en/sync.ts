@@ -1,7 +1,7 @@
 export const sync = {
   pendingCount: '{{pendingCount, plural(noun: change)}} waiting',
   conditions: {
-    synced: { title: 'Up to date', message: 'All of your records are on the server.' },
+    synced: { title: 'Up to date', message: 'This phone is in sync with the server.' },
     pending: { title: 'Sending', message: 'Your latest changes are on their way to the server.' },
     offline: {
       title: 'Offline',
@@ -11,7 +11,7 @@ export const sync = {
     failed: { title: 'Could not sync', message: '{{reason}} Your changes are kept on this phone.' },
     rejected: {
       title: '{{rejectedCount, plural(noun: change)}} rejected',
-      message: 'The server did not save these. Read why, then send them again or discard them.',
+      message: 'A rejected change is not saved. Read why, then send it again or discard it.',
     },
     restored: {
       title: 'Server restored from a backup',

@@ -18,15 +18,14 @@ export const accounts = {
     advance: 'Avansı',
     settled: 'Borcu yok',
     lastPayment: 'Son ödeme: {{day}}',
-    noPayment: 'Henüz ödeme yapmadı',
+    noPayment: 'Ödeme kaydı yok',
     withoutDeposits: '{{amount}} kapora hariç: {{balance}}',
   },
   ledger: {
     title: 'Hesap hareketleri',
     statement: 'Ekstre',
     emptyTitle: 'Hesap hareketi yok',
-    emptyMessage:
-      'Teslimler, satışlar ve ödemeler burada görünür. Defterden kalan borcu varsa ekleyin.',
+    emptyMessage: 'Teslimler, satışlar ve ödemeler burada görünür. Eski borcu varsa ekleyin.',
     addOpeningBalance: 'Açılış bakiyesi ekle',
   },
   payments: {

@@ -19,7 +19,7 @@ export const auth = {
     sentTo: '6 haneli kodu {{email}} adresine gönderdik. Kod 10 dakika geçerli.',
     incomplete: 'Kodun 6 hanesini de yazın.',
     resend: 'Yeni kod gönder',
-    resendIn: 'Yeni kod için {{seconds}} sn',
+    resendIn: 'Yeni kod için {{seconds}} sn bekleyin',
     resent: 'Yeni kod gönderildi',
   },
 };

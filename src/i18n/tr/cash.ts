@@ -32,7 +32,7 @@ export const cash = {
     expense: 'Net kârdan düşer',
     purchase: 'Maliyeti satılınca kârdan düşer',
     withdrawal: 'Kârı etkilemez',
-    income: 'Raporda diğer gelir olarak görünür',
+    income: 'Raporda ayrı görünür',
     capital: 'Kârı etkilemez',
   },
   directions: { in: 'Gelir', out: 'Gider' },

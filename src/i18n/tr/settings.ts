@@ -8,7 +8,7 @@ export const settings = {
   businessHint: 'Fişlerde ve faturalarda görünür',
   invoices: 'Fatura ayarları',
   invoicesHint: 'Seri kodları ve entegratör anahtarı',
-  categories: 'Gelir ve gider kategorileri',
+  categoriesHint: 'Gelir ve gider türleri',
   pricesIncludeVat: 'Fiyatları KDV dahil gir',
   pricesIncludeVatHint: 'Yeni fiyatlarda “KDV dahil” açık gelir.',
   expenseLimit: {

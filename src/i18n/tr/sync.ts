@@ -1,7 +1,7 @@
 export const sync = {
   pendingCount: '{{pendingCount}} kayıt bekliyor',
   conditions: {
-    synced: { title: 'Her şey güncel', message: 'Bütün kayıtlarınız sunucuda.' },
+    synced: { title: 'Her şey güncel', message: 'Bu telefon sunucuyla eşitlendi.' },
     pending: { title: 'Gönderiliyor', message: 'Son değişiklikleriniz sunucuya gönderiliyor.' },
     offline: {
       title: 'Çevrimdışı',
@@ -11,7 +11,7 @@ export const sync = {
     failed: { title: 'Eşitlenemedi', message: '{{reason}} Kayıtlarınız bu telefonda duruyor.' },
     rejected: {
       title: '{{rejectedCount}} kayıt reddedildi',
-      message: 'Sunucu bunları kaydetmedi. Nedenine bakıp yeniden gönderin veya silin.',
+      message: 'Reddedilen işlem kaydedilmez. Nedenine bakıp yeniden gönderin veya silin.',
     },
     restored: {
       title: 'Sunucu yedekten geri yüklendi',
@@ -51,7 +51,7 @@ export const sync = {
     rejected: {
       label: 'Reddedilen',
       emptyTitle: 'Reddedilen kayıt yok',
-      emptyMessage: 'Sunucunun kabul etmediği işlemler nedeniyle birlikte burada görünür.',
+      emptyMessage: 'Sunucunun kabul etmediği işlemler ve nedenleri burada görünür.',
     },
   },
   resend: 'Yeniden gönder',

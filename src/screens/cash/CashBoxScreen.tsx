@@ -1,4 +1,3 @@
-import Calculator from 'lucide-react-native/icons/calculator';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
@@ -38,7 +37,6 @@ export function CashBoxScreen({ navigation }: ScreenProps<'CashBox'>): ReactNode
           <Button
             variant="secondary"
             size="compact"
-            icon={Calculator}
             label={t('cash.dayClose.title')}
             onPress={() => navigation.navigate('DayClose')}
             isWriteAction

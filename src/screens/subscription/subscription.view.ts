@@ -32,14 +32,13 @@ export function toEntitlementView({
 
 export function toPlanView({ monthCount, price }: Omit<Schemas['Plan'], 'id'>): {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   value: string;
 } {
+  const amount = formatAmount(multiplyByRatio(price, 1, monthCount));
   return {
     title: t('subscription.planName', { monthCount }),
-    subtitle: t('subscription.monthlyPrice', {
-      amount: formatAmount(multiplyByRatio(price, 1, monthCount)),
-    }),
+    subtitle: monthCount > 1 ? t('subscription.monthlyPrice', { amount }) : undefined,
     value: formatAmount(price),
   };
 }

@@ -9,6 +9,9 @@ import { useAppDispatch, useAppSelector, useRequestSync } from '../../store/hook
 import { signOut } from '../../store/session.thunks';
 import { SPACING } from '../../theme';
 
+/** An empty bar looks stalled, and a small shop reports no progress until it is complete. */
+const MIN_PROGRESS = 0.05;
+
 export function FirstSyncScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { progress, errorCode } = useAppSelector(({ sync }) => sync);
@@ -29,8 +32,10 @@ export function FirstSyncScreen(): ReactNode {
   }
   return (
     <SafeAreaView style={styles.screen}>
-      <Column gap="sm" align="center">
+      <Column align="center">
         <Logo />
+      </Column>
+      <Column gap="sm">
         <Text role="heading" variant="heading" align="center">
           {t('sync.firstSync.title')}
         </Text>
@@ -38,7 +43,7 @@ export function FirstSyncScreen(): ReactNode {
           {t('sync.firstSync.message')}
         </Text>
       </Column>
-      <ProgressBar value={progress} label={t('sync.firstSync.title')} />
+      <ProgressBar value={Math.max(progress, MIN_PROGRESS)} label={t('sync.firstSync.title')} />
     </SafeAreaView>
   );
 }

@@ -2,12 +2,14 @@ import type { CashCategory, CashDirection } from '@tezgah/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { Badge, Button, IconButton } from '../../../components/common';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, IconButton, Row } from '../../../components/common';
 import { QueryScreen, Screen, ScreenContent } from '../../../components/layout';
 import { ListRow, ListSection } from '../../../components/list';
 import { t } from '../../../i18n';
 import { formatCashCategory } from '../../../i18n/format';
 import { useCashCategoriesQuery } from '../../../store/endpoints/cash.endpoints';
+import { SIZES } from '../../../theme';
 import { useConfirmedSave } from '../../useConfirmedSave';
 import { filterByDirection, isFallbackCategory } from './cashCategory.model';
 import { getCashCategoryIcon } from './cashCategory.view';
@@ -56,7 +58,9 @@ function CategorySection({
           subtitle={t(`cash.kindHints.${category.kind}`)}
           trailing={
             isFallbackCategory(category) ? (
-              <Badge label={t('cash.categoryList.fallback')} tone="neutral" />
+              <Row style={styles.badge}>
+                <Badge label={t('cash.categoryList.fallback')} tone="neutral" />
+              </Row>
             ) : (
               <DeleteCategoryButton category={category} />
             )
@@ -95,3 +99,8 @@ export function CashCategoriesScreen(): ReactNode {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of the delete button in the other rows.
+  badge: { minHeight: SIZES.touchTarget },
+});

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Device } from '@tezgah/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { Card, IconButton, SectionTitle, ValueRow } from '../../../components/common';
-import { QueryScreen, Screen } from '../../../components/layout';
+import { Button, Card, IconButton, SectionTitle, ValueRow } from '../../../components/common';
+import { QueryScreen, Screen, ScreenFooter } from '../../../components/layout';
 import { t } from '../../../i18n';
 import { formatDeviceName, formatDeviceType } from '../../../i18n/format';
 import type { ScreenProps } from '../../../routes';
@@ -12,8 +14,10 @@ import { DeviceFormSheet } from '../form/DeviceFormSheet';
 import { DeviceMenu } from './DeviceMenu';
 
 function DeviceDetail({ device }: { device: Device }): ReactNode {
+  const navigation = useNavigation();
   const [sheet, setSheet] = useState<'menu' | 'form' | null>(null);
   const { data: customer } = useCustomerQuery(device.customerId);
+  const orderSubject = { customerId: device.customerId, deviceId: device.id };
   const closeSheet = (): void => setSheet(null);
 
   return (
@@ -29,8 +33,7 @@ function DeviceDetail({ device }: { device: Device }): ReactNode {
       }
     >
       <WorkOrderHistory
-        customerId={device.customerId}
-        deviceId={device.id}
+        {...orderSubject}
         header={
           <>
             <Card gap="sm">
@@ -44,6 +47,15 @@ function DeviceDetail({ device }: { device: Device }): ReactNode {
           </>
         }
       />
+      <ScreenFooter>
+        <Button
+          icon={Plus}
+          label={t('workOrders.add')}
+          onPress={() => navigation.navigate('WorkOrderIntake', orderSubject)}
+          isWriteAction
+          isFlexible
+        />
+      </ScreenFooter>
       {sheet === 'menu' && (
         <DeviceMenu device={device} onEdit={() => setSheet('form')} onClose={closeSheet} />
       )}

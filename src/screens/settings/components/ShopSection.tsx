@@ -79,7 +79,8 @@ export function ShopSection(): ReactNode {
         />
         <ListRow
           icon={Tags}
-          title={t('settings.categories')}
+          title={t('cash.categoryList.title')}
+          subtitle={t('settings.categoriesHint')}
           onPress={() => navigation.navigate('CashCategories')}
         />
       </ListSection>

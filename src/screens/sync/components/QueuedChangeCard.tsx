@@ -60,12 +60,12 @@ export function QueuedChangeCard({ change }: { change: QueuedChange }): ReactNod
         <Text variant="rowTitle">{title}</Text>
         <Text variant="metadata">{metadata}</Text>
       </Column>
+      {reason !== null && <Banner tone="danger" icon={CircleAlert} message={reason} />}
       {enteredValues.map((enteredValue) => (
         <ValueRow key={enteredValue.label} {...enteredValue} />
       ))}
       {reason !== null && (
         <>
-          <Banner tone="danger" icon={CircleAlert} message={reason} />
           {isScreenLock && <Text variant="metadata">{t('sync.screenLockErased')}</Text>}
           <RejectionActions mutationId={change.id} canRetry={!isScreenLock} />
         </>
