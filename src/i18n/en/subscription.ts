@@ -18,7 +18,7 @@ export const subscription = {
     'Prices include VAT. A plan covers the whole team, adds to your remaining time and does not renew automatically.',
   buy: 'Buy',
   restore: 'Restore purchase',
-  ownerOnly: 'The shop’s owner manages the subscription.',
+  ownerOnly: 'The owner manages the subscription.',
   transfer: {
     title: 'Waiting for your bank transfer',
     message:

@@ -23,7 +23,7 @@ export const sync = {
   archive: {
     title: 'Records before the restore',
     ownerMessage:
-      'Work done after the backup may exist only in this copy. Export it, compare, and enter what is missing again.',
+      'Work done after the backup may exist only in this copy. Export it, compare, and re-enter what is missing.',
     technicianMessage:
       'Work done after the backup may exist only in this copy. The owner can sign in on this phone and export it.',
     export: 'Export',
@@ -38,7 +38,7 @@ export const sync = {
   firstSync: {
     title: 'Getting your shop ready',
     message: 'Your records are being downloaded to this phone. After this you can work offline.',
-    failed: 'Could not download your records',
+    failed: 'Download failed',
   },
   syncNow: 'Sync now',
   lastSync: 'Last sync: {{time}}',
