@@ -44,6 +44,7 @@ export const reports = {
     status: 'Status',
     orders: 'Orders',
   },
+  dayPattern: 'EEE d MMM yyyy',
   intervalUnits: { hour: 'Hour', day: 'Day', month: 'Month', year: 'Year' },
   deliveryCount: '{{deliveryCount}} delivered',
   saleCount: '{{saleCount, plural(noun: sale)}}',

@@ -1,7 +1,8 @@
 import { toShopDay, type DayRange, type Instant, type IntervalUnit } from '@tezgah/domain';
+import { t } from '..';
 import { formatDay, formatTime } from './dates';
 
-const PATTERN_BY_UNIT = { day: 'd MMM yyyy EEE', month: 'MMMM yyyy', year: 'yyyy' };
+const PATTERN_BY_UNIT = { month: 'MMMM yyyy', year: 'yyyy' };
 
 /** `4–10 Oca 2027`. A month or year that both ends share is written once. */
 export function formatDayRange({ startDate, endDate }: DayRange): string {
@@ -15,5 +16,7 @@ export function formatDayRange({ startDate, endDate }: DayRange): string {
 
 /** Names the hour, day, month or year that begins at `start`. */
 export function formatInterval(start: Instant, unit: IntervalUnit): string {
-  return unit === 'hour' ? formatTime(start) : formatDay(toShopDay(start), PATTERN_BY_UNIT[unit]);
+  return unit === 'hour'
+    ? formatTime(start)
+    : formatDay(toShopDay(start), unit === 'day' ? t('reports.dayPattern') : PATTERN_BY_UNIT[unit]);
 }

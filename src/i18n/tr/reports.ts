@@ -44,6 +44,7 @@ export const reports = {
     status: 'Durum',
     orders: 'İş emri',
   },
+  dayPattern: 'd MMM yyyy EEE',
   intervalUnits: { hour: 'Saat', day: 'Gün', month: 'Ay', year: 'Yıl' },
   deliveryCount: '{{deliveryCount}} teslimat',
   saleCount: '{{saleCount}} satış',
