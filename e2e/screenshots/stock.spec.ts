@@ -38,6 +38,7 @@ test('stock and its movements', async ({ app }) => {
   await app.captureScreen('stock-decrease');
   await app.pressControl(t('common.save'));
   await app.pressControl(t('stock.negativeWarning.confirm'));
+  await expect(app.getText(t('stock.levels.negative'))).toBeVisible();
   await app.captureScreen('stock-negative');
 });
 

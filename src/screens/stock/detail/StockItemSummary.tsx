@@ -21,9 +21,11 @@ export function StockItemSummary({ item }: { item: StockItem }): ReactNode {
           />
           <Column gap="xs" align="flex-end">
             {badge && <Badge {...badge} />}
-            <Text variant="metadata">
-              {t('stock.minimum', { quantity: formatQuantity(item.minQty) })}
-            </Text>
+            {item.minQty > 0 && (
+              <Text variant="metadata">
+                {t('stock.minimum', { quantity: formatQuantity(item.minQty) })}
+              </Text>
+            )}
           </Column>
         </Row>
         <ProgressBar value={getLevelRatio(item)} color={badge?.tone ?? 'success'} />

@@ -23,8 +23,9 @@ function createMove(overrides) {
 
 it.each([
   ['Açılış stoğu', { reason: 'adjust', refId: 'item' }],
-  ['Satış · #312', { reason: 'sale', refId: 'sale', saleNumber: 312 }],
-  ['İş emri · No bekleniyor', { reason: 'work_order', refId: 'order' }],
+  ['Satış #312', { reason: 'sale', refId: 'sale', saleNumber: 312 }],
+  ['Satış iadesi #312', { reason: 'return', refId: 'sale', saleNumber: 312 }],
+  ['İş emri', { reason: 'work_order', refId: 'order' }],
   ['Alış · İptal edildi', { reversalId: 'reversal' }],
   ['Alış iptali', { reversalOfId: 'purchase' }],
 ])('titles a move "%s"', (expected, overrides) => {

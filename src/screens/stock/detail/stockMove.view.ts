@@ -10,7 +10,7 @@ import type { StockMoveRow } from '../../../database/queries/stockMove.queries';
 import { t } from '../../../i18n';
 import {
   formatAmount,
-  formatDocumentNumber,
+  formatDocumentTitle,
   formatQuantity,
   formatRelativeDateTime,
   joinParts,
@@ -43,9 +43,12 @@ export function getMoveSource({
 }
 
 export function formatStockMoveTitle(move: StockMoveRow): string {
+  const kind = getMoveKind(move);
+  if (kind === 'work_order') return formatDocumentTitle(kind, move.workOrderNumber);
+  if (kind === 'sale') return formatDocumentTitle(kind, move.saleNumber);
+  if (kind === 'return') return formatDocumentTitle('sale_return', move.saleNumber);
   return joinParts(
-    t(`stock.moves.kinds.${getMoveKind(move)}`),
-    getMoveSource(move) && formatDocumentNumber(move.saleNumber ?? move.workOrderNumber),
+    t(`stock.moves.kinds.${kind}`),
     move.reversalId !== null && t('accounts.voided'),
   );
 }
