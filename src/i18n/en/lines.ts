@@ -3,7 +3,7 @@ export const lines = {
   subtotal: 'Subtotal',
   grossSubtotal: 'Subtotal (incl. VAT)',
   vat: 'VAT {{rate}}',
-  includedVat: 'Includes VAT {{rate}}',
+  includedVat: 'Includes {{rate}} VAT',
   total: 'Total',
   form: {
     createTitle: { part: 'Add a non-stock part', labour: 'Add labour' },
@@ -20,7 +20,7 @@ export const lines = {
     title: 'Discount',
     add: 'Add a discount',
     kinds: { percent: 'Percent', amount: 'Amount', total: 'Set total' },
-    values: { percent: 'Discount rate', amount: 'Discount amount', total: 'Make the total' },
+    values: { percent: 'Discount rate', amount: 'Discount amount', total: 'Total to charge' },
     discountedTotal: 'New total',
     tooLarge: 'Enter {{limit}} at most.',
     apply: 'Apply',

@@ -6,7 +6,7 @@ export const payments = {
   unsplit: 'Use one method',
   amountByMethod: { cash: 'Paid in cash', card: 'Paid by card', transfer: 'Paid by transfer' },
   refund: 'Refund',
-  change: 'Change',
+  change: 'Change due',
   remainder: 'Remaining',
   postRemainder: 'Put the remaining {{amount}} on account',
   remainderUnsettled: 'Take the full amount, or put the rest on account.',
@@ -18,7 +18,7 @@ export const payments = {
     settled: 'They will owe nothing',
   },
   void: {
-    shortAction: 'Void',
+    shortAction: 'Void this',
     message:
       'The cash box and the customer’s account get a reversing entry. This cannot be undone.',
     payment: {

@@ -5,7 +5,7 @@ export const sales = {
   add: 'Make a sale',
   filters: { all: 'All', onAccount: 'On account', returned: 'Returns' },
   returned: 'Returned',
-  partlyReturned: 'Part returned',
+  partlyReturned: 'Partly returned',
   payment: 'Payment',
   empty: {
     title: 'No sales yet',

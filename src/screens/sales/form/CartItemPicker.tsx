@@ -26,7 +26,7 @@ export function CartItemPicker({ cart }: { cart: Cart }): ReactNode {
 
   return (
     <>
-      <Row>
+      <Row align="stretch">
         <SelectInput
           icon={Search}
           value=""
@@ -37,6 +37,7 @@ export function CartItemPicker({ cart }: { cart: Cart }): ReactNode {
         />
         <Button
           variant="secondary"
+          size="compact"
           icon={ScanBarcode}
           label={t('sales.form.scan')}
           onPress={() => setSheet('scanner')}

@@ -3,10 +3,12 @@ import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Column, IconButton, Row } from '../../../components/common';
 import { ListRow } from '../../../components/list';
 import { t } from '../../../i18n';
 import { formatPhone } from '../../../i18n/format';
+import { SPACING } from '../../../theme';
 import { getBalanceBadge } from '../../customers/customer.view';
 
 interface SaleCustomerCardProps {
@@ -29,7 +31,7 @@ export function SaleCustomerCard({
   }
   return (
     <Card isFlush>
-      <Row>
+      <Row style={styles.row}>
         <Column isFlexible>
           <ListRow
             icon={User}
@@ -49,3 +51,6 @@ export function SaleCustomerCard({
     </Card>
   );
 }
+
+// The margin offsets the remove button's padding, which aligns its icon with a row's chevron.
+const styles = StyleSheet.create({ row: { marginRight: -SPACING.md } });
