@@ -18,7 +18,7 @@ export const spreadsheets = {
     kinds: {
       customers: {
         description:
-          'Müşteri listenizi veresiye bakiyeleriyle birlikte alın. Artı bakiye borç, eksi bakiye avans sayılır.',
+          'Müşteri listenizi veresiye bakiyeleriyle birlikte aktarın. Artı bakiye borç, eksi bakiye avans sayılır.',
         templateName: 'Müşteri şablonu',
         action: '{{recordCount}} müşteriyi ekle',
         done: '{{recordCount}} müşteri eklendi',
@@ -26,7 +26,7 @@ export const spreadsheets = {
       },
       stock: {
         description:
-          'Ürün listenizi fiyatları ve miktarlarıyla birlikte alın. KDV oranı yazılmayan ürünler %20 sayılır.',
+          'Ürün listenizi fiyat ve miktarlarıyla birlikte aktarın. KDV oranı boşsa %20 uygulanır.',
         templateName: 'Stok şablonu',
         action: '{{recordCount}} ürünü ekle',
         done: '{{recordCount}} ürün eklendi',
@@ -43,8 +43,8 @@ export const spreadsheets = {
     column: '{{letter}} sütunu',
     rowCount: '{{rowCount}} satır okundu',
     noRows: 'Bu sayfada doldurulmuş satır yok.',
-    missingFields: 'Şu sütunlar bulunamadı: {{fieldNames}}. Hangi sütunda olduklarını seçin.',
-    ignoredColumns: 'Şu sütunlar alınmayacak: {{titles}}.',
+    missingFields: 'Gerekli sütun bulunamadı: {{fieldNames}}. Aşağıdan eşleştirin.',
+    ignoredColumns: 'Alınmayacak sütun var: {{titles}}.',
     otherSheets: 'Yalnızca “{{sheetName}}” sayfası okundu.',
     pricesIncludeVat: 'Satış fiyatlarına KDV dahil',
     debt: 'Borç',

@@ -57,6 +57,7 @@ export function ExportScreen(): ReactNode {
             <ProgressBar value={percent / 100} label={t('spreadsheets.export.preparing')} />
           )}
         </Card>
+        <Banner tone="neutral" icon={ShieldAlert} message={t('spreadsheets.export.privacy')} />
         <QueryContent query={countsQuery}>
           {(counts) => (
             <Card isFlush>
@@ -74,7 +75,6 @@ export function ExportScreen(): ReactNode {
             </Card>
           )}
         </QueryContent>
-        <Banner tone="neutral" icon={ShieldAlert} message={t('spreadsheets.export.privacy')} />
       </ScreenContent>
       <ScreenFooter>
         <Button

@@ -41,7 +41,7 @@ describe('detectMapping', () => {
     const table = createTable(['Ürün', 'Fiyat', 'Raf', 'Renk', ''], ['Kablo', '5', 'A3', '', 'x']);
 
     expect(formatIgnoredData(detectMapping('stock', table), [table])).toBe(
-      'Şu sütunlar alınmayacak: Raf, E sütunu.',
+      'Alınmayacak sütun var: Raf, E sütunu.',
     );
   });
 });
