@@ -17,6 +17,7 @@ const darkColors = {
   neutral: '#b6c2d0',
   purple: '#dcaaff',
   switchThumb: '#f1f5f9',
+  scannerFrame: '#fb923c',
   scrim: '#020617a6',
 };
 
@@ -43,6 +44,7 @@ const lightColors: Colors = {
   neutral: '#475569',
   purple: '#6b21a8',
   switchThumb: '#ffffff',
+  scannerFrame: '#fb923c',
   scrim: '#02061799',
 };
 

@@ -59,7 +59,7 @@ export function ScannerSheet({
   return (
     <Sheet title={title} subtitle={t('common.scanner.hint')} onClose={onClose}>
       <View style={[styles.preview, { backgroundColor: colors.scrim }]}>
-        <View style={[styles.target, { borderColor: colors.primary }]} />
+        <View style={[styles.target, { borderColor: colors.scannerFrame }]} />
         {isPermitted && <camera.ScannerView isTorchOn={isTorchOn} onDetect={handleDetect} />}
       </View>
       <Row justify="center">

@@ -52,7 +52,7 @@ export function Screen({
             <Text
               role="heading"
               variant={variant === 'tab' ? 'title' : 'heading'}
-              numberOfLines={1}
+              numberOfLines={variant === 'tab' ? 1 : 2}
             >
               {title}
             </Text>

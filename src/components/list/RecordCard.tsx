@@ -21,6 +21,8 @@ interface RecordCardProps extends RecordCardView {
   children?: ReactNode;
 }
 
+const LINE_GAP = { gap: 2 };
+
 /** A record in a list. */
 export function RecordCard({
   leading,
@@ -39,9 +41,9 @@ export function RecordCard({
       <Card gap="sm">
         <Row gap="md">
           {leading}
-          <Column isFlexible>
-            <Row>
-              <Text variant="rowTitle" numberOfLines={1} isFlexible>
+          <Column isFlexible style={LINE_GAP}>
+            <Row align="flex-start">
+              <Text variant="rowTitle" numberOfLines={2} isFlexible>
                 {title}
               </Text>
               {amount ? (
