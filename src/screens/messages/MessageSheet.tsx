@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Button, Row } from '../../components/common';
+import { Button, Column, Row } from '../../components/common';
 import { Banner, useAction } from '../../components/feedback';
 import { ChipSelector, Input } from '../../components/forms';
 import { Sheet } from '../../components/layout';
@@ -50,30 +50,8 @@ export function MessageSheet({ customer, messages, onClose }: MessageSheetProps)
     }
   });
 
-  return (
-    <Sheet
-      title={t('messages.title')}
-      subtitle={joinParts(customer.name, formatPhone(customer.phone))}
-      onClose={onClose}
-    >
-      {messages.length > 1 && (
-        <ChipSelector
-          options={messages.map(({ kind }, index) => ({
-            value: index,
-            label: t(`messages.${kind}.label`),
-          }))}
-          value={selectedIndex}
-          onChange={selectMessage}
-          isWrapping
-        />
-      )}
-      <Input
-        label={t('messages.text')}
-        value={text}
-        onChangeText={(typedText) => setEditedText(toStorableText(typedText))}
-        multiline
-        numberOfLines={8}
-      />
+  const footer = (
+    <Column gap="md">
       {isWhatsAppMissing && (
         <Banner tone="warning" icon={CircleAlert} message={t('messages.whatsAppMissing')} />
       )}
@@ -94,6 +72,34 @@ export function MessageSheet({ customer, messages, onClose }: MessageSheetProps)
           isFlexible
         />
       </Row>
+    </Column>
+  );
+
+  return (
+    <Sheet
+      title={t('messages.title')}
+      subtitle={joinParts(customer.name, formatPhone(customer.phone))}
+      footer={footer}
+      onClose={onClose}
+    >
+      {messages.length > 1 && (
+        <ChipSelector
+          options={messages.map(({ kind }, index) => ({
+            value: index,
+            label: t(`messages.${kind}.label`),
+          }))}
+          value={selectedIndex}
+          onChange={selectMessage}
+          isWrapping
+        />
+      )}
+      <Input
+        label={t('messages.text')}
+        value={text}
+        onChangeText={(typedText) => setEditedText(toStorableText(typedText))}
+        multiline
+        numberOfLines={8}
+      />
     </Sheet>
   );
 }
