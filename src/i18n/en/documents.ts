@@ -43,7 +43,7 @@ export const documents = {
     trackingHint: 'Scan the code to follow your repair.',
     terms: 'Terms of service',
     defaultTerms:
-      'The device is returned against this receipt.\nWe ask for your approval if the estimate changes.\nBacking up data is the customer’s responsibility.\nPlease collect your device within 90 days of completion.',
+      'Show this receipt to collect your device.\nWe ask for your approval if the estimate changes.\nBacking up data is the customer’s responsibility.\nPlease collect your device within 90 days of completion.',
     shopSignature: 'Received by (stamp, signature)',
     customerSignature: 'Handed in by (signature)',
     signatureUnavailable: 'The signature could not be downloaded, so the receipt is unsigned.',
@@ -61,7 +61,7 @@ export const documents = {
     status: 'Status',
     device: 'Device',
     deviceType: 'Type',
-    serial: 'Serial or IMEI',
+    serial: 'Serial / IMEI',
     accessories: 'Accessories',
     technician: 'Technician',
     fault: 'Reported fault',

@@ -17,7 +17,7 @@ export const screenLock = {
     },
     pattern: {
       name: 'Pattern',
-      label: 'Order of dots',
+      label: 'Dot sequence',
       invalid: 'Join at least two different dots (1–9).',
     },
   },

@@ -4,7 +4,7 @@ export const warranty = {
   endDate: 'Warranty ends',
   covered: 'This device is under warranty',
   until: 'until {{day}}',
-  openOrder: 'Open as a warranty order',
+  openOrder: 'Claim under warranty',
   openOriginal: 'Original order',
   reportText:
     'The work and the replaced parts are under warranty for {{monthCount, plural(noun: month)}} from delivery.',

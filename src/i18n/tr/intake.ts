@@ -14,6 +14,7 @@ export const intake = {
   faultPlaceholder: 'Yazın veya aşağıdan seçin',
   otherAccessory: 'Diğer',
   accessoriesPlaceholder: 'Virgülle ayırarak yazın',
+  dueDatePattern: 'd MMMM EEEE',
   inThreeDays: '3 gün sonra',
   inOneWeek: '1 hafta sonra',
   pickFromCalendar: 'Takvimden seç',

@@ -9,7 +9,7 @@ export const workOrders = {
   empty: { title: 'Henüz iş emri yok', message: 'Bir cihaz geldiğinde ilk iş emrini açın.' },
   noOpenOrders: {
     title: 'Tezgah boş',
-    message: 'Açık iş emri yok. Bir cihaz geldiğinde buradan açın.',
+    message: 'Açık iş emri yok. Cihaz geldiğinde yeni bir iş emri açın.',
   },
   statuses: {
     received: 'Alındı',
@@ -41,7 +41,7 @@ export const workOrders = {
   },
   status: {
     title: 'Durum',
-    rule: 'Durum yalnızca ileri gider; hazır bir iş onarıma dönebilir.',
+    rule: 'Geri alınamaz; yalnızca hazır iş onarıma dönebilir.',
     advance: 'Durumu ilerlet',
     startRepair: 'Onarıma başla',
     markReady: 'Hazır işaretle',

@@ -2,6 +2,7 @@ import { addShopDays } from '@tezgah/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { Icon } from '../../../components/common';
 import { DayPicker, SelectInput } from '../../../components/forms';
 import { MenuSheet } from '../../../components/layout';
 import type { ListRowProps } from '../../../components/list';
@@ -28,7 +29,7 @@ export function DueDateField(): ReactNode {
     const day = addShopDays(today, dayCount);
     return {
       title: t(messageKey),
-      subtitle: formatDay(day, 'd MMMM EEEE'),
+      subtitle: formatDay(day, t('intake.dueDatePattern')),
       isSelected: day === field.value,
       onPress: () => field.onChange(day),
     };
@@ -50,7 +51,11 @@ export function DueDateField(): ReactNode {
           onClose={closeSheet}
           items={[
             ...presetItems,
-            { title: t('intake.pickFromCalendar'), onPress: () => setSheet('calendar') },
+            {
+              title: t('intake.pickFromCalendar'),
+              trailing: <Icon icon={Calendar} color="textMuted" />,
+              onPress: () => setSheet('calendar'),
+            },
             field.value !== null && {
               title: t('common.clearDate'),
               onPress: () => field.onChange(null),
