@@ -8,13 +8,18 @@ import { useTheme } from '../../../theme';
 const ASPECT_RATIO = SIGNATURE_SIZE.width / SIGNATURE_SIZE.height;
 const VIEW_BOX = `0 0 ${SIGNATURE_SIZE.width} ${SIGNATURE_SIZE.height}`;
 
+interface SignatureImageProps {
+  path: string;
+  width: DimensionValue;
+  /** In the units of `SIGNATURE_SIZE`, so it scales with `width`. */
+  strokeWidth?: number;
+}
+
 export function SignatureImage({
   path,
   width,
-}: {
-  path: string;
-  width: DimensionValue;
-}): ReactNode {
+  strokeWidth = SIGNATURE_STROKE_WIDTH,
+}: SignatureImageProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -28,7 +33,7 @@ export function SignatureImage({
           d={path}
           fill="none"
           stroke={colors.textPrimary}
-          strokeWidth={SIGNATURE_STROKE_WIDTH}
+          strokeWidth={strokeWidth}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

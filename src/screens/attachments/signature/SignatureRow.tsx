@@ -5,7 +5,7 @@ import { t } from '../../../i18n';
 import { SignatureImage } from './SignatureImage';
 import { SignatureSheet } from './SignatureSheet';
 
-const PREVIEW_WIDTH = 72;
+const PREVIEW_SIZE = { width: 72, strokeWidth: 12 };
 
 interface SignatureRowProps {
   isSigned: boolean;
@@ -23,7 +23,7 @@ export function SignatureRow({ isSigned, path, onSign }: SignatureRowProps): Rea
         icon={Signature}
         title={t('attachments.signature.title')}
         subtitle={t(isSigned ? 'attachments.signature.signed' : 'attachments.signature.hint')}
-        trailing={path ? <SignatureImage path={path} width={PREVIEW_WIDTH} /> : undefined}
+        trailing={path ? <SignatureImage path={path} {...PREVIEW_SIZE} /> : undefined}
         onPress={onSign && (() => setIsSheetOpen(true))}
         isWriteAction
       />

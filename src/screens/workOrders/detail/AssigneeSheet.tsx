@@ -1,3 +1,5 @@
+import User from 'lucide-react-native/icons/user';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useAction, useToast } from '../../../components/feedback';
 import { MenuSheet } from '../../../components/layout';
@@ -18,8 +20,13 @@ export function AssigneeSheet({ order, onClose }: OrderSheetProps): ReactNode {
   });
 
   function toItem(memberId: string | null, title: string): ListRowProps {
-    const isSelected = memberId === order.assignedMemberId;
-    return { title, isSelected, onPress: () => assignOrder(memberId) };
+    return {
+      icon: memberId ? User : UserX,
+      tone: memberId ? 'accent' : 'neutral',
+      title,
+      isSelected: memberId === order.assignedMemberId,
+      onPress: () => assignOrder(memberId),
+    };
   }
 
   return (

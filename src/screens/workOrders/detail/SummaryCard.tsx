@@ -77,7 +77,7 @@ function CustomerRow({ customer, onMessage }: CustomerRowProps): ReactNode {
           <Row gap="md">
             <Avatar name={customer.name} />
             <Column isFlexible>
-              <Text variant="rowTitle" numberOfLines={2}>
+              <Text variant="rowTitle" numberOfLines={3}>
                 {customer.name}
               </Text>
               <Text variant="metadata">{formatPhone(customer.phone)}</Text>
@@ -102,7 +102,7 @@ export function SummaryCard({
       <Row>
         <Column isFlexible>
           <Touchable onPress={() => navigation.navigate('DeviceDetail', { id: order.deviceId })}>
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" numberOfLines={3}>
               {formatShortDeviceName(order.device)}
             </Text>
             <Text color="textSecondary">{order.fault}</Text>

@@ -11,7 +11,7 @@ export function WarrantyOriginBanner({ order: { originalOrder } }: OrderProps): 
   if (!originalOrder) return null;
   return (
     <Banner
-      tone="success"
+      tone="accent"
       icon={ShieldCheck}
       message={joinParts(t('warranty.order'), formatDocumentNumber(originalOrder.number))}
       action={{

@@ -15,3 +15,7 @@ it('says by how many days a due date is missed', () => {
     color: 'danger',
   });
 });
+
+it('shows no due date on a delivered order', () => {
+  expect(toDueDateView({ status: 'delivered', dueDate: '2027-01-09' }, '2027-01-08')).toBeNull();
+});

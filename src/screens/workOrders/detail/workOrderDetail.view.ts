@@ -2,6 +2,7 @@ import {
   countOverdueDays,
   getAmountDue,
   getOverpaidAmount,
+  isOpenStatus,
   OPEN_STATUSES,
   type ShopDay,
   type WorkOrder,
@@ -44,11 +45,12 @@ export function formatPaymentReference(order: WorkOrderAggregate): string {
   );
 }
 
+/** Returns null for a closed order, where `dueDate` would read as the date of its delivery. */
 export function toDueDateView(
   order: Pick<WorkOrder, 'status' | 'dueDate'>,
   today: ShopDay,
 ): { value: string; color?: ColorName } | null {
-  if (!order.dueDate) return null;
+  if (!order.dueDate || !isOpenStatus(order.status)) return null;
   const day = formatRelativeDay(order.dueDate, today);
   const dayCount = countOverdueDays(order, today);
   if (dayCount === 0) return { value: day };

@@ -35,7 +35,7 @@ function PastOrders({ customer }: { customer: ReturningCustomer }): ReactNode {
   if (!lastOrder) return title;
 
   return (
-    <Column gap="xs">
+    <Column gap="md">
       <Touchable
         aria-expanded={isExpanded}
         hitSlop={SPACING.sm}
@@ -53,6 +53,7 @@ function PastOrders({ customer }: { customer: ReturningCustomer }): ReactNode {
       </Touchable>
       {isExpanded && (
         <Column>
+          <Divider />
           <DividedList>
             {recentOrders.map((order) => (
               <ListRow
