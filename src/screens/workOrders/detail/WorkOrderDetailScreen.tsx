@@ -16,8 +16,6 @@ import { OrderDocumentsSheet } from '../../documents/OrderDocumentsSheet';
 import { ShareDocumentButton } from '../../documents/ShareDocumentButton';
 import { FlagNotices } from '../../flags/FlagNotices';
 import { InvoiceLink } from '../../invoices/components/InvoiceLink';
-import { listOrderMessages } from '../../messages/message.view';
-import { MessageSheet } from '../../messages/MessageSheet';
 import { LinesCard } from '../lines/LinesCard';
 import type { OrderProps } from '../orderProps';
 import { CancellationSheet } from '../payments/CancellationSheet';
@@ -26,6 +24,7 @@ import { PaymentsCard } from '../payments/PaymentsCard';
 import { ConditionCard } from './ConditionCard';
 import { DetailsCard } from './DetailsCard';
 import { NextActionFooter } from './NextActionFooter';
+import { OrderMessageSheet } from './OrderMessageSheet';
 import { ReceiptCard } from './ReceiptCard';
 import { StatusSheet } from './StatusSheet';
 import { SummaryCard } from './SummaryCard';
@@ -37,7 +36,7 @@ import { WorkOrderMenu } from './WorkOrderMenu';
 type SheetName = 'menu' | 'status' | 'delivery' | 'cancellation' | 'documents' | 'message';
 
 function WorkOrderDetail({ order }: OrderProps): ReactNode {
-  const { business, today, getMemberName } = useShop();
+  const { today, getMemberName } = useShop();
   const saveMutations = useSaveMutations();
   const requestSync = useRequestSync();
   const showToast = useToast();
@@ -114,13 +113,7 @@ function WorkOrderDetail({ order }: OrderProps): ReactNode {
         />
       )}
       {sheet === 'documents' && <OrderDocumentsSheet order={order} onClose={closeSheet} />}
-      {sheet === 'message' && (
-        <MessageSheet
-          customer={order.customer}
-          messages={listOrderMessages(order, business.name)}
-          onClose={closeSheet}
-        />
-      )}
+      {sheet === 'message' && <OrderMessageSheet order={order} onClose={closeSheet} />}
       {isOpenStatus(order.status) && (
         <>
           <NextActionFooter
