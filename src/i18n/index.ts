@@ -2,6 +2,7 @@ import { createInstance, type ParseKeys } from 'i18next';
 import pluralize from 'pluralize';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
+import { groupDigits } from './groupDigits';
 import { tr } from './tr';
 
 export const LANGUAGES = ['tr', 'en'] as const;
@@ -26,17 +27,31 @@ void i18n.init({
 
 // `{{orderCount, plural(noun: order)}}` gives "1 order" or "2 orders". i18next's own plurals need
 // Intl.PluralRules, which Hermes lacks, so no message has a variable named `count`.
-i18n.services.formatter?.add('plural', (value: number, _language, { noun }: { noun: string }) =>
-  pluralize(noun, value, true),
+i18n.services.formatter?.add(
+  'plural',
+  (value: string | number, _language, { noun }: { noun: string }) =>
+    `${value} ${String(value) === '1' ? noun : pluralize(noun)}`,
 );
+
+type MessageValues = Record<string, string | number>;
+
+/** Only a variable named `…Count` or `…Length` is grouped, so order numbers and years are not. */
+function groupCounts(values: MessageValues): MessageValues {
+  return Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      /(Count|Length)$/.test(name) ? groupDigits(String(value), getLanguage()) : value,
+    ]),
+  );
+}
 
 /** i18next resolves a key anew on every call, and lists and exports repeat the same few labels. */
 const labelCache = new Map<MessageKey, string>();
 i18n.on('languageChanged', () => labelCache.clear());
 
 /** Translates into the current language. Screens are mounted anew when the language changes. */
-export function t(key: MessageKey, values?: Record<string, string | number>): string {
-  if (values) return i18n.t(key, { replace: values });
+export function t(key: MessageKey, values?: MessageValues): string {
+  if (values) return i18n.t(key, { replace: groupCounts(values) });
   const label = labelCache.get(key) ?? i18n.t(key);
   labelCache.set(key, label);
   return label;

@@ -2,6 +2,7 @@ import { createContext, use, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 // Inside a sheet on Android, React Native's own scroll view loses the drag to the sheet.
 import { ScrollView } from 'react-native-gesture-handler';
+import { formatCount } from '../../i18n/format';
 import { GUTTER, RADII, SIZES, SPACING, toTint, useTheme } from '../../theme';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
@@ -36,7 +37,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={count === undefined ? label : `${label} ${count}`}
+      aria-label={count === undefined ? label : `${label} ${formatCount(count)}`}
       aria-checked={role === 'button' ? undefined : isSelected}
       style={styles.touchTarget}
       onLayout={({ nativeEvent }) => isSelected && scrollToChip?.(nativeEvent.layout)}
@@ -49,7 +50,7 @@ export function Chip({
         </Text>
         {count !== undefined && (
           <Text weight="bold" color={contentColor}>
-            {count}
+            {formatCount(count)}
           </Text>
         )}
       </View>

@@ -1,6 +1,6 @@
 export const navigation = {
   Dashboard: 'Overview',
-  WorkOrders: 'Jobs',
+  WorkOrders: 'Orders',
   Customers: 'Customers',
   Stock: 'Stock',
   Menu: 'Menu',

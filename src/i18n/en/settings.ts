@@ -1,6 +1,6 @@
 export const settings = {
   sections: { account: 'Account', appearance: 'Appearance', data: 'Data', session: 'Session' },
-  profile: { title: 'Change your name', hint: 'It appears in job histories and the cash box.' },
+  profile: { title: 'Change your name', hint: 'It appears in order histories and the cash box.' },
   language: 'Language',
   theme: 'Theme',
   values: {
@@ -51,7 +51,7 @@ export const settings = {
     ownerWarning:
       '{{businessName}} and all of its records will be permanently erased from the server and this phone. Your staff will lose access.',
     exportTitle: 'Export your records first',
-    exportMessage: 'Customers, jobs, stock and the cash box go into one Excel file.',
+    exportMessage: 'Customers, orders, stock and the cash box go into one Excel file.',
     invoicesTitle: 'Keep your invoices',
     invoicesMessage:
       'The business must keep its own invoice records for the legal period. Tezgah holds no copy after the deletion.',

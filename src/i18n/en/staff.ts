@@ -7,7 +7,7 @@ export const staff = {
   inactive: 'Deactivated',
   ownerRights: 'Sees and manages everything, and cannot be deactivated.',
   technicianLimits:
-    'A technician opens jobs, sells and takes payments, but sees no reports or profit.',
+    'A technician opens orders, sells and takes payments, but sees no reports or profit.',
   empty: {
     title: 'Add your team',
     message: 'Technicians that you invite work on the same records from their own phones.',
@@ -26,7 +26,7 @@ export const staff = {
   deactivation: {
     title: 'Deactivate {{name}}?',
     message:
-      'They can no longer receive or send records. Their name stays on past jobs, and you can reactivate them later.',
+      'They can no longer receive or send records. Their name stays on past orders, and you can reactivate them later.',
   },
   reactivate: 'Reactivate',
   reactivated: 'Access turned on',

@@ -1,5 +1,6 @@
 import {
   formatAmount,
+  formatCount,
   formatDateTime,
   formatPhone,
   formatQuantity,
@@ -36,6 +37,13 @@ it.each([
   [1_000_000, '1.000'],
 ])('formats %i thousandths as %s', (thousandths, expected) => {
   expect(formatQuantity(thousandths)).toBe(expected);
+});
+
+it.each([
+  [999, '999'],
+  [1_234_567, '1.234.567'],
+])('formats the count %i as %s', (count, expected) => {
+  expect(formatCount(count)).toBe(expected);
 });
 
 it('shows an instant on its Istanbul day', () => {

@@ -1,5 +1,6 @@
 import type { DecimalSeparator } from '@tezgah/domain';
 import { getLanguage } from '..';
+import { groupDigits } from '../groupDigits';
 
 const MINUS_SIGN = '−';
 
@@ -9,11 +10,14 @@ export function getDecimalSeparator(): DecimalSeparator {
 
 /** Formats the magnitude of an integer that is scaled by `digitCount` decimal digits. */
 function formatMagnitude(value: number, digitCount: number): string {
-  const decimalSeparator = getDecimalSeparator();
-  const groupSeparator = decimalSeparator === ',' ? '.' : ',';
   const digits = String(Math.abs(value)).padStart(digitCount + 1, '0');
-  const integerPart = digits.slice(0, -digitCount).replace(/\B(?=(\d{3})+$)/g, groupSeparator);
-  return `${integerPart}${decimalSeparator}${digits.slice(-digitCount)}`;
+  const integerPart = groupDigits(digits.slice(0, -digitCount), getLanguage());
+  return `${integerPart}${getDecimalSeparator()}${digits.slice(-digitCount)}`;
+}
+
+/** `12.345`. A message's own counts need no call, because `t` groups them. */
+export function formatCount(count: number): string {
+  return groupDigits(String(count), getLanguage());
 }
 
 /** `₺1.250,50`, or `−₺50,00`. */
