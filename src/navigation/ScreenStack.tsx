@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { SheetHost } from '../components/layout';
 import { TRANSITION_MS } from '../theme';
 import { PermissionGate } from './PermissionGate';
 import type { RouteTable } from './routeDefinition';
@@ -11,7 +11,7 @@ const Stack = createNativeStackNavigator();
 /** A stack of `routes`, with the host that draws bottom sheets over them. */
 export function ScreenStack({ routes }: { routes: RouteTable }): ReactNode {
   return (
-    <PortalProvider>
+    <SheetHost>
       <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: TRANSITION_MS }}>
         {Object.entries(routes).map(([name, { component, isForm, permission }]) => (
           <Stack.Screen
@@ -32,6 +32,6 @@ export function ScreenStack({ routes }: { routes: RouteTable }): ReactNode {
           />
         ))}
       </Stack.Navigator>
-    </PortalProvider>
+    </SheetHost>
   );
 }

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { ScrollView, TextInput } from 'react-native';
+import { ScrollView, Text, TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { ScreenStack } from '../../navigation/ScreenStack';
 import { PlatformContext } from '../../platform/adapters';
@@ -15,9 +15,12 @@ const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
 async function renderSheet(content = <Input label="Note" autoFocus />) {
   function NoteScreen() {
     return (
-      <Sheet title="Add a note" onClose={jest.fn()}>
-        {content}
-      </Sheet>
+      <>
+        <Text>Work order</Text>
+        <Sheet title="Add a note" onClose={jest.fn()}>
+          {content}
+        </Sheet>
+      </>
     );
   }
 
@@ -38,7 +41,7 @@ async function renderSheet(content = <Input label="Note" autoFocus />) {
       </NavigationContainer>
     </PlatformContext>,
   );
-  await screen.findByRole('heading', { name: 'Add a note' });
+  await screen.findByText('Add a note', { includeHiddenElements: true });
   return { navigationRef, backListeners };
 }
 
@@ -50,6 +53,13 @@ function OtherScreen() {
   return null;
 }
 
+function isHiddenFromTalkBack(text) {
+  let element = screen.getByText(text, { includeHiddenElements: true });
+  while (element && element.props.importantForAccessibility !== 'no-hide-descendants')
+    element = element.parent;
+  return element !== null;
+}
+
 afterEach(() => jest.clearAllMocks());
 
 it('shows a crash of its content in place of the content', async () => {
@@ -59,6 +69,20 @@ it('shows a crash of its content in place of the content', async () => {
 
   expect(screen.getByRole('button', { name: 'Tekrar dene' })).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+describe('TalkBack', () => {
+  it('cannot reach the screen behind a sheet', async () => {
+    await renderSheet();
+
+    expect(['Work order', 'Add a note'].map(isHiddenFromTalkBack)).toEqual([true, false]);
+  });
+
+  it('reaches only the topmost of two sheets', async () => {
+    await renderSheet(<Sheet title="Pick a date" onClose={jest.fn()} />);
+
+    expect(['Add a note', 'Pick a date'].map(isHiddenFromTalkBack)).toEqual([true, false]);
+  });
 });
 
 describe('the keyboard', () => {

@@ -10,6 +10,7 @@ import { usePlatform } from '../../platform/adapters';
 import { GUTTER, RADII, SPACING, TRANSITION_MS, useTheme } from '../../theme';
 import { Column, Text } from '../common';
 import { ErrorBoundary, ErrorState } from '../feedback';
+import { getTalkBackProps, useIsSheetCovered } from './SheetHost';
 import { SheetFocusContext, useSheetKeyboard } from './useSheetKeyboard';
 
 const FULL_HEIGHT = ['100%'];
@@ -50,6 +51,7 @@ function OpenSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { subscribeToBackButton } = usePlatform();
+  const isCovered = useIsSheetCovered();
   const handleBackPress = useEffectEvent(onClose);
   const [footerHeight, setFooterHeight] = useState(0);
   const { focus, scrollViewRef, contentRef, scrollToFocusedInput } = useSheetKeyboard(footerHeight);
@@ -63,11 +65,12 @@ function OpenSheet({
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
         aria-label={title}
         entering={FadeIn.duration(TRANSITION_MS)}
         exiting={FadeOut.duration(TRANSITION_MS)}
         style={StyleSheet.absoluteFill}
+        {...getTalkBackProps(isCovered)}
       >
         <Pressable
           role="button"
