@@ -88,8 +88,6 @@ export function Input({
     inputProps.multiline || inputProps.onSubmitEditing || inputProps.returnKeyType;
   const nextKeyProps: TextInputProps = {
     returnKeyType: 'next',
-    // iOS gives a number pad a button in place of the key, in English unless it has a label.
-    inputAccessoryViewButtonLabel: t('common.next'),
     submitBehavior: 'submit',
     onSubmitEditing: () => KeyboardController.setFocusTo('next'),
   };
@@ -115,6 +113,8 @@ export function Input({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
+          // iOS gives a number pad a button in place of the key, in English unless it has a label.
+          inputAccessoryViewButtonLabel={t(hasOwnReturnKey ? 'common.done' : 'common.next')}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
