@@ -1,6 +1,6 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { usePlatform } from '../../platform/adapters';
@@ -8,6 +8,7 @@ import { RADII, useTheme } from '../../theme';
 import { Chip, Row } from '../common';
 import { PermissionDenied } from '../feedback';
 import { Sheet } from '../layout';
+import { useCameraPermission } from './useCameraPermission';
 
 /** A code counts again only after it has been out of view for this long. */
 const RESCAN_DELAY_MS = 1200;
@@ -29,13 +30,9 @@ export function ScannerSheet({
 }: ScannerSheetProps): ReactNode {
   const { camera, playHaptic } = usePlatform();
   const { colors } = useTheme();
-  const [isPermitted, setIsPermitted] = useState<boolean>();
+  const { isPermitted, requestPermission } = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastSeenMsByCode = useRef(new Map<string, number>());
-
-  useEffect(() => {
-    camera.requestPermission().then(setIsPermitted, () => setIsPermitted(false));
-  }, [camera]);
 
   function handleDetect(code: string): void {
     const elapsedMs = Date.now() - (lastSeenMsByCode.current.get(code) ?? 0);
@@ -52,6 +49,7 @@ export function ScannerSheet({
           icon={CameraOff}
           title={t('common.scanner.deniedTitle')}
           message={t('common.scanner.deniedMessage')}
+          onReturn={requestPermission}
         />
       </Sheet>
     );
