@@ -1,7 +1,6 @@
-import { COLORS_BY_SCHEME, TONES } from './tokens';
+import { COLORS_BY_SCHEME, getToneTint, TONES } from './tokens';
 
 const MIN_CONTRAST = 4.5;
-const TINT_OPACITY = 0x21 / 255;
 
 function toChannels(color) {
   return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16) / 255);
@@ -14,17 +13,17 @@ function getLuminance(channels) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-/** Returns the WCAG contrast of `color` on `ground`, under a layer of `color` at `tintOpacity`. */
-function getContrast(color, ground, tintOpacity = 0) {
-  const channels = toChannels(color);
+/** Returns the WCAG contrast of `color` on `ground`, under a layer of `tint`. */
+function getContrast(color, ground, tint = ground) {
+  const tintOpacity = parseInt(tint.slice(7) || 'ff', 16) / 255;
   const groundChannels = toChannels(ground).map(
-    (value, index) => value * (1 - tintOpacity) + channels[index] * tintOpacity,
+    (value, index) => value * (1 - tintOpacity) + toChannels(tint)[index] * tintOpacity,
   );
-  const luminances = [getLuminance(channels), getLuminance(groundChannels)];
+  const luminances = [getLuminance(toChannels(color)), getLuminance(groundChannels)];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each(Object.entries(COLORS_BY_SCHEME))('the %s theme', (_scheme, colors) => {
+describe.each(Object.entries(COLORS_BY_SCHEME))('the %s theme', (scheme, colors) => {
   it('has a readable primary button', () => {
     expect(getContrast(colors.primaryForeground, colors.primary)).toBeGreaterThanOrEqual(
       MIN_CONTRAST,
@@ -37,9 +36,9 @@ describe.each(Object.entries(COLORS_BY_SCHEME))('the %s theme', (_scheme, colors
     });
 
     it.each(TONES)('has a readable %s on its own tint', (tone) => {
-      expect(getContrast(colors[tone], colors[ground], TINT_OPACITY)).toBeGreaterThanOrEqual(
-        MIN_CONTRAST,
-      );
+      expect(
+        getContrast(colors[tone], colors[ground], getToneTint(scheme, tone)),
+      ).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
   });
 });

@@ -70,6 +70,20 @@ export function toTint(color: string): string {
   return `${color}21`;
 }
 
+/** A translucent cool tone turns grey on cream, so the light theme has opaque tints for them. */
+const LIGHT_TINTS: Partial<Record<Tone, string>> = {
+  success: '#dcf2e7',
+  info: '#dfeafd',
+  neutral: '#e7ebf0',
+  purple: '#f0e3fa',
+};
+
+/** Returns the ground for text and icons in `tone`. */
+export function getToneTint(scheme: ColorScheme, tone: Tone): string {
+  const opaqueTint = scheme === 'light' ? LIGHT_TINTS[tone] : undefined;
+  return opaqueTint ?? toTint(COLORS_BY_SCHEME[scheme][tone]);
+}
+
 export const SPACING = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof SPACING;
 

@@ -1,7 +1,7 @@
 import { useStyleContext, withStyleContext } from '@gluestack-ui/nativewind-utils/withStyleContext';
 import type { ComponentProps, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { toTint, useTheme, type Tone } from '../../theme';
+import { getToneTint, useTheme, type Tone } from '../../theme';
 import { Icon } from './Icon';
 import { Text, type TextProps } from './Text';
 
@@ -14,11 +14,11 @@ function useSurfaceTone(): Tone {
 
 /** A ground in the tint of `tone`. `TintedText` and `TintedIcon` inside it take the same tone. */
 export function TintedSurface({ tone, style, ...props }: ViewProps & { tone: Tone }): ReactNode {
-  const { colors } = useTheme();
+  const { scheme } = useTheme();
   return (
     <Surface
       context={{ tone }}
-      style={[{ backgroundColor: toTint(colors[tone]) }, style]}
+      style={[{ backgroundColor: getToneTint(scheme, tone) }, style]}
       {...props}
     />
   );
