@@ -52,7 +52,9 @@ function PhotoView({ ref, onReady }: PhotoViewProps): ReactNode {
 }
 
 export const browserCamera: Camera = {
-  requestPermission: async () => true,
+  // No real camera is opened, but blocking the site's camera shows the refused state.
+  requestPermission: async () =>
+    (await navigator.permissions.query({ name: 'camera' })).state !== 'denied',
   ScannerView,
   PhotoView,
 };

@@ -79,6 +79,8 @@ test('sync while offline', async ({ app }) => {
 test('an expired trial', async ({ app }) => {
   await app.open((await createServerShop({ trialAgeDays: 91 })).owner);
   await app.captureScreen('dashboard-read-only');
+  await app.pressControl(t('navigation.WorkOrders'), 'tab');
+  await app.captureScreen('work-orders-read-only');
   await openMenuEntry(app, 'Settings');
   await app.pressControl('Developer panel');
   await app.pressControl('transfer', 'radio');

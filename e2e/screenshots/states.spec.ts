@@ -2,6 +2,7 @@ import { t } from '../../src/i18n';
 import { createServerShop, expect, test } from '../support/fixtures';
 
 const PULL_REQUESTS = '**/sync/pull*';
+const STAFF_REQUEST = '**/staff';
 
 /** Answers a push as a server that rejects every mutation would. */
 async function rejectPush(route) {
@@ -11,6 +12,20 @@ async function rejectPush(route) {
     .postDataJSON()
     .mutations.map(({ id }) => ({ id, status: 403, error }));
   await route.fulfill({ json: { results }, headers: { 'Access-Control-Allow-Origin': '*' } });
+}
+
+/** Answers a pull with the whole shop, in which every member is a technician. */
+async function demoteMembers(route) {
+  const response = await route.fetch({ url: route.request().url().split('?')[0] });
+  const json = await response.json();
+  for (const member of json.changes.members) member.role = 'technician';
+  await route.fulfill({ response, json });
+}
+
+async function openSettings(app) {
+  await app.open((await createServerShop()).owner);
+  await app.pressControl(t('navigation.Menu'), 'tab');
+  await app.pressText(t('navigation.Settings'));
 }
 
 test('the first sync', async ({ app }) => {
@@ -53,4 +68,59 @@ test('a technician', async ({ app }) => {
   await app.captureScreen('menu-technician');
   await app.pressText(t('navigation.Subscription'));
   await app.captureScreen('subscription-technician');
+});
+
+test('a list that is loading', async ({ app }) => {
+  await app.open((await createServerShop()).owner);
+  // The browser's SQLite runs in a worker, which now receives no query.
+  await app.page.evaluate(() => {
+    Worker.prototype.postMessage = () => undefined;
+  });
+  await app.pressControl(t('navigation.WorkOrders'), 'tab');
+  await expect(app.page.getByLabel(t('common.loading')).last()).toBeVisible();
+  await app.captureScreen('list-loading');
+});
+
+test('a screen that needs the server', async ({ app }) => {
+  await openSettings(app);
+  const staffRoute = new Promise((resolve) => void app.page.route(STAFF_REQUEST, resolve));
+  await app.pressText(t('staff.title'));
+  await expect(app.page.getByLabel(t('common.loading'))).toBeVisible();
+  await app.captureScreen('staff-loading');
+
+  await (await staffRoute).abort();
+  await expect(app.getText(t('common.loadFailed'))).toBeVisible();
+  await app.captureScreen('staff-offline');
+});
+
+test('a screen that crashes', async ({ app }) => {
+  await openSettings(app);
+  // React logs the crash, and the development bundle would show that log over the screen.
+  await app.page.evaluate(() => {
+    console.error = () => undefined;
+  });
+  await app.page.route(STAFF_REQUEST, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await app.pressText(t('staff.title'));
+  await expect(app.getText(t('common.crash.title'))).toBeVisible();
+  await app.captureScreen('screen-crashed');
+});
+
+test('a screen that the role does not allow', async ({ app }) => {
+  await openSettings(app);
+  await app.pressText(t('settings.export'));
+  await app.page.route(PULL_REQUESTS, demoteMembers);
+  await expect(app.getText(t('common.notAllowed.title'))).toBeVisible();
+  await app.captureScreen('not-allowed');
+});
+
+test('a refused camera', async ({ app }) => {
+  await app.open((await createServerShop()).owner);
+  // Chromium denies every permission that the list leaves out.
+  await app.page.context().grantPermissions([]);
+  await app.pressControl(t('navigation.Stock'), 'tab');
+  await app.pressControl(t('common.scanner.title'));
+  await expect(app.getText(t('common.scanner.deniedTitle'))).toBeVisible();
+  await app.captureScreen('camera-denied');
 });
