@@ -61,6 +61,60 @@ test('a customer account', async ({ app }) => {
   await app.captureScreen('account-payment-sheet');
 });
 
+async function fillIntake(app, { deposit = '', fee = '' }) {
+  await app.pressControl(t('common.moreActions'));
+  await app.pressControl(t('workOrders.add'));
+  await app.enterText(t('workOrders.fields.fault'), 'Ekran kırık');
+  await app.enterText(t('workOrders.fields.estimate'), fee);
+  await app.pressControl(t('intake.extras'));
+  await app.enterText(t('intake.deposit'), deposit);
+}
+
+test('an old debt beside the deposit of an open order', async ({ app }) => {
+  await app.open((await createServerShop()).owner);
+  await app.pressControl(t('navigation.Customers'), 'tab');
+  await app.pressControl(t('customers.add'));
+  await app.enterText(t('customers.form.name'), 'Ayla Kaya');
+  await app.enterText(t('customers.form.phone'), '0532 111 22 33');
+  await app.pressControl(t('common.save'));
+  await app.pressControl(t('accounts.ledger.addOpeningBalance'));
+  await app.enterText(t('accounts.amount'), '300');
+  await app.pressControl(t('common.save'));
+  await fillIntake(app, { deposit: '500' });
+  await app.pressControl(t('intake.submit'));
+  await expect(app.getText(t('workOrders.lines.title'))).toBeVisible();
+  await app.pressControl(t('common.back'));
+  await expect(app.page.getByRole('alert')).toBeHidden();
+  await app.captureScreen('deposit-account');
+  await app.pressControl(t('accounts.collection.action'));
+  await app.captureScreen('deposit-collection');
+  await app.page.keyboard.press('Escape');
+  await app.pressControl(t('messages.remind'));
+  await app.captureScreen('deposit-reminder');
+  await app.page.keyboard.press('Escape');
+
+  await fillIntake(app, { fee: '1200' });
+  await app.getText(t('intake.phone')).scrollIntoViewIfNeeded();
+  await app.captureScreen('deposit-intake');
+  await app.pressControl(t('intake.submit'));
+  await app.pressControl(t('workOrders.status.advance'));
+  await app.pressControl(t('workOrders.statuses.delivered'), 'radio');
+  await app.pressControl(t('workOrders.delivery.addFee'));
+  await app.pressControl(t('common.add'));
+  await app.enterText(t('payments.receivedAmount'), '700');
+  await app.page.getByRole('checkbox').click();
+  await expect(app.page.getByRole('alert')).toBeHidden();
+  await app.captureScreen('deposit-delivery');
+  await app.pressControl(new RegExp(t('workOrders.delivery.collectAction', { amount: '.+' })));
+  await expect(app.getText(t('workOrders.payments.postedToAccount'))).toBeVisible();
+
+  await app.pressControl(t('common.back'));
+  await app.pressControl(t('common.back'));
+  await app.pressControl(new RegExp(t('customers.debtors')), 'radio');
+  await expect(app.page.getByRole('alert')).toBeHidden();
+  await app.captureScreen('deposit-debtors');
+});
+
 test('an account with a long name and a large debt', async ({ app }) => {
   await app.open((await createServerShop()).owner);
   await app.pressControl(t('navigation.Customers'), 'tab');

@@ -125,7 +125,18 @@ describe('the statement', () => {
     await recordPayment(client, { customerId, amount: 30_000, note: 'gizli' });
 
     expect(await renderText(client, 'statement', customerId)).toContain(
-      'Nakit ödeme ₺300,00 ₺900,00 Toplam borç ₺1.200,00 Toplam alacak ₺300,00 Kalan borç ₺900,00',
+      'Nakit ödeme ₺300,00 ₺900,00 Borç toplamı ₺1.200,00 Alacak toplamı ₺300,00 Kalan borç ₺900,00',
+    );
+  });
+
+  it("splits a balance that credits an open order's deposit", async () => {
+    const client = await openOfflineClient();
+    const order = await createWorkOrder(client);
+    await createSale(client, { customerId: order.customerId, payments: [] });
+    await payWorkOrder(client, order, 50_000);
+
+    expect(await renderText(client, 'statement', order.customerId)).toMatch(
+      /Veresiye ₺1.200,00 Açık işlerin kaporası −₺500,00 .* Kalan borç ₺700,00/,
     );
   });
 

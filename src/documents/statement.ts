@@ -1,4 +1,11 @@
-import { sumBy, toShopDay, type HtmlContent, type ShopDay } from '@tezgah/domain';
+import {
+  getBalanceWithoutDeposits,
+  sumBy,
+  toShopDay,
+  type AccountBalance,
+  type HtmlContent,
+  type ShopDay,
+} from '@tezgah/domain';
 import type { StatementRecords } from '../database/queries/document.queries';
 import { t } from '../i18n';
 import { formatAmount, formatDay, formatLedgerEntry } from '../i18n/format';
@@ -6,7 +13,15 @@ import type { PrintableDocument } from '../platform/printer';
 import { createA4Document } from './a4Document';
 import type { DocumentContext } from './documentContext';
 import { toCustomerParty } from './parties';
-import { renderFooter, renderParties, renderSection, renderTable, renderTotals } from './parts';
+import {
+  renderFacts,
+  renderFooter,
+  renderHeading,
+  renderParties,
+  renderSection,
+  renderTable,
+  renderTotals,
+} from './parts';
 
 interface StatementRow {
   day: ShopDay | null;
@@ -59,11 +74,30 @@ function renderRows(rows: StatementRow[]): HtmlContent {
   );
 }
 
+/** Splits a balance that credits the deposits of open orders. */
+function renderBreakdown(account: AccountBalance): HtmlContent {
+  if (account.openDepositTotal === 0) return null;
+  const balance = getBalanceWithoutDeposits(account);
+  return [
+    renderHeading(t('documents.statement.breakdown')),
+    renderFacts([
+      {
+        label: t(balance < 0 ? 'documents.statement.overpaid' : 'documents.statement.onAccount'),
+        value: formatAmount(Math.abs(balance)),
+      },
+      {
+        label: t('documents.statement.openDeposits'),
+        value: formatAmount(balance > 0 ? -account.openDepositTotal : account.openDepositTotal),
+      },
+    ]),
+  ];
+}
+
 export function createStatement(
   records: StatementRecords,
   { business, today }: DocumentContext,
 ): PrintableDocument {
-  const { customer } = records;
+  const { customer, openDepositTotal } = records;
   const rows = toStatementRows(records);
   const totalDebit = sumBy(rows, ({ amount }) => Math.max(amount, 0));
   const totalCredit = sumBy(rows, ({ amount }) => Math.max(-amount, 0));
@@ -79,11 +113,14 @@ export function createStatement(
     content: [
       renderParties([toCustomerParty(customer)]),
       renderSection(t('documents.statement.entries'), renderRows(rows)),
-      renderTotals([
-        { label: t('documents.statement.totalDebit'), value: formatAmount(totalDebit) },
-        { label: t('documents.statement.totalCredit'), value: formatAmount(totalCredit) },
-        { ...balance, style: 'emphasis' },
-      ]),
+      renderTotals(
+        [
+          { label: t('documents.statement.totalDebit'), value: formatAmount(totalDebit) },
+          { label: t('documents.statement.totalCredit'), value: formatAmount(totalCredit) },
+          { ...balance, style: 'emphasis' },
+        ],
+        renderBreakdown({ balance: customer.balance, openDepositTotal }),
+      ),
       renderFooter(t('documents.notInvoice')),
     ],
   });

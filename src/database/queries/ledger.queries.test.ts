@@ -9,7 +9,7 @@ import {
   recordPayment,
 } from '../../../packages/domain/test/builders';
 import { openOfflineClient } from '../../../test/support/testClient';
-import { getAccountSummary, listLedgerEntries } from './ledger.queries';
+import { getAccountSummary, getDepositAccounts, listLedgerEntries } from './ledger.queries';
 
 const FIRST_PAGE = { limit: 40, offset: 0 };
 
@@ -108,5 +108,30 @@ describe('getAccountSummary', () => {
     await client.saveMutation('voidPayment', { id });
 
     expect((await client.runQuery(getAccountSummary, customerId)).lastPaymentAt).toBeNull();
+  });
+});
+
+describe('getDepositAccounts', () => {
+  it("sums the deposits of a customer's open orders beside their balance", async () => {
+    const client = await openOfflineClient();
+    const order = await createWorkOrder(client);
+    const { customerId } = order;
+    await createSale(client, { customerId, payments: [] });
+    await payWorkOrder(client, order, 50_000);
+    await payWorkOrder(client, await createWorkOrder(client, { customerId }), 20_000);
+
+    expect(await client.runQuery(getDepositAccounts)).toEqual({
+      [customerId]: { balance: 50_000, openDepositTotal: 70_000 },
+    });
+  });
+
+  it('leaves out a customer whose deposit belongs to a delivered order', async () => {
+    const client = await openOfflineClient();
+    const order = await createWorkOrder(client);
+    await addWorkOrderLine(client, order);
+    await payWorkOrder(client, order, 50_000);
+    await deliverWorkOrder(client, order);
+
+    expect(await client.runQuery(getDepositAccounts)).toEqual({});
   });
 });

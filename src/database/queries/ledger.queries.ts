@@ -1,6 +1,6 @@
 import {
-  getBalanceWithoutDeposits,
   OPEN_STATUSES,
+  type AccountBalance,
   type Instant,
   type LedgerEntry,
   type Payment,
@@ -24,7 +24,7 @@ import type { Executor } from '../database';
 import type { Page } from '../page';
 import { addRunningBalances } from '../runningBalance';
 import { payments } from '../tables/cash.tables';
-import { ledgerEntries } from '../tables/customer.tables';
+import { customers, ledgerEntries } from '../tables/customer.tables';
 import { sales } from '../tables/sale.tables';
 import { workOrders } from '../tables/workOrder.tables';
 import { findCustomer } from './customer.queries';
@@ -38,11 +38,8 @@ export interface LedgerRow extends LedgerEntry, DocumentFields {
   balance: number;
 }
 
-export interface AccountSummary {
+export interface AccountSummary extends AccountBalance {
   lastPaymentAt: Instant | null;
-  /** The deposits of the customer's open work orders, which the balance already credits. */
-  openDepositTotal: number;
-  balanceWithoutDeposits: number;
 }
 
 /**
@@ -128,10 +125,27 @@ export async function getAccountSummary(
     .select({ total: openDepositSum })
     .from(workOrders)
     .where(eq(workOrders.customerId, customerId));
-  const openDepositTotal = openDeposits?.total ?? 0;
   return {
+    balance: customer?.balance ?? 0,
+    openDepositTotal: openDeposits?.total ?? 0,
     lastPaymentAt: lastPayment?.at ?? null,
-    openDepositTotal,
-    balanceWithoutDeposits: getBalanceWithoutDeposits(customer?.balance ?? 0, openDepositTotal),
   };
+}
+
+/** Returns the accounts that hold an open order's deposit, by customer id. */
+export async function getDepositAccounts(
+  executor: Executor,
+): Promise<Record<string, AccountBalance>> {
+  const rows = await executor
+    .select({
+      id: customers.id,
+      balance: customers.balance,
+      openDepositTotal: sql<number>`sum(${workOrders.paid})`,
+    })
+    .from(workOrders)
+    .innerJoin(customers, eq(customers.id, workOrders.customerId))
+    .where(hasOpenDeposit)
+    // The unary plus keeps SQLite on the status index, which reads only the open orders.
+    .groupBy(sql`+${workOrders.customerId}`);
+  return Object.fromEntries(rows.map(({ id, ...account }) => [id, account]));
 }

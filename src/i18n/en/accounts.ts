@@ -19,7 +19,13 @@ export const accounts = {
     settled: 'Owes nothing',
     lastPayment: 'Last payment: {{day}}',
     noPayment: 'No payments recorded',
-    withoutDeposits: '{{balance}} excl. {{amount}} deposit',
+  },
+  breakdown: {
+    onAccount: '{{amount}} on account − {{deposit}} deposit',
+    overpaid: '{{amount}} overpaid + {{deposit}} deposit',
+    depositOnly: 'All of it is a deposit',
+    totalOwed:
+      'Deposits of open orders lower a debt: {{amount}} on account − {{deposit}} deposits = {{totalOwed}} owed',
   },
   ledger: {
     title: 'Account history',

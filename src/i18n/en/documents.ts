@@ -91,6 +91,10 @@ export const documents = {
     totalCredit: 'Total credit',
     debt: 'Balance owed',
     advance: 'Advance balance',
+    breakdown: 'What the balance holds',
+    onAccount: 'On account',
+    overpaid: 'Overpaid',
+    openDeposits: 'Deposits of open orders',
   },
   notInvoice: 'For information only. This is not an invoice or a fiscal receipt.',
 };

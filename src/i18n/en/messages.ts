@@ -25,5 +25,7 @@ export const messages = {
   debt: {
     label: 'Debt reminder',
     text: 'Your account shows {{amount}} outstanding. Please settle it when you can.',
+    textWithDeposit:
+      'You have {{amount}} unpaid on account. Please settle it when you can.\nYour {{deposit}} deposit is separate, and comes off the repair in progress.',
   },
 };

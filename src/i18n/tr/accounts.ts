@@ -19,7 +19,13 @@ export const accounts = {
     settled: 'Borcu yok',
     lastPayment: 'Son ödeme: {{day}}',
     noPayment: 'Ödeme kaydı yok',
-    withoutDeposits: '{{amount}} kapora hariç: {{balance}}',
+  },
+  breakdown: {
+    onAccount: '{{amount}} veresiye − {{deposit}} kapora',
+    overpaid: '{{amount}} fazla ödeme + {{deposit}} kapora',
+    depositOnly: 'Tamamı kapora',
+    totalOwed:
+      'Açık işlerin kaporası borçtan düşülür: {{amount}} veresiye − {{deposit}} kapora = {{totalOwed}} alacak',
   },
   ledger: {
     title: 'Hesap hareketleri',

@@ -25,5 +25,7 @@ export const messages = {
   debt: {
     label: 'Borç hatırlatma',
     text: 'Hesabınızda {{amount}} borç görünüyor. Uygun olduğunuzda ödemenizi rica ederiz.',
+    textWithDeposit:
+      'Hesabınızda ödenmemiş {{amount}} veresiye var. Uygun olduğunuzda ödemenizi rica ederiz.\nVerdiğiniz {{deposit}} kapora bundan ayrıdır; devam eden onarımın ücretinden düşülecek.',
   },
 };

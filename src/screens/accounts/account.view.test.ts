@@ -1,5 +1,7 @@
 import {
+  formatAccountLine,
   formatBalanceWithoutDeposits,
+  formatTotalOwedBreakdown,
   toBalanceView,
   toLedgerRowView,
   toPaymentRowView,
@@ -35,17 +37,36 @@ describe('toBalanceView', () => {
 
 describe('formatBalanceWithoutDeposits', () => {
   it.each([
-    [50_000, 30_000, '₺500,00 kapora hariç: ₺300,00 borç'],
-    [50_000, 0, '₺500,00 kapora hariç: Borcu yok'],
-    [0, 30_000, null],
-  ])(
-    'formats deposits of %i beside a balance of %i',
-    (openDepositTotal, balanceWithoutDeposits, expectedText) => {
-      expect(formatBalanceWithoutDeposits({ openDepositTotal, balanceWithoutDeposits })).toBe(
-        expectedText,
-      );
-    },
-  );
+    [30_000, 50_000, '₺800,00 veresiye − ₺500,00 kapora'],
+    [-20_000, 50_000, '₺300,00 veresiye − ₺500,00 kapora'],
+    [-50_000, 50_000, 'Tamamı kapora'],
+    [-70_000, 50_000, '₺200,00 fazla ödeme + ₺500,00 kapora'],
+    [30_000, 0, null],
+  ])('splits a balance of %i with deposits of %i', (balance, openDepositTotal, expectedText) => {
+    expect(formatBalanceWithoutDeposits({ balance, openDepositTotal })).toBe(expectedText);
+  });
+});
+
+describe('formatAccountLine', () => {
+  it('puts the breakdown under the ledger balance', () => {
+    expect(formatAccountLine('Ayla Kaya', { balance: -20_000, openDepositTotal: 50_000 })).toBe(
+      'Ayla Kaya · ₺200,00 avans\n₺300,00 veresiye − ₺500,00 kapora',
+    );
+  });
+});
+
+describe('formatTotalOwedBreakdown', () => {
+  it('counts a deposit only up to the debt that it offsets', () => {
+    expect(
+      formatTotalOwedBreakdown(100_000, [{ balance: -20_000, openDepositTotal: 50_000 }]),
+    ).toContain('₺1.300,00 veresiye − ₺300,00 kapora = ₺1.000,00 alacak');
+  });
+
+  it('is null when the customers with deposits owe nothing', () => {
+    expect(
+      formatTotalOwedBreakdown(100_000, [{ balance: -50_000, openDepositTotal: 50_000 }]),
+    ).toBeNull();
+  });
 });
 
 describe('toLedgerRowView', () => {

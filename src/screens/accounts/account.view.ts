@@ -1,4 +1,12 @@
-import { getReceivedAmount, toShopDay, type ShopDay } from '@tezgah/domain';
+import {
+  getBalanceWithoutDeposits,
+  getDepositOffset,
+  getReceivedAmount,
+  sumBy,
+  toShopDay,
+  type AccountBalance,
+  type ShopDay,
+} from '@tezgah/domain';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -36,13 +44,42 @@ export function toBalanceView(balance: number): BalanceView {
   return { label: t('accounts.balance.settled'), amount, color: 'textPrimary' };
 }
 
-/** `₺500,00 kapora hariç: ₺300,00 borç`; null when no open order has a deposit. */
-export function formatBalanceWithoutDeposits(summary: AccountSummary): string | null {
-  if (summary.openDepositTotal === 0) return null;
-  return t('accounts.balance.withoutDeposits', {
-    amount: formatAmount(summary.openDepositTotal),
-    balance:
-      getBalanceBadge(summary.balanceWithoutDeposits)?.label ?? t('accounts.balance.settled'),
+/**
+ * Splits the balance into what it is without the open deposits, and those deposits:
+ * `₺300,00 veresiye − ₺500,00 kapora`. Returns null when no open order has a deposit.
+ */
+export function formatBalanceWithoutDeposits(account: AccountBalance): string | null {
+  if (account.openDepositTotal === 0) return null;
+  const balance = getBalanceWithoutDeposits(account);
+  if (balance === 0) return t('accounts.breakdown.depositOnly');
+  return t(balance > 0 ? 'accounts.breakdown.onAccount' : 'accounts.breakdown.overpaid', {
+    amount: formatAmount(Math.abs(balance)),
+    deposit: formatAmount(account.openDepositTotal),
+  });
+}
+
+/** Follows `balanceText`, which words the balance of `account`, with its breakdown if it has one. */
+export function appendBreakdown(balanceText: string, account: AccountBalance): string {
+  const breakdown = formatBalanceWithoutDeposits(account);
+  return breakdown ? `${balanceText}\n${breakdown}` : balanceText;
+}
+
+/** `Ayla Kaya · ₺1.500,00 borç`, where `label` is a name or a phone number. */
+export function formatAccountLine(label: string, account: AccountBalance): string {
+  return appendBreakdown(joinParts(label, getBalanceBadge(account.balance)?.label), account);
+}
+
+/** Shows how `totalOwed` is net of deposits; null when no deposit offsets a debt. */
+export function formatTotalOwedBreakdown(
+  totalOwed: number,
+  depositAccounts: AccountBalance[],
+): string | null {
+  const offset = sumBy(depositAccounts, getDepositOffset);
+  if (offset === 0) return null;
+  return t('accounts.breakdown.totalOwed', {
+    amount: formatAmount(totalOwed + offset),
+    deposit: formatAmount(offset),
+    totalOwed: formatAmount(totalOwed),
   });
 }
 

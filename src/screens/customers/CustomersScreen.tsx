@@ -1,8 +1,10 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/common';
+import { Banner } from '../../components/feedback';
 import { ChipSelector, SearchInput } from '../../components/forms';
 import { Screen } from '../../components/layout';
 import { PagedList } from '../../components/list';
@@ -14,7 +16,9 @@ import {
   useCustomersInfiniteQuery,
   useReceivablesQuery,
 } from '../../store/endpoints/customer.endpoints';
+import { useDepositAccountsQuery } from '../../store/endpoints/ledger.endpoints';
 import { useRequestSync } from '../../store/hooks';
+import { formatTotalOwedBreakdown } from '../accounts/account.view';
 import { useImportAction } from '../import/useImportAction';
 import { CustomerCard } from './components/CustomerCard';
 
@@ -24,6 +28,8 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
   const customersQuery = useCustomersInfiniteQuery({ search, filter });
   const { data: customerCount = 0 } = useCustomerCountQuery();
   const { debtorCount = 0, totalOwed = 0 } = useReceivablesQuery().data ?? {};
+  const { data: accountByCustomerId = {} } = useDepositAccountsQuery();
+  const breakdown = formatTotalOwedBreakdown(totalOwed, Object.values(accountByCustomerId));
   const requestSync = useRequestSync();
   const importAction = useImportAction({ kind: 'customers' });
   const addAction = {
@@ -66,6 +72,10 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
     >
       <PagedList
         query={customersQuery}
+        header={
+          filter === 'debtors' &&
+          breakdown && <Banner tone="neutral" icon={Info} message={breakdown} />
+        }
         renderRow={(customer) => (
           <CustomerCard
             customer={customer}

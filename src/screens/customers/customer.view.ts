@@ -2,7 +2,7 @@ import type { Customer } from '@tezgah/domain';
 import type { BadgeProps } from '../../components/common';
 import type { RecordCardView } from '../../components/list';
 import { t } from '../../i18n';
-import { formatAmount, formatPhone, joinParts } from '../../i18n/format';
+import { formatAmount, formatPhone } from '../../i18n/format';
 
 /** Words a balance as debt or advance; a settled account has no badge. */
 export function getBalanceBadge(balance: number): BadgeProps | undefined {
@@ -14,14 +14,6 @@ export function getBalanceBadge(balance: number): BadgeProps | undefined {
 
 export function toCustomerCardView({ name, phone, balance }: Customer): RecordCardView {
   return { title: name, metadata: formatPhone(phone), badge: getBalanceBadge(balance) };
-}
-
-/** `Ayla Kaya · ₺1.500,00 borç`. */
-export function formatNameWithBalance({
-  name,
-  balance,
-}: Pick<Customer, 'name' | 'balance'>): string {
-  return joinParts(name, getBalanceBadge(balance)?.label);
 }
 
 /** Lists the invoice details that `customer` has. */

@@ -1,6 +1,6 @@
 import { listOrderMessages } from './message.view';
 
-function listMessages(overrides, balance = 0) {
+function listMessages(overrides, account = { balance: 0, openDepositTotal: 0 }) {
   const order = {
     id: '01a2b3c4-0000-7000-8000-000000000158',
     status: 'received',
@@ -8,11 +8,11 @@ function listMessages(overrides, balance = 0) {
     total: 0,
     paid: 0,
     trackingUrl: 'https://tezgah.example.test/track/abc',
-    customer: { name: 'Ayla Kaya', balance },
+    customer: { name: 'Ayla Kaya' },
     device: { type: 'phone', brand: 'Apple', model: 'iPhone 13' },
     ...overrides,
   };
-  return listOrderMessages(order, 'Usta Teknik');
+  return listOrderMessages(order, account, 'Usta Teknik');
 }
 
 it('gives the code and the tracking link of a received order', () => {
@@ -37,7 +37,13 @@ it('takes the deposit off the amount of a ready order', () => {
 });
 
 it('offers only the debt reminder for a delivered order', () => {
-  expect(listMessages({ status: 'delivered' }, 30_000)).toEqual([
+  expect(listMessages({ status: 'delivered' }, { balance: 30_000, openDepositTotal: 0 })).toEqual([
     { kind: 'debt', text: expect.stringContaining('₺300,00 borç') },
   ]);
+});
+
+it('reminds of the amount on account, and names the deposit that does not lower it', () => {
+  const account = { balance: -20_000, openDepositTotal: 50_000 };
+
+  expect(listMessages({}, account).at(-1).text).toMatch(/₺300,00 veresiye.*\n.*₺500,00 kapora/);
 });

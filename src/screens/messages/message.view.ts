@@ -1,4 +1,11 @@
-import { getAmountDue, getWorkOrderCode, isOpenStatus, type Customer } from '@tezgah/domain';
+import {
+  getAmountDue,
+  getBalanceWithoutDeposits,
+  getWorkOrderCode,
+  isOpenStatus,
+  type AccountBalance,
+  type Customer,
+} from '@tezgah/domain';
 import type { WorkOrderAggregate } from '../../database/queries/workOrderDetail.queries';
 import { t } from '../../i18n';
 import { formatAmount, formatShortDeviceName } from '../../i18n/format';
@@ -14,17 +21,32 @@ function composeText(customer: Customer, shopName: string, ...lines: (string | n
     .join('\n');
 }
 
-/** Returns the reminder of the customer's debt, if they have one. */
-export function listDebtMessages(customer: Customer, shopName: string): PreparedMessage[] {
-  if (customer.balance <= 0) return [];
-  const body = t('messages.debt.text', { amount: formatAmount(customer.balance) });
+/** Returns the reminder of what is on `account`, if anything is. Open deposits do not lower it. */
+export function listDebtMessages(
+  customer: Customer,
+  account: AccountBalance,
+  shopName: string,
+): PreparedMessage[] {
+  const balance = getBalanceWithoutDeposits(account);
+  if (balance <= 0) return [];
+  const body = t(
+    account.openDepositTotal > 0 ? 'messages.debt.textWithDeposit' : 'messages.debt.text',
+    {
+      amount: formatAmount(balance),
+      deposit: formatAmount(account.openDepositTotal),
+    },
+  );
   return [{ kind: 'debt', text: composeText(customer, shopName, body) }];
 }
 
 /** Lists the messages that are true of `order`, the most likely one first. */
-export function listOrderMessages(order: WorkOrderAggregate, shopName: string): PreparedMessage[] {
+export function listOrderMessages(
+  order: WorkOrderAggregate,
+  account: AccountBalance,
+  shopName: string,
+): PreparedMessage[] {
   const { status, customer, trackingUrl } = order;
-  const debtMessages = listDebtMessages(customer, shopName);
+  const debtMessages = listDebtMessages(customer, account, shopName);
   if (!isOpenStatus(status)) return debtMessages;
 
   // Once the order has lines, their total is what the customer is asked to approve.

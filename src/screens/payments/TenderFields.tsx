@@ -1,5 +1,5 @@
 import {
-  getResultingBalance,
+  getResultingAccount,
   PAYMENT_METHODS,
   type Customer,
   type PayMethod,
@@ -12,7 +12,9 @@ import { Banner } from '../../components/feedback';
 import { AmountField, CheckboxCard, Field, TileSelector } from '../../components/forms';
 import { t } from '../../i18n';
 import { formatAmount, formatAmountInput } from '../../i18n/format';
-import { useTheme } from '../../theme';
+import { useTheme, type Tone } from '../../theme';
+import { appendBreakdown } from '../accounts/account.view';
+import { useAccountBalance } from '../accounts/useAccountBalance';
 import { formatResultingBalance, ICON_BY_PAY_METHOD, toPayMethodOption } from './payment.view';
 import {
   findTenderError,
@@ -29,7 +31,7 @@ interface TenderFieldsProps {
   total: number;
   /** `total` less any deposit. */
   amountDue: number;
-  customer: Pick<Customer, 'balance'> | null;
+  customer: Pick<Customer, 'id' | 'balance'> | null;
 }
 
 function hasSingleAmount(method: PayMethod): boolean {
@@ -91,55 +93,50 @@ function SplitAmountFields({ remainder }: { remainder: number }): ReactNode {
   });
 }
 
-/** What `tender` leaves over: change, an advance, or a remainder for the account. */
-function TenderOutcome({
-  tender,
-  total,
-  customer,
-}: Omit<TenderFieldsProps, 'amountDue'> & { tender: SettledTender }): ReactNode {
+interface AccountOutcomeProps extends TenderFieldsProps {
+  tender: SettledTender;
+  customer: NonNullable<TenderFieldsProps['customer']>;
+}
+
+/** What `tender` leaves on the customer's account: a remainder or an advance. */
+function AccountOutcome({ tender, total, amountDue, customer }: AccountOutcomeProps): ReactNode {
   const { control } = useFormContext<TenderFormValues>();
   const method = useWatch({ control, name: 'tender.method' });
   const { field } = useController({ control, name: 'tender.shouldPostRemainder' });
-  const remainder = formatAmount(tender.remainder);
-  const balanceText =
-    customer &&
-    formatResultingBalance(getResultingBalance(customer.balance, { total, paid: tender.paid }));
-  const isUnderpaid = tender.remainder > 0 && method !== 'account';
+  const account = getResultingAccount(useAccountBalance(customer), {
+    total,
+    paid: tender.paid,
+    deposit: total - amountDue,
+  });
+  const balanceText = appendBreakdown(formatResultingBalance(account.balance), account);
 
+  if (method === 'account' || tender.advance > 0) {
+    return <Banner tone="warning" icon={Coins} message={balanceText} />;
+  }
+  if (tender.remainder === 0) return null;
   return (
-    <>
-      {tender.change > 0 && (
-        <Card tone="success">
-          <ValueRow
-            label={t('payments.change')}
-            value={formatAmount(tender.change)}
-            color="success"
-            isEmphasized
-          />
-        </Card>
-      )}
-      {balanceText !== null && (method === 'account' || tender.advance > 0) && (
-        <Banner tone="warning" icon={Coins} message={balanceText} />
-      )}
-      {isUnderpaid && balanceText !== null && (
-        <CheckboxCard
-          label={t('payments.postRemainder', { amount: remainder })}
-          hint={balanceText}
-          value={field.value}
-          onChange={field.onChange}
-        />
-      )}
-      {isUnderpaid && balanceText === null && (
-        <Card tone="warning">
-          <ValueRow
-            label={t('payments.remainder')}
-            value={remainder}
-            color="warning"
-            isEmphasized
-          />
-        </Card>
-      )}
-    </>
+    <CheckboxCard
+      label={t('payments.postRemainder', { amount: formatAmount(tender.remainder) })}
+      hint={balanceText}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
+function AmountCard({
+  label,
+  amount,
+  tone,
+}: {
+  label: string;
+  amount: number;
+  tone: Tone;
+}): ReactNode {
+  return (
+    <Card tone={tone}>
+      <ValueRow label={label} value={formatAmount(amount)} color={tone} isEmphasized />
+    </Card>
   );
 }
 
@@ -171,7 +168,15 @@ export function TenderFields({ total, amountDue, customer }: TenderFieldsProps):
         />
       )}
       {hasSingleAmount(values.method) && <ReceivedAmountField amountDue={amountDue} />}
-      {tender && <TenderOutcome tender={tender} total={total} customer={customer} />}
+      {tender && tender.change > 0 && (
+        <AmountCard label={t('payments.change')} amount={tender.change} tone="success" />
+      )}
+      {tender && customer && (
+        <AccountOutcome tender={tender} total={total} amountDue={amountDue} customer={customer} />
+      )}
+      {tender && !customer && tender.remainder > 0 && values.method !== 'account' && (
+        <AmountCard label={t('payments.remainder')} amount={tender.remainder} tone="warning" />
+      )}
       {error ? <Field error={error} /> : null}
       <Button
         variant="text"

@@ -1,31 +1,39 @@
+import type { AccountBalance } from '@tezgah/domain';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Button, Card, ValueRow } from '../../../components/common';
+import { Button, Card, Text, ValueRow } from '../../../components/common';
 import { AmountField, CheckboxCard } from '../../../components/forms';
 import { t } from '../../../i18n';
 import { formatAmount, formatAmountInput } from '../../../i18n/format';
 import { EntryNoteField } from '../../entries/EntryNoteField';
 import { PaymentMethodField } from '../../payments/PaymentMethodField';
-import { collectionFormSchema, settleCollection } from './collectionForm.model';
+import { formatBalanceWithoutDeposits } from '../account.view';
+import {
+  collectionFormSchema,
+  getCollectibleAmount,
+  settleCollection,
+} from './collectionForm.model';
 import type { CollectionFormState } from './useCollectionForm';
 
-/** What the typed amount leaves of `balance`: a debt, change or an advance. */
+/** What the typed amount leaves of `account`: a debt, change or an advance. */
 function CollectionOutcome({
   form: { control },
-  balance,
-}: Pick<CollectionFormState, 'form'> & { balance: number }): ReactNode {
+  account,
+}: Pick<CollectionFormState, 'form'> & { account: AccountBalance }): ReactNode {
   const [amountText, method] = useWatch({ control, name: ['amount', 'method'] });
   const { field } = useController({ control, name: 'shouldKeepChange' });
   const { data: amount } = collectionFormSchema.shape.amount.safeParse(amountText);
   if (amount === undefined) return null;
 
-  const { change, remainingDebt, advance } = settleCollection(balance, {
+  const { change, resultingAccount } = settleCollection(account, {
     amount,
     method,
     shouldKeepChange: field.value,
   });
   const hasExcessCash =
-    settleCollection(balance, { amount, method, shouldKeepChange: false }).change > 0;
+    settleCollection(account, { amount, method, shouldKeepChange: false }).change > 0;
+  const { balance } = resultingAccount;
+  const breakdown = formatBalanceWithoutDeposits(resultingAccount);
   return (
     <>
       <Card gap="sm" tone={change > 0 ? 'success' : undefined}>
@@ -37,18 +45,20 @@ function CollectionOutcome({
             isEmphasized
           />
         )}
-        {advance > 0 ? (
+        {balance < 0 ? (
           <ValueRow
             label={t('accounts.collection.resultingAdvance')}
-            value={formatAmount(advance)}
+            value={formatAmount(-balance)}
             color="success"
           />
         ) : (
-          <ValueRow
-            label={t('accounts.collection.remainingDebt')}
-            value={formatAmount(remainingDebt)}
-          />
+          <ValueRow label={t('accounts.collection.remainingDebt')} value={formatAmount(balance)} />
         )}
+        {breakdown ? (
+          <Text variant="metadata" align="right">
+            {breakdown}
+          </Text>
+        ) : null}
       </Card>
       {hasExcessCash && (
         <CheckboxCard
@@ -61,9 +71,11 @@ function CollectionOutcome({
   );
 }
 
-export function CollectionFields({ form, balance }: CollectionFormState): ReactNode {
+export function CollectionFields({ form, account }: CollectionFormState): ReactNode {
+  const collectibleAmount = account ? getCollectibleAmount(account) : 0;
+
   function enterWholeDebt(): void {
-    form.setValue('amount', formatAmountInput(balance), {
+    form.setValue('amount', formatAmountInput(collectibleAmount), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -78,8 +90,7 @@ export function CollectionFields({ form, balance }: CollectionFormState): ReactN
         label={t('payments.receivedAmount')}
         returnKeyType="done"
         trailing={
-          balance !== null &&
-          balance > 0 && (
+          collectibleAmount > 0 && (
             <Button
               variant="text"
               size="compact"
@@ -89,7 +100,7 @@ export function CollectionFields({ form, balance }: CollectionFormState): ReactN
           )
         }
       />
-      {balance !== null && <CollectionOutcome form={form} balance={balance} />}
+      {account && <CollectionOutcome form={form} account={account} />}
       <EntryNoteField form={form} name="note" />
     </>
   );

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { FormScreen, SelectInput } from '../../../components/forms';
 import { t } from '../../../i18n';
-import { formatPhone, joinParts } from '../../../i18n/format';
+import { formatPhone } from '../../../i18n/format';
 import { useCustomerQuery } from '../../../store/endpoints/customer.endpoints';
 import { CustomerSearchSheet } from '../../customers/components/CustomerSearchSheet';
-import { getBalanceBadge } from '../../customers/customer.view';
+import { formatAccountLine } from '../account.view';
 import { CollectionFields } from './CollectionFields';
 import type { CollectionDraft } from './collectionForm.model';
 import { useCollectionForm } from './useCollectionForm';
@@ -20,7 +20,7 @@ interface CollectionFormProps {
 
 /** A collection as a whole screen, on which the customer can be chosen or changed. */
 export function CollectionForm({ draft, header, onSaved }: CollectionFormProps): ReactNode {
-  const { form, balance } = useCollectionForm(draft, onSaved);
+  const { form, account } = useCollectionForm(draft, onSaved);
   const { field, fieldState } = useController({ control: form.control, name: 'customerId' });
   const { currentData: customer } = useCustomerQuery(field.value || skipToken);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -42,14 +42,12 @@ export function CollectionForm({ draft, header, onSaved }: CollectionFormProps):
         placeholder={t('customers.picker.title')}
         value={customer?.name ?? ''}
         hint={
-          customer
-            ? joinParts(formatPhone(customer.phone), getBalanceBadge(balance ?? 0)?.label)
-            : undefined
+          customer && account ? formatAccountLine(formatPhone(customer.phone), account) : undefined
         }
         error={fieldState.error?.message}
         onPress={() => setIsSearchOpen(true)}
       />
-      <CollectionFields form={form} balance={balance} />
+      <CollectionFields form={form} account={account} />
       {isSearchOpen && (
         <CustomerSearchSheet onSelect={selectCustomer} onClose={() => setIsSearchOpen(false)} />
       )}

@@ -6,50 +6,60 @@ import {
 
 const CASH = { method: 'cash', shouldKeepChange: false };
 
+function createAccount(balance, openDepositTotal = 0) {
+  return { balance, openDepositTotal };
+}
+
 describe('settleCollection', () => {
   it('leaves the rest of the debt after a part payment', () => {
-    expect(settleCollection(60_000, { ...CASH, amount: 30_000 })).toEqual({
+    expect(settleCollection(createAccount(60_000), { ...CASH, amount: 30_000 })).toEqual({
       paid: 30_000,
       change: 0,
-      remainingDebt: 30_000,
-      advance: 0,
+      resultingAccount: createAccount(30_000),
     });
   });
 
   it('gives cash above the debt back as change', () => {
-    expect(settleCollection(45_050, { ...CASH, amount: 50_000 })).toEqual({
+    expect(settleCollection(createAccount(45_050), { ...CASH, amount: 50_000 })).toEqual({
       paid: 45_050,
       change: 4950,
-      remainingDebt: 0,
-      advance: 0,
+      resultingAccount: createAccount(0),
+    });
+  });
+
+  it("gives change on a debt that an open order's deposit exceeds", () => {
+    expect(settleCollection(createAccount(-20_000, 50_000), { ...CASH, amount: 40_000 })).toEqual({
+      paid: 30_000,
+      change: 10_000,
+      resultingAccount: createAccount(-50_000, 50_000),
     });
   });
 
   it('keeps the change as an advance on request', () => {
     const tender = { ...CASH, amount: 50_000, shouldKeepChange: true };
 
-    expect(settleCollection(45_050, tender)).toMatchObject({
+    expect(settleCollection(createAccount(45_050), tender)).toMatchObject({
       paid: 50_000,
       change: 0,
-      advance: 4950,
+      resultingAccount: createAccount(-4950),
     });
   });
 
   it('gives no change for a card payment', () => {
     const tender = { ...CASH, amount: 50_000, method: 'card' };
 
-    expect(settleCollection(45_000, tender)).toMatchObject({
+    expect(settleCollection(createAccount(45_000), tender)).toMatchObject({
       paid: 50_000,
       change: 0,
-      advance: 5000,
+      resultingAccount: createAccount(-5000),
     });
   });
 
   it('adds the whole amount to the advance of a customer with no debt', () => {
-    expect(settleCollection(-10_000, { ...CASH, amount: 20_000 })).toMatchObject({
+    expect(settleCollection(createAccount(-10_000), { ...CASH, amount: 20_000 })).toMatchObject({
       paid: 20_000,
       change: 0,
-      advance: 30_000,
+      resultingAccount: createAccount(-30_000),
     });
   });
 });

@@ -1,8 +1,9 @@
 import {
-  getAmountDue,
-  getOverpaidAmount,
+  getBalanceWithoutDeposits,
+  getResultingAccount,
   PAYMENT_METHODS,
   settleTender,
+  type AccountBalance,
   type PaymentMethod,
 } from '@tezgah/domain';
 import { z } from 'zod';
@@ -30,9 +31,7 @@ interface SettledCollection {
   /** The amount to record. */
   paid: number;
   change: number;
-  remainingDebt: number;
-  /** The customer's whole advance after the collection. */
-  advance: number;
+  resultingAccount: AccountBalance;
 }
 
 export const collectionFormSchema = z.object({
@@ -55,20 +54,21 @@ export function toCollectionFormValues(draft: CollectionDraft): CollectionFormVa
   };
 }
 
-/** A customer whose `balance` holds no debt gets no change: all that they pay is an advance. */
+/** Returns what a collection can ask for. An open order's deposit pays that order, not a debt. */
+export function getCollectibleAmount(account: AccountBalance): number {
+  return Math.max(getBalanceWithoutDeposits(account), 0);
+}
+
+/** A customer with nothing to collect gets no change: all that they pay is an advance. */
 export function settleCollection(
-  balance: number,
+  account: AccountBalance,
   { amount, method, shouldKeepChange }: CollectionTender,
 ): SettledCollection {
+  const collectibleAmount = getCollectibleAmount(account);
   const { paid, change } =
-    balance > 0 && !shouldKeepChange
-      ? settleTender(balance, { [method]: amount })
+    collectibleAmount > 0 && !shouldKeepChange
+      ? settleTender(collectibleAmount, { [method]: amount })
       : { paid: amount, change: 0 };
-  const account = { total: balance, paid };
-  return {
-    paid,
-    change,
-    remainingDebt: getAmountDue(account),
-    advance: getOverpaidAmount(account),
-  };
+  const resultingAccount = getResultingAccount(account, { total: 0, paid, deposit: 0 });
+  return { paid, change, resultingAccount };
 }

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import type { AccountBalance } from '@tezgah/domain';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useToast } from '../../../components/feedback';
@@ -18,8 +19,8 @@ import {
 
 export interface CollectionFormState {
   form: ValidatedForm<CollectionFormValues>;
-  /** Without the deposits of open orders; null until a customer is chosen and loaded. */
-  balance: number | null;
+  /** Undefined until a customer is chosen and loaded. */
+  account: AccountBalance | undefined;
 }
 
 export function useCollectionForm(
@@ -34,12 +35,11 @@ export function useCollectionForm(
     onSubmit: saveCollection,
   });
   const selectedCustomerId = useWatch({ control: form.control, name: 'customerId' });
-  const { currentData: summary } = useAccountSummaryQuery(selectedCustomerId || skipToken);
-  const balance = summary?.balanceWithoutDeposits ?? null;
+  const { currentData: account } = useAccountSummaryQuery(selectedCustomerId || skipToken);
 
   async function saveCollection(collection: z.output<typeof collectionFormSchema>): Promise<void> {
     const { customerId, method, note } = collection;
-    const { paid } = settleCollection(balance ?? 0, collection);
+    const paid = account ? settleCollection(account, collection).paid : collection.amount;
     await saveMutations({
       name: 'recordPayment',
       input: { id: createId(), customerId, amount: paid, method, note },
@@ -48,5 +48,5 @@ export function useCollectionForm(
     onSaved(customerId);
   }
 
-  return { form, balance };
+  return { form, account };
 }

@@ -10,6 +10,7 @@ import { listDebtMessages } from '../../messages/message.view';
 import { MessageSheet } from '../../messages/MessageSheet';
 import { formatBalanceWithoutDeposits, formatLastPayment, toBalanceView } from '../account.view';
 import { CollectionSheet } from '../collection/CollectionSheet';
+import { getCollectibleAmount } from '../collection/collectionForm.model';
 import { getRefundableAdvance } from '../refund/advanceRefund.model';
 import { AdvanceRefundSheet } from '../refund/AdvanceRefundSheet';
 
@@ -17,30 +18,29 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
   const { business, today } = useShop();
   const [sheet, setSheet] = useState<'collection' | 'refund' | 'reminder' | null>(null);
   const { data: summary } = useAccountSummaryQuery(customer.id);
-  const refundableAdvance = summary
-    ? getRefundableAdvance(customer.balance, summary.openDepositTotal)
-    : 0;
-  const depositText = summary && formatBalanceWithoutDeposits(summary);
-  const collectibleBalance = summary?.balanceWithoutDeposits ?? customer.balance;
-  const hasDebt = collectibleBalance > 0;
+  const account = summary ?? { balance: customer.balance, openDepositTotal: 0 };
+  const breakdown = formatBalanceWithoutDeposits(account);
+  const isCollectible = getCollectibleAmount(account) > 0;
+  // Until the summary has loaded, a deposit would pass for an advance that can be refunded.
+  const isRefundable = summary !== undefined && getRefundableAdvance(summary) > 0;
   const closeSheet = (): void => setSheet(null);
 
   return (
     <Card>
       <Column>
-        <BalanceFigure {...toBalanceView(customer.balance)} />
-        {depositText ? <Text weight="semibold">{depositText}</Text> : null}
+        <BalanceFigure {...toBalanceView(account.balance)} />
+        {breakdown ? <Text weight="semibold">{breakdown}</Text> : null}
         {summary && <Text variant="metadata">{formatLastPayment(summary, today)}</Text>}
       </Column>
       <Row align="stretch">
         <Button
           label={t('accounts.collection.action')}
-          variant={hasDebt ? 'primary' : 'secondary'}
+          variant={isCollectible ? 'primary' : 'secondary'}
           onPress={() => setSheet('collection')}
           isWriteAction
           isFlexible
         />
-        {hasDebt && (
+        {isCollectible && (
           <Button
             label={t('messages.remind')}
             icon={MessageCircle}
@@ -49,7 +49,7 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
             isFlexible
           />
         )}
-        {refundableAdvance > 0 && (
+        {isRefundable && (
           <Button
             label={t('accounts.refund.action')}
             variant="secondary"
@@ -60,25 +60,17 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
         )}
       </Row>
       {sheet === 'collection' && summary && (
-        <CollectionSheet
-          customer={customer}
-          balance={summary.balanceWithoutDeposits}
-          onClose={closeSheet}
-        />
+        <CollectionSheet customer={customer} account={summary} onClose={closeSheet} />
       )}
       {sheet === 'reminder' && (
         <MessageSheet
           customer={customer}
-          messages={listDebtMessages({ ...customer, balance: collectibleBalance }, business.name)}
+          messages={listDebtMessages(customer, account, business.name)}
           onClose={closeSheet}
         />
       )}
       {sheet === 'refund' && (
-        <AdvanceRefundSheet
-          customer={customer}
-          refundableAdvance={refundableAdvance}
-          onClose={closeSheet}
-        />
+        <AdvanceRefundSheet customer={customer} account={account} onClose={closeSheet} />
       )}
     </Card>
   );

@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AmountField, FormSheet, SwitchField, TileField } from '../../../components/forms';
 import { t } from '../../../i18n';
-import { formatNameWithBalance } from '../../customers/customer.view';
 import { EntryNoteField } from '../../entries/EntryNoteField';
+import { formatAccountLine } from '../account.view';
+import { useAccountBalance } from '../useAccountBalance';
 import { useLedgerEntryForm } from './useLedgerEntryForm';
 
 interface LedgerEntryFormSheetProps {
@@ -23,12 +24,13 @@ export function LedgerEntryFormSheet({
   onClose,
 }: LedgerEntryFormSheetProps): ReactNode {
   const form = useLedgerEntryForm({ customerId: customer.id, isOpeningBalance, onSaved: onClose });
+  const account = useAccountBalance(customer);
   const { control } = form;
   const side = useWatch({ control, name: 'side' });
   return (
     <FormSheet
       title={t('accounts.manualEntry.title')}
-      subtitle={formatNameWithBalance(customer)}
+      subtitle={formatAccountLine(customer.name, account)}
       form={form}
       onClose={onClose}
     >

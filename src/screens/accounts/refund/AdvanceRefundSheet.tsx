@@ -1,33 +1,33 @@
-import type { Customer } from '@tezgah/domain';
+import type { AccountBalance, Customer } from '@tezgah/domain';
 import type { ReactNode } from 'react';
 import { AmountField, FormSheet } from '../../../components/forms';
 import { t } from '../../../i18n';
-import { formatNameWithBalance } from '../../customers/customer.view';
 import { EntryNoteField } from '../../entries/EntryNoteField';
 import { PaymentMethodField } from '../../payments/PaymentMethodField';
+import { formatAccountLine } from '../account.view';
+import { getRefundableAdvance } from './advanceRefund.model';
 import { useAdvanceRefundForm } from './useAdvanceRefundForm';
 
 interface AdvanceRefundSheetProps {
   customer: Customer;
-  refundableAdvance: number;
+  account: AccountBalance;
   onClose: () => void;
 }
 
 export function AdvanceRefundSheet({
   customer,
-  refundableAdvance,
+  account,
   onClose,
 }: AdvanceRefundSheetProps): ReactNode {
   const form = useAdvanceRefundForm({
     customerId: customer.id,
-    refundableAdvance,
+    refundableAdvance: getRefundableAdvance(account),
     onSaved: onClose,
   });
-  const hasOpenDeposit = refundableAdvance < Math.abs(customer.balance);
   return (
     <FormSheet
       title={t('accounts.refund.title')}
-      subtitle={formatNameWithBalance(customer)}
+      subtitle={formatAccountLine(customer.name, account)}
       form={form}
       submitButton={{ label: t('accounts.refund.submit') }}
       onClose={onClose}
@@ -37,7 +37,7 @@ export function AdvanceRefundSheet({
         control={form.control}
         name="amount"
         label={t('accounts.refund.amount')}
-        hint={hasOpenDeposit ? t('accounts.refund.depositHint') : undefined}
+        hint={account.openDepositTotal > 0 ? t('accounts.refund.depositHint') : undefined}
       />
       <EntryNoteField form={form} name="note" />
     </FormSheet>

@@ -9,7 +9,7 @@ describe('getRefundableAdvance', () => {
   ])(
     'gives $expectedAmount for a balance of $balance with deposits of $openDepositTotal',
     ({ balance, openDepositTotal, expectedAmount }) => {
-      expect(getRefundableAdvance(balance, openDepositTotal)).toBe(expectedAmount);
+      expect(getRefundableAdvance({ balance, openDepositTotal })).toBe(expectedAmount);
     },
   );
 });

@@ -1,4 +1,4 @@
-import { getOverpaidAmount, negateValue, PAYMENT_METHODS } from '@tezgah/domain';
+import { getBalanceWithoutDeposits, PAYMENT_METHODS, type AccountBalance } from '@tezgah/domain';
 import { z } from 'zod';
 import { allowEmpty, noteSchema, positiveAmountSchema } from '../../../components/forms/schemas';
 import { t } from '../../../i18n';
@@ -13,8 +13,8 @@ const refundSchema = z.object({
 export type AdvanceRefundFormValues = z.input<typeof refundSchema>;
 
 /** Leaves out the deposits of open orders: refunded here, they would still count as paid there. */
-export function getRefundableAdvance(balance: number, openDepositTotal: number): number {
-  return getOverpaidAmount({ total: openDepositTotal, paid: negateValue(balance) });
+export function getRefundableAdvance(account: AccountBalance): number {
+  return Math.max(-getBalanceWithoutDeposits(account), 0);
 }
 
 export function createAdvanceRefundSchema(refundableAdvance: number): typeof refundSchema {

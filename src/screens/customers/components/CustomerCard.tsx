@@ -1,7 +1,9 @@
 import type { Customer } from '@tezgah/domain';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../../components/common';
+import { Avatar, Text } from '../../../components/common';
 import { RecordCard } from '../../../components/list';
+import { formatBalanceWithoutDeposits } from '../../accounts/account.view';
+import { useAccountBalance } from '../../accounts/useAccountBalance';
 import { toCustomerCardView } from '../customer.view';
 
 export function CustomerCard({
@@ -11,11 +13,18 @@ export function CustomerCard({
   customer: Customer;
   onPress: () => void;
 }): ReactNode {
+  const breakdown = formatBalanceWithoutDeposits(useAccountBalance(customer));
   return (
     <RecordCard
       leading={<Avatar name={customer.name} />}
       onPress={onPress}
       {...toCustomerCardView(customer)}
-    />
+    >
+      {breakdown ? (
+        <Text variant="metadata" align="right">
+          {breakdown}
+        </Text>
+      ) : null}
+    </RecordCard>
   );
 }

@@ -90,7 +90,7 @@ describe('a collection', () => {
 
     await pressControl('Tahsilatı kaydet');
 
-    expect(await screen.findByText('₺500,00 kapora hariç: Borcu yok')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Avansı: ₺500,00')).toBeOnTheScreen();
   });
 
   it('keeps the change as an advance on request', async () => {

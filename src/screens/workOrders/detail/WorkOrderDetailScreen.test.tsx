@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  addLedgerEntry,
   addWorkOrderLine,
   createStockItem,
   createWorkOrder,
@@ -150,6 +151,26 @@ describe('the payments', () => {
     await enterText('Alınan tutar', '1.000');
 
     expect(await screen.findByLabelText('Para üstü: ₺300,00')).toBeOnTheScreen();
+  });
+
+  it("says how another order's deposit lowers the debt that a delivery leaves", async () => {
+    const phone = await createOfflinePhone();
+    const openOrder = await createWorkOrder(phone);
+    const { customerId } = openOrder;
+    await addLedgerEntry(phone, { id: customerId }, { amount: 30_000 });
+    await payWorkOrder(phone, openOrder, 50_000);
+    const order = await createWorkOrder(phone, { customerId });
+    await addWorkOrderLine(phone, order);
+    await payWorkOrder(phone, order, 10_000);
+    await phone.saveMutation('setWorkOrderStatus', { id: order.id, status: 'ready' });
+    await renderApp(phone, 'WorkOrderDetail', { id: order.id });
+    await pressControl('Teslim et');
+
+    await enterText('Alınan tutar', '600');
+
+    expect(
+      await screen.findByText('Toplam borcu ₺300,00 olacak ₺800,00 veresiye − ₺500,00 kapora'),
+    ).toBeOnTheScreen();
   });
 
   it('offers the estimate as the fee when an order with no lines is delivered', async () => {

@@ -1,4 +1,3 @@
-import { getBalanceWithoutDeposits } from '@tezgah/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
@@ -22,6 +21,7 @@ import { t } from '../../../i18n';
 import { formatPhone, joinParts } from '../../../i18n/format';
 import { useShop } from '../../../store/shopContext';
 import { SPACING } from '../../../theme';
+import { formatBalanceWithoutDeposits } from '../../accounts/account.view';
 import { getBalanceBadge } from '../../customers/customer.view';
 import { getStatusBadge } from '../workOrder.view';
 import { formatLastOrder, toPastOrderRow } from './returningCustomer.view';
@@ -81,8 +81,9 @@ export function ReturningCustomerCard({
   isSelected,
   onSelect,
 }: ReturningCustomerCardProps): ReactNode {
-  const { name, phone, balance, openDepositTotal, orderCount } = customer;
-  const balanceBadge = getBalanceBadge(getBalanceWithoutDeposits(balance, openDepositTotal));
+  const { name, phone, balance, orderCount } = customer;
+  const balanceBadge = getBalanceBadge(balance);
+  const breakdown = formatBalanceWithoutDeposits(customer);
   return (
     <Card tone={isSelected ? 'success' : undefined}>
       <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect(customer)}>
@@ -111,6 +112,7 @@ export function ReturningCustomerCard({
           />
         </Row>
       </Touchable>
+      {breakdown ? <Text weight="semibold">{breakdown}</Text> : null}
       {isSelected && (
         <>
           <Divider />

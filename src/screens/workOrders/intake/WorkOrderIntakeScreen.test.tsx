@@ -48,7 +48,7 @@ it('opens an order for a new customer with every detail that was entered', async
   ]);
 });
 
-it("shows a returning customer's debt, which an open order's deposit does not offset", async () => {
+it("splits a returning customer's balance into their debt and an open deposit", async () => {
   const phone = await createOfflinePhone();
   const order = await createWorkOrder(phone);
   await addWorkOrderLine(phone, order);
@@ -58,7 +58,8 @@ it("shows a returning customer's debt, which an open order's deposit does not of
 
   await lookUpNumber(phone);
 
-  expect(screen.getByText('₺1.200,00 borç')).toBeOnTheScreen();
+  expect(screen.getByText('₺800,00 avans')).toBeOnTheScreen();
+  expect(screen.getByText('₺1.200,00 veresiye − ₺2.000,00 kapora')).toBeOnTheScreen();
 });
 
 it('opens the order for the chosen one of two customers who share a number', async () => {
