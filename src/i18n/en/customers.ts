@@ -31,7 +31,7 @@ export const customers = {
   newSale: 'Make a sale',
   tabs: {
     ledger: 'Account',
-    orders: 'Jobs',
+    orders: 'Orders',
     devices: 'Devices',
     sales: 'Sales',
     payments: 'Payments',
@@ -47,7 +47,7 @@ export const customers = {
   deletion: {
     action: 'Delete customer',
     title: 'Delete {{name}}?',
-    message: 'The customer leaves the list. Past jobs and sales keep their name.',
+    message: 'The customer leaves the list. Past orders and sales keep their name.',
     done: 'Customer deleted',
     notice: 'This customer has been deleted.',
   },

@@ -1,7 +1,7 @@
 export const devices = {
   device: 'Device',
   add: 'Add a device',
-  history: 'Job history',
+  history: 'Order history',
   empty: { title: 'No devices yet', message: 'Add a device now, or while opening a work order.' },
   form: {
     createTitle: 'New device',
@@ -15,7 +15,7 @@ export const devices = {
   deletion: {
     action: 'Delete device',
     title: 'Delete {{name}}?',
-    message: 'The device leaves the customer’s list. Its past jobs stay.',
+    message: 'The device leaves the customer’s list. Its past orders stay.',
     done: 'Device deleted',
   },
   types: {

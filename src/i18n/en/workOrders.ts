@@ -71,7 +71,7 @@ export const workOrders = {
     add: 'Add a part or labour',
     empty: 'Add the parts and labour for this repair.',
     stockPart: 'Part from stock',
-    boughtPart: 'Part bought for this job',
+    boughtPart: 'Non-stock part',
     repairFee: 'Repair fee',
     removal: {
       title: 'Remove {{description}}?',

@@ -122,6 +122,15 @@ describe('the customer detail', () => {
 });
 
 describe('the device detail', () => {
+  it('has one button for the first order', async () => {
+    const phone = await createOfflinePhone();
+    await renderApp(phone, 'DeviceDetail', { id: (await createDevice(phone)).id });
+
+    await screen.findByText('Henüz iş emri yok');
+
+    expect(screen.getAllByRole('button', { name: 'İş emri aç' })).toHaveLength(1);
+  });
+
   it('lists only the orders of that device', async () => {
     const phone = await createOfflinePhone();
     const { id, customerId } = await createDevice(phone);

@@ -27,13 +27,12 @@ interface MessageSheetProps {
 export function MessageSheet({ customer, messages, onClose }: MessageSheetProps): ReactNode {
   const { links } = usePlatform();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const [editedText, setEditedText] = useState<string>();
+  const [editedTextByIndex, setEditedTextByIndex] = useState<Record<number, string>>({});
   const [isWhatsAppMissing, setIsWhatsAppMissing] = useState(false);
-  const text = editedText ?? messages[selectedIndex]?.text ?? '';
+  const text = editedTextByIndex[selectedIndex] ?? messages[selectedIndex]?.text ?? '';
 
-  function selectMessage(index: number): void {
-    setSelectedIndex(index);
-    setEditedText(undefined);
+  function editText(typedText: string): void {
+    setEditedTextByIndex({ ...editedTextByIndex, [selectedIndex]: toStorableText(typedText) });
   }
 
   const [openSms] = useAction(async () => {
@@ -89,14 +88,14 @@ export function MessageSheet({ customer, messages, onClose }: MessageSheetProps)
             label: t(`messages.${kind}.label`),
           }))}
           value={selectedIndex}
-          onChange={selectMessage}
+          onChange={setSelectedIndex}
           isWrapping
         />
       )}
       <Input
         label={t('messages.text')}
         value={text}
-        onChangeText={(typedText) => setEditedText(toStorableText(typedText))}
+        onChangeText={editText}
         multiline
         numberOfLines={8}
       />

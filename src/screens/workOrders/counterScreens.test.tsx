@@ -41,6 +41,18 @@ it('offers the ready message when an order is marked ready', async () => {
   expect(getOpenedUrl()).toContain('iPhone 13 cihazınız hazır');
 });
 
+it('keeps an edited message while another one is viewed', async () => {
+  const { id } = await createWorkOrder(phone, { estimate: 100_000 });
+  await renderApp(phone, 'WorkOrderDetail', { id });
+  await pressControl('Mesaj gönder');
+  await enterText('Mesaj', 'Yarın hazır olur.');
+
+  await pressControl('Fiyat onayı', 'radio');
+  await pressControl('Teslim aldık', 'radio');
+
+  expect(screen.getByDisplayValue('Yarın hazır olur.')).toBeOnTheScreen();
+});
+
 it('reminds a customer of their debt', async () => {
   const customer = await createCustomer(phone);
   await addLedgerEntry(phone, customer);

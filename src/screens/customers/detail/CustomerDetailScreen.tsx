@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Customer } from '@tezgah/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -28,6 +30,7 @@ const MAX_BANNER_NOTE_LENGTH = 100;
 
 function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
   const { id, name, phone, note } = customer;
+  const navigation = useNavigation();
   const [tab, setTab] = useState<CustomerTab>('ledger');
   const [sheet, setSheet] = useState<'menu' | 'manualEntry' | 'openingBalance' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -68,7 +71,18 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactNode {
       {tab === 'ledger' && (
         <LedgerList customerId={id} header={header} onAddEntry={() => setSheet('openingBalance')} />
       )}
-      {tab === 'orders' && <WorkOrderHistory customerId={id} header={header} />}
+      {tab === 'orders' && (
+        <WorkOrderHistory
+          customerId={id}
+          header={header}
+          emptyAction={{
+            label: t('workOrders.add'),
+            icon: Plus,
+            isWriteAction: true,
+            onPress: () => navigation.navigate('WorkOrderIntake', { customerId: id }),
+          }}
+        />
+      )}
       {tab === 'devices' && <DeviceList customerId={id} header={header} />}
       {tab === 'sales' && <CustomerSaleList customerId={id} header={header} />}
       {tab === 'payments' && <CustomerPaymentList customerId={id} header={header} />}

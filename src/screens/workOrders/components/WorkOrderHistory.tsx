@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import type { ButtonProps } from '../../../components/common';
 import { PagedList } from '../../../components/list';
 import { t } from '../../../i18n';
 import { useWorkOrdersInfiniteQuery } from '../../../store/endpoints/workOrderList.endpoints';
@@ -12,11 +11,16 @@ interface WorkOrderHistoryProps {
   customerId: string;
   deviceId?: string;
   header: ReactNode;
+  /** The button of an empty list, for a screen that pins none. */
+  emptyAction?: ButtonProps;
 }
 
 /** The work orders of a customer, or of one of their devices, under `header`. */
-export function WorkOrderHistory({ header, ...owner }: WorkOrderHistoryProps): ReactNode {
-  const navigation = useNavigation();
+export function WorkOrderHistory({
+  header,
+  emptyAction,
+  ...owner
+}: WorkOrderHistoryProps): ReactNode {
   const { today } = useShop();
   return (
     <PagedList
@@ -27,12 +31,7 @@ export function WorkOrderHistory({ header, ...owner }: WorkOrderHistoryProps): R
         icon: Wrench,
         title: t('workOrders.empty.title'),
         message: t('workOrders.empty.message'),
-        action: {
-          label: t('workOrders.add'),
-          icon: Plus,
-          isWriteAction: true,
-          onPress: () => navigation.navigate('WorkOrderIntake', owner),
-        },
+        action: emptyAction,
       }}
     />
   );
