@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { getCountDifference } from '@tezgah/domain';
+import { getSignedAmount, sumBy } from '@tezgah/domain';
 import { CHECK_BY_INVARIANT } from '../../packages/domain/test/invariants';
 import { isOpenOrder } from '../../packages/domain/test/moneyActions';
 
@@ -138,18 +138,14 @@ export const CHECK_BY_GUARANTEE = {
     }
   },
 
-  'the day closes together post what the latest count found': (
-    { cashBoxes: [cashBox], dayCloses },
-    phones,
-  ) => {
-    const latestCloses = dayCloses.filter(({ at }) => dayCloses.every((other) => other.at <= at));
-    const adjustments = listSavedInputs(phones, 'closeDay')
-      .filter((input) => latestCloses.some(({ id }) => id === input.id))
-      .map((input) => input.expectedAdjustment + getCountDifference(input));
-    assert.ok(
-      dayCloses.length === 0 || adjustments.includes(cashBox.countAdjustment),
-      `countAdjustment ${cashBox.countAdjustment} is none of ${adjustments.join(', ')}`,
-    );
+  'the cash balance at the time of each count equals that count': ({ cashMoves, dayCloses }) => {
+    const drawerMoves = cashMoves.filter(({ method }) => method === 'cash');
+    for (const { id, at, countedCash } of dayCloses) {
+      // Arrival orders the records of one instant, and a pull does not show it.
+      if (drawerMoves.some((move) => move.at === at && move.refId !== id)) continue;
+      const earlierMoves = drawerMoves.filter((move) => move.at <= at);
+      assert.equal(sumBy(earlierMoves, getSignedAmount), countedCash);
+    }
   },
 
   'no closed order keeps its screen lock': ({ screenLocks, workOrders }) => {

@@ -1,5 +1,6 @@
 import {
   addWorkOrderLine,
+  closeDay,
   createSale,
   createStockItem,
   createTestId,
@@ -191,6 +192,19 @@ describe('two offline phones at the counter', () => {
 
     expect(await listCashAmounts(phoneA)).toEqual([120_000, -120_000, -120_000]);
     expect(await getStockQuantity(phoneA, stockItem)).toBe(5000);
+  });
+
+  it("count B's sale once when it arrives after A's count of the drawer", async () => {
+    await syncPhones();
+    phoneB.network.disconnect();
+    await createSale(phoneB);
+    await phoneA.syncNow();
+    await closeDay(phoneA, 120_000);
+
+    await syncPhones();
+
+    expect(await getCashTotal(phoneA)).toBe(120_000);
+    expect(await phoneA.listRecords('dayCloses')).toMatchObject([{ expectedCash: 120_000 }]);
   });
 
   it('both add one barcode, which is kept twice with a flag', async () => {

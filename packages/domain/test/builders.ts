@@ -125,6 +125,10 @@ export function addCashEntry(client, overrides = {}) {
   });
 }
 
+export function closeDay(client, countedCash) {
+  return saveRecord(client, 'closeDay', 'dayCloses', { countedCash });
+}
+
 export function refundWorkOrder(client, { id, customerId }, amount) {
   return saveRecord(client, 'recordRefund', 'payments', {
     customerId,

@@ -1,6 +1,7 @@
 /** What holds for a shop's records after any sequence of mutations, on a phone and on the server. */
 import assert from 'node:assert/strict';
 import {
+  getCountDifference,
   getDiscountAmount,
   getReceivedAmount,
   getSignedAmount,
@@ -16,6 +17,7 @@ const TABLE_NAMES = [
   'ledgerEntries',
   'cashBoxes',
   'cashMoves',
+  'dayCloses',
   'workOrders',
   'sales',
   'saleReturns',
@@ -85,6 +87,13 @@ export const CHECK_BY_INVARIANT = {
   }) => {
     const closingMoves = filterRecords(cashMoves, { refType: 'day_close' });
     assert.equal(cashBox.countAdjustment, sumBy(closingMoves, getSignedAmount));
+  },
+
+  "each day close's moves add up to its difference": ({ dayCloses, cashMoves }) => {
+    for (const dayClose of dayCloses) {
+      const closingMoves = filterRecords(cashMoves, { refId: dayClose.id });
+      assert.equal(sumBy(closingMoves, getSignedAmount), getCountDifference(dayClose));
+    }
   },
 
   'the cash box holds each payment that is not voided, once': ({ payments, cashMoves }) => {

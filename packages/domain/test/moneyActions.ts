@@ -177,12 +177,7 @@ export const MONEY_ACTIONS = {
   },
   closeDay: {
     table: 'cashBoxes',
-    toInput: ({ cash, countAdjustment }, { amount }) => ({
-      id: createTestId(),
-      expectedCash: cash,
-      expectedAdjustment: countAdjustment,
-      countedCash: amount,
-    }),
+    toInput: (_cashBox, { amount }) => ({ id: createTestId(), countedCash: amount }),
   },
 };
 

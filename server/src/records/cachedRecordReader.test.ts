@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { CachedRecordReader } from './cachedRecordReader.js';
 
 const LINES = [
@@ -45,4 +45,30 @@ it('does not answer the lookup of one column from that of another', async () => 
   await reader.get('lines', 'secondOrder');
 
   expect(await reader.list('lines', 'refId', 'secondOrder')).toMatchObject([{ id: 'battery' }]);
+});
+
+describe('listAfter', () => {
+  const MOVES = [{ at: '2026-03-02T10:00:00.000Z' }, { at: '2026-03-02T12:00:00.000Z' }];
+
+  async function listAfterBoth(firstInstant, secondInstant) {
+    const listAfter = vi.fn(async (_table, instant) => MOVES.filter(({ at }) => at > instant));
+    const reader = new CachedRecordReader({ listAfter });
+    await reader.listAfter('cashMoves', firstInstant);
+    const moves = await reader.listAfter('cashMoves', secondInstant);
+    return { moveCount: moves.length, statementCount: listAfter.mock.calls.length };
+  }
+
+  it('answers a later instant from the first statement', async () => {
+    expect(await listAfterBoth('2026-03-02T09:00:00.000Z', '2026-03-02T11:00:00.000Z')).toEqual({
+      moveCount: 1,
+      statementCount: 1,
+    });
+  });
+
+  it('reads again for an earlier instant', async () => {
+    expect(await listAfterBoth('2026-03-02T11:00:00.000Z', '2026-03-02T09:00:00.000Z')).toEqual({
+      moveCount: 2,
+      statementCount: 2,
+    });
+  });
 });

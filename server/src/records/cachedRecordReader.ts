@@ -1,7 +1,20 @@
-import type { LookupKey, RecordByTable, RecordReader, TableName } from '@tezgah/domain';
+import type {
+  Instant,
+  LookupKey,
+  RecordByTable,
+  RecordReader,
+  TableName,
+  TimedTableName,
+} from '@tezgah/domain';
 import type { RecordRepository } from './record.repository.js';
 
 type RecordsByValue<Table extends TableName> = Map<unknown, RecordByTable[Table][]>;
+
+/** The records dated after `startInstant`, which is null until some are read. */
+interface TimeRange<Table extends TimedTableName> {
+  startInstant: Instant | null;
+  records: RecordByTable[Table][];
+}
 
 /**
  * Answers each lookup from the database once, and is valid only while the business's lock is held.
@@ -10,9 +23,13 @@ type RecordsByValue<Table extends TableName> = Map<unknown, RecordByTable[Table]
  */
 export class CachedRecordReader implements RecordReader {
   private readonly caches = new Map<string, RecordsByValue<TableName>>();
+  private readonly timeRanges: { [Table in TimedTableName]: TimeRange<Table> } = {
+    cashMoves: { startInstant: null, records: [] },
+    dayCloses: { startInstant: null, records: [] },
+  };
 
   constructor(
-    private readonly repository: Pick<RecordRepository, 'listByValues'>,
+    private readonly repository: Pick<RecordRepository, 'listByValues' | 'listAfter'>,
     private readonly expectedIds: ReadonlySet<string> = new Set(),
   ) {}
 
@@ -37,6 +54,18 @@ export class CachedRecordReader implements RecordReader {
       for (const record of records) cache.get(record[key])?.push(record);
     }
     return cache.get(value) ?? [];
+  }
+
+  async listAfter<Table extends TimedTableName>(
+    table: Table,
+    instant: Instant,
+  ): Promise<RecordByTable[Table][]> {
+    const range = this.timeRanges[table];
+    if (range.startInstant === null || instant < range.startInstant) {
+      range.records = await this.repository.listAfter(table, instant);
+      range.startInstant = instant;
+    }
+    return range.records.filter(({ at }) => at > instant);
   }
 
   private getCache<Table extends TableName>(table: Table, key: string): RecordsByValue<Table> {

@@ -1,4 +1,11 @@
-import type { LookupKey, RecordByTable, RecordReader, TableName } from '@tezgah/domain';
+import type {
+  Instant,
+  LookupKey,
+  RecordByTable,
+  RecordReader,
+  TableName,
+  TimedTableName,
+} from '@tezgah/domain';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
@@ -59,16 +66,19 @@ export class RecordRepository implements RecordReader {
     return this.listByValues(table, key, [value]);
   }
 
-  async listByValues<Table extends TableName>(
+  listByValues<Table extends TableName>(
     table: Table,
     key: LookupKey<Table> | 'id',
     values: string[],
   ): Promise<RecordByTable[Table][]> {
-    const condition = isOneOf(table, key, values);
-    const { rows } = await this.executor.execute<{ records: RecordByTable[Table][] }>(
-      sql`select ${this.selectAsJson(table, condition)} as records`,
-    );
-    return requireRow(rows).records;
+    return this.listWhere(table, isOneOf(table, key, values));
+  }
+
+  listAfter<Table extends TimedTableName>(
+    table: Table,
+    instant: Instant,
+  ): Promise<RecordByTable[Table][]> {
+    return this.listWhere(table, sql`at > ${instant}`);
   }
 
   /** Returns the JSON text of the `RecordChanges` with a version in `(afterVersion, lastVersion]`. */
@@ -98,6 +108,16 @@ export class RecordRepository implements RecordReader {
           columns.map(({ name }) => [name, sql.raw(`excluded."${toSnakeCase(name)}"`)]),
         ),
       });
+  }
+
+  private async listWhere<Table extends TableName>(
+    table: Table,
+    condition: SQL,
+  ): Promise<RecordByTable[Table][]> {
+    const { rows } = await this.executor.execute<{ records: RecordByTable[Table][] }>(
+      sql`select ${this.selectAsJson(table, condition)} as records`,
+    );
+    return requireRow(rows).records;
   }
 
   private selectAsJson(table: TableName, condition: SQL): SQL {

@@ -84,7 +84,7 @@ export interface CashBox extends Record<PaymentMethod, number> {
 
 export interface DayClose {
   id: string;
-  /** The cash balance that the person saw while counting. */
+  /** The cash balance at the time of the count, with earlier moves that have arrived since. */
   expectedCash: number;
   countedCash: number;
   note: string | null;

@@ -1,10 +1,10 @@
 import type { Business, Member } from '../business/business.records.ts';
 import type { Permission } from '../business/permissions.ts';
 import type { Instant } from '../calendar/shopDay.ts';
-import type { RecordStore } from '../store/recordStore.ts';
+import type { BufferedRecordStore } from '../store/bufferedRecordStore.ts';
 
 export interface MutationContext {
-  store: RecordStore;
+  store: BufferedRecordStore;
   business: Business;
   /** The member who made the change. */
   actor: Member;

@@ -1,5 +1,6 @@
 import { businessMutations } from '../business/business.mutations.ts';
 import { cashMutations } from '../cash/cash.mutations.ts';
+import { dayCloseMutations } from '../cash/dayClose.mutations.ts';
 import { customerMutations } from '../customers/customer.mutations.ts';
 import { deviceMutations } from '../customers/device.mutations.ts';
 import { flagMutations } from '../flags/flag.mutations.ts';
@@ -33,6 +34,7 @@ const definitions = {
   ...paymentMutations,
   ...ledgerMutations,
   ...cashMutations,
+  ...dayCloseMutations,
   ...flagMutations,
   ...invoiceMutations,
 };

@@ -1,5 +1,6 @@
+import type { Instant } from '../calendar/shopDay.ts';
 import type { RecordReader, RecordStore } from './recordStore.ts';
-import type { LookupKey, RecordByTable, TableName } from './tables.ts';
+import type { LookupKey, RecordByTable, TableName, TimedTableName } from './tables.ts';
 
 export interface TableChanges<Table extends TableName = TableName> {
   table: Table;
@@ -30,12 +31,16 @@ export class BufferedRecordStore implements RecordStore {
     key: LookupKey<Table>,
     value: string,
   ): Promise<RecordByTable[Table][]> {
-    const buffer = this.getBuffer(table);
     const storedRecords = await this.reader.list(table, key, value);
-    return [
-      ...storedRecords.filter((record) => !buffer.has(record.id)),
-      ...[...buffer.values()].filter((record) => record[key] === value),
-    ];
+    return this.overlayBuffer(table, storedRecords, (record) => record[key] === value);
+  }
+
+  async listAfter<Table extends TimedTableName>(
+    table: Table,
+    instant: Instant,
+  ): Promise<RecordByTable[Table][]> {
+    const storedRecords = (await this.reader.listAfter?.(table, instant)) ?? [];
+    return this.overlayBuffer(table, storedRecords, ({ at }) => at > instant);
   }
 
   put<Table extends TableName>(table: Table, record: RecordByTable[Table]): void {
@@ -46,6 +51,18 @@ export class BufferedRecordStore implements RecordStore {
     return [...this.buffers]
       .filter(([, buffer]) => buffer.size > 0)
       .map(([table, buffer]) => ({ table, records: [...buffer.values()] }));
+  }
+
+  private overlayBuffer<Table extends TableName>(
+    table: Table,
+    storedRecords: RecordByTable[Table][],
+    isMatch: (record: RecordByTable[Table]) => boolean,
+  ): RecordByTable[Table][] {
+    const buffer = this.getBuffer(table);
+    return [
+      ...storedRecords.filter((record) => !buffer.has(record.id)),
+      ...[...buffer.values()].filter(isMatch),
+    ];
   }
 
   private getBuffer<Table extends TableName>(table: Table): Map<string, RecordByTable[Table]> {

@@ -1,5 +1,6 @@
+import type { Instant } from '../calendar/shopDay.ts';
 import { DomainError } from '../errors.ts';
-import type { LookupKey, RecordByTable, TableName } from './tables.ts';
+import type { LookupKey, RecordByTable, TableName, TimedTableName } from './tables.ts';
 
 /** Reads the records of one business. SQLite and PostgreSQL each implement it. */
 export interface RecordReader {
@@ -9,6 +10,14 @@ export interface RecordReader {
     table: Table,
     key: LookupKey<Table>,
     value: string,
+  ): Promise<RecordByTable[Table][]>;
+  /**
+   * Returns the records dated after `instant`, in no particular order. Only the server receives
+   * mutations out of order; a phone, whose clock is never behind its records, omits this.
+   */
+  listAfter?<Table extends TimedTableName>(
+    table: Table,
+    instant: Instant,
   ): Promise<RecordByTable[Table][]>;
 }
 

@@ -42,6 +42,9 @@ export type TableName = keyof RecordByTable;
 
 export type RecordChanges = { [Table in TableName]?: RecordByTable[Table][] };
 
+/** The tables that handlers list by the time `at`. */
+export type TimedTableName = 'cashMoves' | 'dayCloses';
+
 /** The fields that handlers list records by. Both databases index each of them. */
 interface LookupKeyByTable {
   workOrders: 'customerId' | 'deviceId';

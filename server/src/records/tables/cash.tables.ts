@@ -77,7 +77,11 @@ export const cashMoves = pgTable(
     refType: text({ enum: CASH_REF_TYPES }),
     refId: uuid(),
   },
-  (table) => [...createEntryKeys(table), index().on(table.businessId, table.refId)],
+  (table) => [
+    ...createEntryKeys(table),
+    index().on(table.businessId, table.refId),
+    index().on(table.businessId, table.at),
+  ],
 );
 
 export const dayCloses = pgTable(
@@ -88,5 +92,5 @@ export const dayCloses = pgTable(
     countedCash: safeInteger().notNull(),
     note: text(),
   },
-  createRecordKeys,
+  (table) => [...createRecordKeys(table), index().on(table.businessId, table.at)],
 );

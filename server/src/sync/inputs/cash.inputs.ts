@@ -26,7 +26,7 @@ export const cashInputs = {
   }),
   voidCashEntry: idInput,
   closeDay: idInput.extend({
-    expectedCash: balanceSchema,
+    expectedCash: balanceSchema.optional(),
     expectedAdjustment: balanceSchema.optional(),
     countedCash: amountSchema,
     note: noteSchema.nullish(),

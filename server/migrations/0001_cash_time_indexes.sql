@@ -1,0 +1,2 @@
+CREATE INDEX "cash_moves_business_id_at_index" ON "cash_moves" USING btree ("business_id","at");--> statement-breakpoint
+CREATE INDEX "day_closes_business_id_at_index" ON "day_closes" USING btree ("business_id","at");
