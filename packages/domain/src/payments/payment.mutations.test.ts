@@ -1,8 +1,10 @@
 import {
+  addWorkOrderLine,
   createCustomer,
   createSale,
   createTestId,
   createWorkOrder,
+  deliverWorkOrder,
   payWorkOrder,
   recordPayment,
   refundWorkOrder,
@@ -98,6 +100,22 @@ describe('recordRefund', () => {
     expect(await getCustomerBalance(shop, customerId)).toBe(50_000);
     expect(await listFlagKinds(shop)).toEqual(['excess_refund']);
   });
+
+  it.each([
+    [30_000, []],
+    [150_000, ['paid_changed']],
+  ])(
+    'of %d from 150000 paid for a delivered order of 120000 raises the flags %j',
+    async (amount, expected) => {
+      await addWorkOrderLine(shop, workOrder);
+      await payWorkOrder(shop, workOrder, 150_000);
+      await deliverWorkOrder(shop, workOrder);
+
+      await refundWorkOrder(shop, workOrder, amount);
+
+      expect(await listFlagKinds(shop)).toEqual(expected);
+    },
+  );
 });
 
 describe('voidPayment', () => {

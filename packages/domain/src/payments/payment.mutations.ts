@@ -7,6 +7,7 @@ import { addToBalance } from '../money/balance.ts';
 import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
 import { getPayMethod } from '../sales/payMethod.ts';
 import { requireRecord } from '../store/recordStore.ts';
+import type { WorkOrder } from '../workOrders/workOrder.records.ts';
 import { isOpenStatus } from '../workOrders/workOrderStatus.ts';
 import type { Payment, PaymentInput } from './payment.records.ts';
 import { getReceivedAmount, postPayment } from './paymentPosting.ts';
@@ -15,6 +16,18 @@ export interface CustomerPaymentInput extends PaymentInput {
   customerId: string;
   workOrderId?: string | null;
   note?: string | null;
+}
+
+/** Returns the order's new paid amount. */
+async function addToPaidAmount(
+  context: MutationContext,
+  workOrder: WorkOrder,
+  change: number,
+): Promise<number> {
+  const paid = addToBalance(workOrder.paid, change);
+  context.store.put('workOrders', { ...workOrder, paid });
+  if (paid < 0) await raiseFlag(context, 'excess_refund', workOrder.id);
+  return paid;
 }
 
 /** The money has changed hands, so a missing or closed order raises a flag and rejects nothing. */
@@ -38,11 +51,13 @@ async function postCustomerPayment(
     if (input.workOrderId) await raiseFlag(context, 'payment_without_order', input.customerId);
     return;
   }
-  const paid = addToBalance(workOrder.paid, getReceivedAmount(input));
-  store.put('workOrders', { ...workOrder, paid });
-  if (paid < 0) await raiseFlag(context, 'excess_refund', workOrder.id);
+  const paid = await addToPaidAmount(context, workOrder, getReceivedAmount(input));
   if (input.kind === 'payment' && !isOpenStatus(workOrder.status)) {
     await raiseFlag(context, 'payment_on_closed_order', workOrder.id);
+  }
+  const isDeliveredUnpaid = workOrder.status === 'delivered' && paid >= 0 && paid < workOrder.total;
+  if (input.kind === 'refund' && isDeliveredUnpaid) {
+    await raiseFlag(context, 'paid_changed', workOrder.id);
   }
 }
 
@@ -58,9 +73,7 @@ async function subtractFromDocument(context: MutationContext, payment: Payment):
   const { store } = context;
   if (payment.workOrderId) {
     const workOrder = await requireRecord(store, 'workOrders', payment.workOrderId);
-    const paid = addToBalance(workOrder.paid, -getReceivedAmount(payment));
-    store.put('workOrders', { ...workOrder, paid });
-    if (paid < 0) await raiseFlag(context, 'excess_refund', workOrder.id);
+    await addToPaidAmount(context, workOrder, -getReceivedAmount(payment));
   }
   if (payment.saleId && payment.kind === 'payment') {
     const sale = await requireRecord(store, 'sales', payment.saleId);
