@@ -84,3 +84,14 @@ export async function reverseCashMove(
   const direction = move.direction === 'in' ? 'out' : 'in';
   await postCashMove(context, { ...move, direction, reversalOfId: id });
 }
+
+/** Reverses the moves of one payment or purchase. Phones choose ids, so two tables can share one. */
+export async function reverseSourceMoves(
+  context: MutationContext,
+  refType: 'payment' | 'purchase',
+  refId: string,
+): Promise<void> {
+  for (const move of await context.store.list('cashMoves', 'refId', refId)) {
+    if (move.refType === refType) await reverseCashMove(context, move);
+  }
+}

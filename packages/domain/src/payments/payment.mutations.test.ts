@@ -2,11 +2,13 @@ import {
   addWorkOrderLine,
   createCustomer,
   createSale,
+  createStockItem,
   createTestId,
   createWorkOrder,
   deliverWorkOrder,
   payWorkOrder,
   recordPayment,
+  recordPurchase,
   refundWorkOrder,
 } from '../../test/builders.ts';
 import { createMemoryShop } from '../../test/memoryShop.ts';
@@ -147,6 +149,25 @@ describe('voidPayment', () => {
 
     expect(await shop.listRecords('sales')).toMatchObject([{ paid: 0, payMethod: 'account' }]);
     expect(await getCustomerBalance(shop, customerId)).toBe(120_000);
+  });
+
+  it("keeps the debit of a sale that has the payment's id", async () => {
+    const { id } = await createSale(shop, { customerId, payments: [] });
+    await recordPayment(shop, { id, customerId, amount: 100 });
+
+    await shop.saveMutation('voidPayment', { id });
+
+    expect(await getCustomerBalance(shop, customerId)).toBe(120_000);
+  });
+
+  it("keeps the cash move of a purchase that has the payment's id", async () => {
+    const payment = { amount: 5000, method: 'cash' };
+    const { id } = await recordPurchase(shop, await createStockItem(shop), { payment });
+    await recordPayment(shop, { id, customerId, amount: 100 });
+
+    await shop.saveMutation('voidPayment', { id });
+
+    expect(await listCashAmounts(shop)).toEqual([-5000, 100, -100]);
   });
 
   it('refuses the payment of a sale with no customer', async () => {

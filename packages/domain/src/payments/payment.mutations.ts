@@ -1,5 +1,5 @@
 import { assertCanVoidEntry } from '../business/technicianLimits.ts';
-import { reverseCashMove } from '../cash/cashPosting.ts';
+import { reverseSourceMoves } from '../cash/cashPosting.ts';
 import { DomainError } from '../errors.ts';
 import { raiseFlag } from '../flags/raiseFlag.ts';
 import { reverseLedgerEntry } from '../ledger/ledgerPosting.ts';
@@ -96,11 +96,9 @@ async function voidPayment(context: MutationContext, { id }: IdInput): Promise<v
   }
 
   store.put('payments', { ...payment, voidedAt: occurredAt });
-  for (const move of await store.list('cashMoves', 'refId', id)) {
-    await reverseCashMove(context, move);
-  }
+  await reverseSourceMoves(context, 'payment', id);
   for (const entry of await store.list('ledgerEntries', 'refId', id)) {
-    await reverseLedgerEntry(context, entry);
+    if (entry.refType === 'payment') await reverseLedgerEntry(context, entry);
   }
   await subtractFromDocument(context, payment);
 }

@@ -1,5 +1,5 @@
 import { assertCanVoidEntry, assertWithinExpenseLimit } from '../business/technicianLimits.ts';
-import { postCashMove, reverseCashMove } from '../cash/cashPosting.ts';
+import { postCashMove, reverseSourceMoves } from '../cash/cashPosting.ts';
 import { DomainError } from '../errors.ts';
 import { isEntryVoided } from '../mutations/entries.ts';
 import type { IdInput, MutationContext } from '../mutations/mutationContext.ts';
@@ -65,9 +65,7 @@ async function voidPurchase(context: MutationContext, { id }: IdInput): Promise<
 
   assertCanVoidEntry(context, move);
   await postStockMove(context, { ...move, id: undefined, delta: -move.delta, reversalOfId: id });
-  for (const cashMove of await context.store.list('cashMoves', 'refId', id)) {
-    await reverseCashMove(context, cashMove);
-  }
+  await reverseSourceMoves(context, 'purchase', id);
 }
 
 export const stockMoveMutations = {
