@@ -59,6 +59,7 @@ describe('parseQuantity', () => {
   it.each([
     ['', 'empty'],
     ['iki', 'invalid'],
+    ['1 5', 'invalid'],
     ['0,0001', 'too_precise'],
     ['1000001', 'too_large'],
   ])('refuses "%s" as %s', (text, error) => {

@@ -56,6 +56,7 @@ export function parseQuantity(
   text: string,
   decimalSeparator: DecimalSeparator = ',',
 ): NumberParseResult {
+  if (SEPARATE_NUMBERS.test(text)) return { error: 'invalid' };
   const numberText = text.replace(/\s/g, '');
   const separator = SINGLE_GROUP.exec(numberText)?.[1];
   const isGrouped = separator !== undefined && separator !== decimalSeparator;
