@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { loadDevConfig } from '../dev/devConfig.js';
 import { createLoggerOptions } from '../src/http/loggerOptions.js';
 import { requestCode } from './support/accounts.js';
-import { createSampleInputs } from './support/sampleInputs.js';
+import { createSampleLine } from './support/sampleInputs.js';
 import { createIntakeMutations, createShop } from './support/shops.js';
 import { setUpServer } from './support/testServer.js';
 
@@ -31,7 +31,7 @@ describe('the tracking page', () => {
   /** An order of 120 lira, at a cost of 77.77, with a deposit of 20 and a note. */
   async function getReadyOrderPage() {
     const { owner, token, workOrderId, customerId } = await createTrackedOrder();
-    const line = { ...createSampleInputs().addWorkOrderLine, workOrderId, unitCost: 7777 };
+    const line = createSampleLine({ workOrderId, unitCost: 7777 });
     const payment = { id: createId(), customerId, workOrderId, amount: 2000, method: 'cash' };
     await owner.pushMutation('addWorkOrderLine', line);
     await owner.pushMutation('recordPayment', payment);

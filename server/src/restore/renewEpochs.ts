@@ -1,16 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DomainError,
-  getSeriesPrefix,
-  INVOICE_KINDS,
-  requireRecord,
-  toShopDay,
-} from '@tezgah/domain';
+import { DomainError, getSeriesPrefix, INVOICE_KINDS, toShopDay } from '@tezgah/domain';
 import { eq, lte, sql } from 'drizzle-orm';
+import { requireBusiness } from '../business/business.repository.js';
 import type { Executor } from '../database/database.js';
 import { invoiceSeries } from '../invoices/invoice.tables.js';
 import { lockAllCounters, updateCounters, type Counters } from '../records/counter.repository.js';
-import { RecordRepository } from '../records/record.repository.js';
 import type { EpochRenewal, LastNumbers } from './restore.dto.js';
 
 function createRegressionError(businessId: string, number: number | string): DomainError {
@@ -39,8 +33,7 @@ async function skipInvoiceNumbers(
   businessId: string,
   skipCount: number,
 ): Promise<void> {
-  const reader = new RecordRepository(transaction, businessId);
-  const business = await requireRecord(reader, 'businesses', businessId);
+  const business = await requireBusiness(transaction, businessId);
   const now = new Date().toISOString();
   const currentSeries = INVOICE_KINDS.map((kind) => ({
     businessId,

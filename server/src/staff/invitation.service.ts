@@ -1,15 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { assertWritable, DomainError, requireRecord } from '@tezgah/domain';
+import { assertWritable, DomainError } from '@tezgah/domain';
 import { addDays } from 'date-fns';
 import { v7 as createId } from 'uuid';
 import type { AccountDto } from '../auth/auth.dto.js';
 import { toAccount } from '../auth/session.service.js';
 import type { User } from '../auth/user.repository.js';
+import { requireBusiness } from '../business/business.repository.js';
 import { assertNoActiveMembership } from '../business/membership.repository.js';
 import { Database } from '../database/database.js';
 import { MailService } from '../mail/mail.service.js';
 import { RateLimiter, type RateLimit } from '../rateLimit/rateLimiter.js';
-import { RecordRepository } from '../records/record.repository.js';
 import { writeRecords } from '../records/writeRecords.js';
 import {
   deleteInvitation,
@@ -39,11 +39,7 @@ export class InvitationService {
     const { orm } = this.database;
     const { email, name } = request;
     const now = new Date();
-    const business = await requireRecord(
-      new RecordRepository(orm, businessId),
-      'businesses',
-      businessId,
-    );
+    const business = await requireBusiness(orm, businessId);
     assertWritable(business, now.toISOString());
     const staffMembers = await listStaffMembers(orm, businessId);
     if (staffMembers.some((member) => member.email === email)) {

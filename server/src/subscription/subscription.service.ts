@@ -1,9 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
-import { DomainError, getEntitlement, requireRecord } from '@tezgah/domain';
+import { DomainError, getEntitlement } from '@tezgah/domain';
+import { requireBusiness } from '../business/business.repository.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
-import { RecordRepository } from '../records/record.repository.js';
 import type { EntitlementDto, PlanDto, PurchaseDto } from './subscription.dto.js';
 import { listOrders, upsertOrder } from './subscriptionOrder.repository.js';
 
@@ -31,11 +31,7 @@ export class SubscriptionService {
 
   async getEntitlement(businessId: string): Promise<EntitlementDto> {
     const { orm } = this.database;
-    const business = await requireRecord(
-      new RecordRepository(orm, businessId),
-      'businesses',
-      businessId,
-    );
+    const business = await requireBusiness(orm, businessId);
     const { status, endsAt } = getEntitlement(business, new Date().toISOString());
     const [latestOrder] = await listOrders(orm, businessId);
     const bankAccount = this.findBankAccount();

@@ -49,6 +49,7 @@ const VIEW_BY_STATUS: Record<WorkOrderStatus, StatusView> = {
   },
 };
 
+/** The page's own wording, like its statuses: the server imports nothing from the app's catalogue. */
 const LABEL_BY_DEVICE_TYPE: Record<DeviceType, string> = {
   phone: 'Telefon',
   tablet: 'Tablet',

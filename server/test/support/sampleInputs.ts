@@ -1,7 +1,8 @@
 import { v7 as createId } from 'uuid';
 import { createCustomerInput } from './shops.js';
 
-function createLine() {
+/** By default: one piece of labour at 100 lira plus 20% VAT. */
+export function createSampleLine(overrides = {}) {
   return {
     id: createId(),
     kind: 'labour',
@@ -10,6 +11,20 @@ function createLine() {
     unitPrice: 10_000,
     unitCost: 0,
     vatRate: 20,
+    ...overrides,
+  };
+}
+
+export function createSampleItem(overrides = {}) {
+  return {
+    id: createId(),
+    name: 'Ekran',
+    buyPrice: 600,
+    sellPrice: 1000,
+    vatRate: 20,
+    qty: 5000,
+    minQty: 0,
+    ...overrides,
   };
 }
 
@@ -20,17 +35,9 @@ export function createSampleInputs() {
   const device = { id: createId(), customerId, type: 'phone', brand: 'Apple', model: 'iPhone 13' };
   const workOrder = { id: createId(), customerId, deviceId: device.id, fault: 'Ekran kırık' };
   const { id } = workOrder;
-  const line = { ...createLine(), workOrderId: id };
+  const line = createSampleLine({ workOrderId: id });
   const attachment = { id: createId(), workOrderId: id, kind: 'photo' };
-  const stockItem = {
-    id: createId(),
-    name: 'Ekran',
-    buyPrice: 600,
-    sellPrice: 1000,
-    vatRate: 20,
-    qty: 5000,
-    minQty: 0,
-  };
+  const stockItem = createSampleItem();
   const purchase = { id: createId(), stockItemId: stockItem.id, qty: 1000 };
   const payment = { id: createId(), customerId, amount: 500, method: 'cash' };
   const ledgerEntry = { id: createId(), customerId, amount: 500 };
@@ -42,7 +49,7 @@ export function createSampleInputs() {
     method: 'cash',
   };
   const category = { id: createId(), name: 'Reklam', kind: 'expense' };
-  const sale = { id: createId(), customerId, lines: [createLine()], payments: [] };
+  const sale = { id: createId(), customerId, lines: [createSampleLine()], payments: [] };
   const invoice = { id: createId(), refType: 'sale', refId: sale.id, buyer: { city: 'İzmir' } };
 
   return {
