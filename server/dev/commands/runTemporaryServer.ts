@@ -13,7 +13,7 @@ const databaseUrl = await createTemporaryDatabase(loadDevConfig(process.env).DAT
 try {
   await migrateDatabase(databaseUrl);
   const server = await startDevServer({
-    environment: { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0' },
+    environment: { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'error' },
   });
   process.send?.({ url: server.url, databaseUrl });
   await disconnection;

@@ -28,6 +28,8 @@ export function setUpServer(environment = {}) {
         DATABASE_URL: server.databaseUrl,
         HOST: '127.0.0.1',
         PORT: '0',
+        // Dropping the database can end a connection that is still closing, which logs a warning.
+        LOG_LEVEL: 'error',
         ...environment,
       },
     });
