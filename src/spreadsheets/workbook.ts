@@ -1,4 +1,4 @@
-import { DAY_MS, KURUS_PER_LIRA, QUANTITY_SCALE, toShopDateTime } from '@tezgah/domain';
+import { DAY_MS, getDayStart, KURUS_PER_LIRA, QUANTITY_SCALE, type Instant } from '@tezgah/domain';
 import { t } from '../i18n';
 import type { SharedFile } from '../platform/files';
 import { yieldToEventLoop } from './chunks';
@@ -7,11 +7,8 @@ import { XlsxWriter, type Sheet } from './xlsx/xlsxWriter';
 
 export type { Sheet };
 
-/** A spreadsheet date is the number of days since this one. */
-const SPREADSHEET_EPOCH_MS = Date.parse('1899-12-30');
-const MAX_COLUMN_WIDTH = 50;
-/** The width, in characters, of the filter button in a header cell. */
-const FILTER_BUTTON_WIDTH = 4;
+/** A spreadsheet date is the number of days since this one. It has no time zone; ours is Istanbul's. */
+const SPREADSHEET_EPOCH_MS = Date.parse(getDayStart('1899-12-30'));
 
 /** What a column of each type takes: kuruş, thousandths, a `ShopDay` or an `Instant`. */
 interface ValueByColumnType {
@@ -30,42 +27,25 @@ export interface Column<Row> {
   header: string;
   type: ColumnType;
   createCell: (row: Row) => Cell;
-  measureWidth: (row: Row) => number;
 }
 
-interface CellFormat<Value> {
-  toCell: (value: Value) => Cell;
-  getWidth: (value: Value) => number;
+/** Whole seconds, because a spreadsheet would round 23:59:59.9 into the next day. */
+function toSerialDate(instant: Instant): number {
+  const elapsedMs = Date.parse(instant) - SPREADSHEET_EPOCH_MS;
+  return (elapsedMs - (elapsedMs % 1000)) / DAY_MS;
 }
 
-function toSerialDate(isoDate: string): number {
-  return (Date.parse(isoDate) - SPREADSHEET_EPOCH_MS) / DAY_MS;
-}
-
-const CELL_FORMATS: { [Type in ColumnType]: CellFormat<ValueByColumnType[Type]> } = {
-  text: { toCell: (value) => ({ value, style: 'text' }), getWidth: (value) => value.length + 2 },
-  yesNo: {
-    toCell: (value) => ({
-      value: t(value ? 'spreadsheets.yes' : 'spreadsheets.no'),
-      style: 'general',
-    }),
-    getWidth: () => 8,
-  },
-  number: { toCell: (value) => ({ value, style: 'general' }), getWidth: () => 10 },
-  money: {
-    toCell: (kurus) => ({ value: kurus / KURUS_PER_LIRA, style: 'money' }),
-    getWidth: () => 16,
-  },
-  quantity: {
-    toCell: (thousandths) => ({ value: thousandths / QUANTITY_SCALE, style: 'general' }),
-    getWidth: () => 12,
-  },
-  day: { toCell: (day) => ({ value: toSerialDate(day), style: 'day' }), getWidth: () => 12 },
-  // A spreadsheet date has no time zone, so the cell holds Istanbul's wall-clock time.
-  instant: {
-    toCell: (instant) => ({ value: toSerialDate(`${toShopDateTime(instant)}Z`), style: 'instant' }),
-    getWidth: () => 18,
-  },
+const CELL_FACTORIES: { [Type in ColumnType]: (value: ValueByColumnType[Type]) => Cell } = {
+  text: (value) => ({ value, style: 'text' }),
+  yesNo: (value) => ({
+    value: t(value ? 'spreadsheets.yes' : 'spreadsheets.no'),
+    style: 'general',
+  }),
+  number: (value) => ({ value, style: 'general' }),
+  money: (kurus) => ({ value: kurus / KURUS_PER_LIRA, style: 'money' }),
+  quantity: (thousandths) => ({ value: thousandths / QUANTITY_SCALE, style: 'general' }),
+  day: (day) => ({ value: toSerialDate(getDayStart(day)), style: 'day' }),
+  instant: (instant) => ({ value: toSerialDate(instant), style: 'instant' }),
 };
 
 /** Defines a column. A row for which `getValue` returns no value has an empty cell. */
@@ -74,29 +54,12 @@ export function defineColumn<Row, Type extends ColumnType>(
   type: Type,
   getValue: (row: Row) => ValueByColumnType[Type] | null | undefined,
 ): Column<Row> {
-  const { toCell, getWidth } = CELL_FORMATS[type];
-  function mapValue<Result>(
-    row: Row,
-    convert: (value: ValueByColumnType[Type]) => Result,
-  ): Result | null {
+  const toCell = CELL_FACTORIES[type];
+  function createCell(row: Row): Cell {
     const value = getValue(row);
-    return value === null || value === undefined || value === '' ? null : convert(value);
+    return value === null || value === undefined || value === '' ? null : toCell(value);
   }
-  return {
-    header,
-    type,
-    createCell: (row) => mapValue(row, toCell),
-    measureWidth: (row) => mapValue(row, getWidth) ?? 0,
-  };
-}
-
-function getColumnWidth<Row>(column: Column<Row>, rows: readonly Row[]): number {
-  const headerWidth = column.header.length + FILTER_BUTTON_WIDTH;
-  const width = rows.reduce(
-    (maxWidth, row) => Math.max(maxWidth, column.measureWidth(row)),
-    headerWidth,
-  );
-  return Math.min(width, MAX_COLUMN_WIDTH);
+  return { header, type, createCell };
 }
 
 /** Creates a sheet with a frozen, filterable header. `name` has at most 31 characters. */
@@ -107,7 +70,6 @@ export function createSheet<Row>(
 ): Sheet {
   return {
     name,
-    columnWidths: columns.map((column) => getColumnWidth(column, rows)),
     header: columns.map(({ header, type }) => ({
       value: header,
       style: type === 'text' || type === 'yesNo' ? 'leftHeader' : 'rightHeader',

@@ -1,5 +1,5 @@
 import type { RecordByTable, TableName } from '@tezgah/domain';
-import { eq, type InferColumnsDataTypes } from 'drizzle-orm';
+import { eq, sql, type InferColumnsDataTypes } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { isOneOf } from '../bulkStatements';
 import type { Executor } from '../database';
@@ -60,31 +60,56 @@ function getSortColumn(table: (typeof RECORD_TABLES)[TableName]): SQLiteColumn {
   return 'at' in table ? table.at : table.id;
 }
 
-/** Lists the ids of a table's records: customers and items by name, and the others oldest first. */
-export async function listSortedIds(executor: Executor, tableName: TableName): Promise<string[]> {
+/** The ids of a page as a JSON array, which takes a fraction of the memory of its parsed form. */
+export type PageIds = string;
+
+/**
+ * Splits a table into pages: customers and items by name, and the others oldest first. An empty
+ * table has one empty page.
+ */
+export async function listPages(
+  executor: Executor,
+  tableName: TableName,
+  pageSize: number,
+): Promise<PageIds[]> {
   const table = RECORD_TABLES[tableName];
-  const rows = await executor
-    .select({ id: table.id })
-    .from(table)
-    .orderBy(getSortColumn(table), table.id);
-  return rows.map(({ id }) => id);
+  const pages = await executor
+    .select({ ids: sql<PageIds>`json_group_array(id)` })
+    .from(
+      sql`(select id, row_number() over (order by ${getSortColumn(table)}, id) - 1 as row_index
+      from ${table})`,
+    )
+    .groupBy(sql`row_index / ${sql.raw(String(pageSize))}`)
+    .orderBy(sql`min(row_index)`);
+  return pages.length === 0 ? ['[]'] : pages.map(({ ids }) => ids);
 }
 
-/** Lists the records with `ids` in the order of `listSortedIds`; every other list is empty. */
+/** Lists the records of a page in the order of `listPages`; every other list is empty. */
 export async function listRecordPage(
   executor: Executor,
   tableName: TableName,
-  ids: string[],
+  ids: PageIds,
 ): Promise<RecordLists> {
   const table = RECORD_TABLES[tableName];
   const rows = await executor
     .select()
     .from(table)
-    .where(isOneOf(table.id, ids))
+    .where(isOneOf(table.id, JSON.parse(ids)))
     .orderBy(getSortColumn(table), table.id);
   const lists = TABLE_NAMES.map((name) => [name, name === tableName ? rows : []]);
   // `RECORD_TABLES` is checked against the record types where it is declared.
   return Object.fromEntries(lists) as RecordLists;
+}
+
+function listForeignIds(rows: Partial<Record<string, unknown>>[], foreignKeys: string[]): string[] {
+  const ids = new Set<string>();
+  for (const key of foreignKeys) {
+    for (const row of rows) {
+      const id = row[key];
+      if (typeof id === 'string') ids.add(id);
+    }
+  }
+  return [...ids];
 }
 
 /** Reads the records that `records` refer to, and those that the referenced ones refer to. */
@@ -92,23 +117,19 @@ export async function findReferences(
   executor: Executor,
   records: RecordLists,
 ): Promise<References> {
-  const referrers: Partial<Record<string, unknown>>[] = Object.values(records)
-    .flat()
-    .map((record) => ({ ...record }));
+  const referrers: object[] = Object.values(records).flat();
   const references: Partial<Record<ReferencedTable, Map<unknown, unknown>>> = {};
+  // A `refId` can name a record of several tables, and is not looked up again once it is found.
+  const foundIds = new Set<unknown>();
   for (const tableName of Object.keys(REFERENCED_TABLES) as ReferencedTable[]) {
     const { foreignKeys, columns } = REFERENCED_TABLES[tableName];
-    const ids = foreignKeys.flatMap((key) =>
-      referrers.map((row) => row[key]).filter((id) => typeof id === 'string'),
-    );
+    const ids = listForeignIds(referrers, foreignKeys).filter((id) => !foundIds.has(id));
     if (ids.length === 0) continue;
     const table = RECORD_TABLES[tableName];
     const fields: Record<string, SQLiteColumn> = { ...columns, id: table.id };
-    const rows = await executor
-      .select(fields)
-      .from(table)
-      .where(isOneOf(table.id, [...new Set(ids)]));
+    const rows = await executor.select(fields).from(table).where(isOneOf(table.id, ids));
     references[tableName] = new Map(rows.map((row) => [row.id, row]));
+    for (const row of rows) foundIds.add(row.id);
     referrers.push(...rows);
   }
   // Each table's rows were selected with its `columns`, from which `References` is derived.

@@ -3,12 +3,12 @@ import type { Database } from '../../database/database';
 import {
   countAllRecords,
   findReferences,
+  listPages,
   listRecordPage,
-  listSortedIds,
 } from '../../database/queries/export.queries';
 import { t } from '../../i18n';
 import type { SharedFile } from '../../platform/files';
-import { splitIntoChunks, yieldToEventLoop } from '../chunks';
+import { yieldToEventLoop } from '../chunks';
 import { XlsxWriter, type Sheet } from '../xlsx/xlsxWriter';
 import { createBusinessSheet, createFlagSheet, createMemberSheet } from './businessSheets';
 import {
@@ -74,15 +74,14 @@ export async function writeExport(
   let writtenCount = 0;
 
   for (const tableName of Object.keys(factories) as TableName[]) {
-    const ids = await database.read((executor) => listSortedIds(executor, tableName));
-    // An empty table still has its sheets.
-    for (const pageIds of ids.length === 0 ? [[]] : splitIntoChunks(ids, PAGE_SIZE)) {
+    const pages = await database.read((executor) => listPages(executor, tableName, PAGE_SIZE));
+    for (const pageIds of pages) {
       const source = await database.read(async (executor) => {
         const records = await listRecordPage(executor, tableName, pageIds);
         return new ExportSource(records, await findReferences(executor, records));
       });
       for (const sheet of [factories[tableName](source)].flat()) writer.appendRows(sheet);
-      writtenCount += pageIds.length;
+      writtenCount += source.records[tableName].length;
       onProgress?.(Math.min(writtenCount / recordCount, 1));
       await yieldToEventLoop();
     }

@@ -1,15 +1,9 @@
 import { t } from '../../i18n';
+import { toColumnLetter } from '../columnLetters';
 import { findMaxBy } from './findMaxBy';
 import { findHeaderRow, matchHeaders, type ImportField, type ImportKind } from './headers';
 import { ImportFileError } from './importFileError';
-import {
-  countColumns,
-  isBlankCell,
-  toCellText,
-  toColumnLetter,
-  type Cell,
-  type Table,
-} from './table';
+import { countColumns, isBlankCell, toCellText, type Cell, type Table } from './table';
 
 export const REQUIRED_FIELDS: Record<ImportKind, ImportField[]> = {
   customers: ['name', 'phone'],

@@ -1,8 +1,9 @@
 import { MAX_IMPORT_BYTES } from '@tezgah/domain';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import { toColumnIndex } from '../columnLetters';
 import { ImportFileError } from './importFileError';
-import { toColumnIndex, type Table } from './table';
+import type { Table } from './table';
 import { assertTableSize } from './tableSize';
 
 const MAX_UNPACKED_BYTES = 10 * MAX_IMPORT_BYTES;

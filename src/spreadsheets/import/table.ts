@@ -31,15 +31,3 @@ export function toCellText(cell: Cell): string {
 export function isBlankCell(cell: Cell): boolean {
   return /^[\s\-–—]*$/.test(String(cell ?? ''));
 }
-
-/** `A` for index 0, `AA` for index 26. */
-export function toColumnLetter(index: number): string {
-  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
-  return index < 26 ? letter : toColumnLetter(Math.floor(index / 26) - 1) + letter;
-}
-
-/** The inverse of `toColumnLetter`. */
-export function toColumnIndex(letters: string): number {
-  const digits = Array.from(letters, (letter) => letter.charCodeAt(0) - 'A'.charCodeAt(0));
-  return digits.reduce((index, digit) => (index + 1) * 26 + digit, -1);
-}

@@ -1,52 +1,21 @@
 /** The parts of an XLSX file (ECMA-376, SpreadsheetML) that the app's tables need. */
 import { toMarkup, toStorableText } from '@tezgah/domain';
+import { toColumnLetter } from '../columnLetters';
+import { STYLE_ATTRIBUTES, STYLES_XML, type CellStyle } from './cellStyles';
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN_NAMESPACE = `${SCHEMAS}/spreadsheetml/2006/main`;
 const RELATIONSHIP_NAMESPACE = `${SCHEMAS}/officeDocument/2006/relationships`;
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
-const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export const XLSX_MIME_TYPE = `${CONTENT_TYPE_PREFIX}.sheet`;
 
-/** A cell refers to its style by its index in this table. */
-const XML_BY_STYLE = {
-  general: '<xf/>',
-  // Format 49 is `@`, which keeps `=1+1` and `0532…` text even after the user edits the cell.
-  text: '<xf numFmtId="49" applyNumberFormat="1"/>',
-  // Format 4 is `#,##0.00`.
-  money: '<xf numFmtId="4" applyNumberFormat="1"/>',
-  day: '<xf numFmtId="164" applyNumberFormat="1"/>',
-  instant: '<xf numFmtId="165" applyNumberFormat="1"/>',
-  leftHeader: '<xf fontId="1" applyFont="1"/>',
-  rightHeader:
-    '<xf fontId="1" applyFont="1" applyAlignment="1"><alignment horizontal="right"/></xf>',
-};
-const STYLE_NAMES = Object.keys(XML_BY_STYLE);
-
-const STYLES_XML = `${XML_DECLARATION}
-<styleSheet xmlns="${MAIN_NAMESPACE}">
-  <numFmts count="2">
-    <numFmt numFmtId="164" formatCode="dd.mm.yyyy"/>
-    <numFmt numFmtId="165" formatCode="dd.mm.yyyy hh:mm"/>
-  </numFmts>
-  <fonts count="2">
-    <font><sz val="11"/><name val="Calibri"/></font>
-    <font><b/><sz val="11"/><name val="Calibri"/></font>
-  </fonts>
-  <fills count="2">
-    <fill><patternFill patternType="none"/></fill>
-    <fill><patternFill patternType="gray125"/></fill>
-  </fills>
-  <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
-  <cellStyleXfs count="1"><xf/></cellStyleXfs>
-  <cellXfs count="${STYLE_NAMES.length}">${Object.values(XML_BY_STYLE).join('')}</cellXfs>
-  <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
-</styleSheet>`;
+/** Most text matches, and then needs neither escapes nor `xml:space`. */
+const PLAIN_TEXT = /^[a-zA-Z\d\u00c0-\u017f#+.-]+( [a-zA-Z\d\u00c0-\u017f#+.-]+)*$/;
 
 /** Null is an empty cell. */
-export type Cell = { value: string | number; style: keyof typeof XML_BY_STYLE } | null;
+export type Cell = { value: string | number; style: CellStyle } | null;
 
 export interface SheetSummary {
   /** Counts from 1, in the workbook's order. */
@@ -57,30 +26,34 @@ export interface SheetSummary {
   rowCount: number;
 }
 
-/** Returns `A` for 0 and `AA` for 26. */
-function getColumnName(index: number): string {
-  const { length } = COLUMN_LETTERS;
-  const prefix = index < length ? '' : getColumnName(Math.floor(index / length) - 1);
-  return prefix + COLUMN_LETTERS.charAt(index % length);
-}
-
 /** A reader decodes `_x000D_` as a character, so the underscore of such text is escaped too. */
 function escapeText(text: string): string {
   return toMarkup(toStorableText(text)).replace(/_(?=x[\da-fA-F]{4}_)/g, '_x005F_');
 }
 
-function toCellXml(cell: Cell, reference: string): string {
-  if (!cell) return '';
-  const attributes = `r="${reference}" s="${STYLE_NAMES.indexOf(cell.style)}"`;
-  if (typeof cell.value === 'number') return `<c ${attributes}><v>${cell.value}</v></c>`;
-  const text = escapeText(cell.value);
-  const space = text === text.trim() ? '' : ' xml:space="preserve"';
-  return `<c ${attributes} t="inlineStr"><is><t${space}>${text}</t></is></c>`;
+function toTextXml(text: string): string {
+  return PLAIN_TEXT.test(text)
+    ? `<t>${text}</t>`
+    : `<t xml:space="preserve">${escapeText(text)}</t>`;
 }
 
-export function toRowXml(cells: Cell[], rowNumber: number): string {
-  const cellXmls = cells.map((cell, index) => toCellXml(cell, getColumnName(index) + rowNumber));
-  return `<row r="${rowNumber}">${cellXmls.join('')}</row>`;
+function toCellXml(cell: Cell, address: string): string {
+  if (!cell) return '';
+  const { value, style } = cell;
+  return typeof value === 'number'
+    ? `<c r="${address}"${STYLE_ATTRIBUTES[style]}><v>${value}</v></c>`
+    : `<c r="${address}"${STYLE_ATTRIBUTES[style]} t="inlineStr"><is>${toTextXml(value)}</is></c>`;
+}
+
+/** Every row has the same number of cells. `firstRowNumber` counts from 1. */
+export function toRowsXml(rows: Cell[][], firstRowNumber: number): string {
+  const columnLetters = (rows[0] ?? []).map((_cell, index) => toColumnLetter(index));
+  const rowXmls = rows.map((cells, rowIndex) => {
+    const rowNumber = String(firstRowNumber + rowIndex);
+    const cellXmls = cells.map((cell, index) => toCellXml(cell, columnLetters[index] + rowNumber));
+    return `<row r="${rowNumber}">${cellXmls.join('')}</row>`;
+  });
+  return rowXmls.join('');
 }
 
 export function getSheetPath(sheetId: number): string {
@@ -106,13 +79,13 @@ export function createSheetStart(columnWidths: number[]): string {
 
 /** Returns what follows a sheet's rows. It gives the header its filter buttons. */
 export function createSheetEnd({ columnCount, rowCount }: SheetSummary): string {
-  const lastCell = getColumnName(columnCount - 1) + rowCount;
+  const lastCell = toColumnLetter(columnCount - 1) + rowCount;
   return `</sheetData><autoFilter ref="A1:${lastCell}"/></worksheet>`;
 }
 
 /** Excel stores the range of a sheet's filter a second time, as a hidden name. */
 function toFilterNameXml({ name, columnCount, rowCount }: SheetSummary, index: number): string {
-  const range = `'${name.replace(/'/g, "''")}'!$A$1:$${getColumnName(columnCount - 1)}$${rowCount}`;
+  const range = `'${name.replace(/'/g, "''")}'!$A$1:$${toColumnLetter(columnCount - 1)}$${rowCount}`;
   const attributes = `name="_xlnm._FilterDatabase" localSheetId="${index}" hidden="1"`;
   return `<definedName ${attributes}>${escapeText(range)}</definedName>`;
 }
@@ -161,6 +134,6 @@ export function createWorkbookFiles(sheets: SheetSummary[]): Record<string, stri
     '_rels/.rels': toRelationshipsXml([{ type: 'officeDocument', path: 'xl/workbook.xml' }]),
     'xl/_rels/workbook.xml.rels': toRelationshipsXml(parts),
     'xl/workbook.xml': toWorkbookXml(sheets),
-    'xl/styles.xml': STYLES_XML,
+    'xl/styles.xml': `${XML_DECLARATION}<styleSheet xmlns="${MAIN_NAMESPACE}">${STYLES_XML}</styleSheet>`,
   };
 }

@@ -1,12 +1,13 @@
 import { sumBy } from '@tezgah/domain';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import type { SharedFile } from '../../platform/files';
+import { measureColumnWidths } from './columnWidths';
 import {
   createSheetEnd,
   createSheetStart,
   createWorkbookFiles,
   getSheetPath,
-  toRowXml,
+  toRowsXml,
   XLSX_MIME_TYPE,
   type Cell,
   type SheetSummary,
@@ -14,9 +15,14 @@ import {
 
 const SHEET_NAME_PATTERN = /^[^[\]:*?/\\]{1,31}$/;
 
+/**
+ * Level 3 is as fast as level 1 on this XML. Each open sheet has a hash table, which takes 128 KB
+ * at `mem` 4 and 2 MB by default.
+ */
+const COMPRESSION_OPTIONS = { level: 3, mem: 4 } as const;
+
 export interface Sheet {
   name: string;
-  columnWidths: number[];
   header: Cell[];
   rows: Cell[][];
 }
@@ -58,10 +64,7 @@ export class XlsxWriter {
   /** The first call with a sheet's name sets its header and widths; later ones only add rows. */
   appendRows(sheet: Sheet): void {
     const openSheet = this.sheets.find(({ name }) => name === sheet.name) ?? this.openSheet(sheet);
-    const rowXmls = sheet.rows.map((cells, index) =>
-      toRowXml(cells, openSheet.rowCount + index + 1),
-    );
-    openSheet.stream.push(strToU8(rowXmls.join('')));
+    openSheet.stream.push(strToU8(toRowsXml(sheet.rows, openSheet.rowCount + 1)));
     openSheet.rowCount += sheet.rows.length;
   }
 
@@ -76,21 +79,22 @@ export class XlsxWriter {
     return { name: `${name}.xlsx`, mimeType: XLSX_MIME_TYPE, bytes };
   }
 
-  private openSheet({ name, columnWidths, header }: Sheet): OpenSheet {
+  private openSheet({ name, header, rows }: Sheet): OpenSheet {
     if (!SHEET_NAME_PATTERN.test(name)) {
       throw new RangeError(`name must match ${SHEET_NAME_PATTERN.source}; received ${name}`);
     }
     const sheetId = this.sheets.length + 1;
     const stream = this.openStream(`xl/${getSheetPath(sheetId)}`);
-    stream.push(strToU8(createSheetStart(columnWidths) + toRowXml(header, 1)));
+    stream.push(
+      strToU8(createSheetStart(measureColumnWidths(header, rows)) + toRowsXml([header], 1)),
+    );
     const sheet = { sheetId, name, stream, columnCount: header.length, rowCount: 1 };
     this.sheets.push(sheet);
     return sheet;
   }
 
   private openStream(path: string): ZipDeflate {
-    // The fastest level, because compression runs on the JavaScript thread.
-    const stream = new ZipDeflate(path, { level: 1 });
+    const stream = new ZipDeflate(path, COMPRESSION_OPTIONS);
     this.archive.add(stream);
     return stream;
   }
