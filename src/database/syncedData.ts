@@ -12,7 +12,7 @@ export async function deleteSyncedData(executor: Executor): Promise<void> {
   for (const table of [...Object.values(RECORD_TABLES), searchTokens, serverSnapshots]) {
     await executor.delete(table);
   }
-  await executor.update(syncStates).set({ cursor: '', syncedAt: null });
+  await executor.update(syncStates).set({ cursor: '', backfillCursor: null, syncedAt: null });
 }
 
 /**

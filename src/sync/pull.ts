@@ -6,19 +6,27 @@ import { countOutbox } from '../database/queries/outbox.queries';
 import { putSyncState, type SyncState } from '../database/queries/syncState.queries';
 import { TABLE_NAMES } from '../database/recordTables';
 import { putRecords } from '../database/recordWriter';
+import { deleteStagedPages, readStagedPage, type StagedPage } from '../database/stagedPages';
 import type { SyncContext } from './syncContext';
 
 export type PulledPage = Schemas['PullResponse'] & { receivedAtMs: number };
+
+/** What is stored before a pull's last page, in this order. */
+interface EarlierPages {
+  backfillPage?: PulledPage;
+  stagedPages?: StagedPage[];
+}
 
 export async function fetchPage({ api, signal }: SyncContext, since: string): Promise<PulledPage> {
   const page = await api.request('get', '/sync/pull', { query: { since }, signal });
   return { ...page, receivedAtMs: Date.now() };
 }
 
-function toSyncState(page: PulledPage): SyncState {
+function toSyncState(page: PulledPage, backfillPage: PulledPage | undefined): SyncState {
   const { cursor, hasMore, serverTime, publicUrl, receivedAtMs } = page;
   return {
     cursor,
+    backfillCursor: backfillPage?.hasMore ? backfillPage.cursor : null,
     syncedAt: hasMore ? null : serverTime,
     clockOffsetMs: Date.parse(serverTime) - receivedAtMs,
     clockFloor: serverTime,
@@ -38,16 +46,20 @@ async function putChanges(executor: Executor, changes: RecordChanges): Promise<T
  */
 export async function applyPages(
   { database, clock, onTablesChanged }: SyncContext,
-  earlierPages: PulledPage[],
   lastPage: PulledPage,
+  { backfillPage, stagedPages = [] }: EarlierPages = {},
 ): Promise<boolean> {
   const changedTables = await database.write(async (executor) => {
     if ((await countOutbox(executor)).pendingCount > 0) return null;
     const tables = await revertOptimisticChanges(executor);
-    for (const page of [...earlierPages, lastPage])
-      tables.push(...(await putChanges(executor, page.changes)));
+    tables.push(...(await putChanges(executor, backfillPage?.changes ?? {})));
+    for (const page of stagedPages) {
+      tables.push(...(await putChanges(executor, await readStagedPage(executor, page))));
+    }
+    tables.push(...(await putChanges(executor, lastPage.changes)));
+    await deleteStagedPages(executor);
 
-    const state = toSyncState(lastPage);
+    const state = toSyncState(lastPage, backfillPage);
     await putSyncState(executor, state);
     clock.reset(state);
     return [...new Set(tables)];

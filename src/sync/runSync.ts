@@ -1,9 +1,15 @@
-import { getSyncState } from '../database/queries/syncState.queries';
+import { getSyncState, type SyncState } from '../database/queries/syncState.queries';
+import { stagePage, type StagedPage } from '../database/stagedPages';
 import { deleteSyncedData } from '../database/syncedData';
 import { AppError } from '../errors';
 import { applyPages, fetchPage, type PulledPage } from './pull';
 import { pushOutbox } from './push';
 import type { SyncContext } from './syncContext';
+
+interface SyncResult {
+  /** Whether an upgrade's backfill has further pages, each of which needs another sync. */
+  isBackfilling: boolean;
+}
 
 /** Applies each page while the next one downloads, and returns the first page that it left. */
 async function applyLeadingPages(context: SyncContext, firstPage: PulledPage): Promise<PulledPage> {
@@ -11,7 +17,7 @@ async function applyLeadingPages(context: SyncContext, firstPage: PulledPage): P
   while (page.hasMore) {
     const [nextPage, isApplied] = await Promise.all([
       fetchPage(context, page.cursor),
-      applyPages(context, [], page),
+      applyPages(context, page),
     ]);
     if (!isApplied) break;
     context.onProgress(page.progress);
@@ -26,12 +32,19 @@ async function pushThenFetchPage(context: SyncContext, cursor: string): Promise<
 }
 
 /** Applies `firstPage` and all later pages together, so that screens never see half of a change. */
-async function applyRemainingPages(context: SyncContext, firstPage: PulledPage): Promise<void> {
-  const earlierPages: PulledPage[] = [];
+async function applyRemainingPages(
+  context: SyncContext,
+  firstPage: PulledPage,
+  backfillPage?: PulledPage,
+): Promise<void> {
+  const stagedPages: StagedPage[] = [];
   let page = firstPage;
-  while (page.hasMore || !(await applyPages(context, earlierPages, page))) {
-    earlierPages.push(page);
-    page = await pushThenFetchPage(context, page.cursor);
+  while (page.hasMore || !(await applyPages(context, page, { backfillPage, stagedPages }))) {
+    const { changes, cursor } = page;
+    stagedPages.push(
+      await context.database.write((executor) => stagePage(executor, stagedPages.length, changes)),
+    );
+    page = await pushThenFetchPage(context, cursor);
   }
 }
 
@@ -43,18 +56,34 @@ async function runFirstSync(context: SyncContext, cursor: string): Promise<void>
 }
 
 /**
- * Pushes, then pulls, until the phone equals the server. After a restore of the server it fails
- * with `epoch_changed` and changes nothing; only an unfinished first sync starts over by itself.
+ * Takes one page of a backfill along. That page is fetched first, so each of its rows either has
+ * the version that the phone holds already, or is replaced by the pull from `cursor`.
  */
-export async function runSync(context: SyncContext): Promise<void> {
-  const { cursor, syncedAt } = await context.database.read(getSyncState);
-  if (syncedAt) return applyRemainingPages(context, await pushThenFetchPage(context, cursor));
+async function runLaterSync(
+  context: SyncContext,
+  { cursor, backfillCursor }: SyncState,
+): Promise<SyncResult> {
+  await pushOutbox(context, cursor);
+  const backfillPage =
+    backfillCursor === null ? undefined : await fetchPage(context, backfillCursor);
+  await applyRemainingPages(context, await fetchPage(context, cursor), backfillPage);
+  return { isBackfilling: backfillPage?.hasMore ?? false };
+}
+
+/**
+ * Pushes, then pulls, until the phone has the server's last change. After a restore of the server it
+ * fails with `epoch_changed` and changes nothing; only an unfinished first sync starts over by itself.
+ */
+export async function runSync(context: SyncContext): Promise<SyncResult> {
+  const state = await context.database.read(getSyncState);
+  if (state.syncedAt) return runLaterSync(context, state);
 
   try {
-    await runFirstSync(context, cursor);
+    await runFirstSync(context, state.cursor);
   } catch (error) {
     if (!(error instanceof AppError && error.code === 'epoch_changed')) throw error;
     await context.database.write(deleteSyncedData);
     await runFirstSync(context, '');
   }
+  return { isBackfilling: false };
 }

@@ -78,7 +78,8 @@ export class Workspace {
   /** While the server is out of reach, the stored time is all that outlasts a restart. */
   private async runSyncOrKeepTime(): Promise<void> {
     try {
-      await runSync(this.context);
+      const { isBackfilling } = await runSync(this.context);
+      if (isBackfilling) void this.scheduler.requestSync();
       void this.uploadScheduler.requestSync();
     } catch (error) {
       await this.database.write((executor) => putClockFloor(executor, this.clock.getNow()));

@@ -12,6 +12,7 @@ const SCHEMA_SIGNATURE = Object.entries(RECORD_TABLES)
 
 const INITIAL_STATE: SyncState = {
   cursor: '',
+  backfillCursor: null,
   syncedAt: null,
   clockOffsetMs: 0,
   clockFloor: new Date(0).toISOString(),
@@ -23,13 +24,16 @@ function restartCursor(cursor: string): string {
   return cursor.replace(/\.\d+$/, '.0');
 }
 
-/** After an upgrade that adds a table or a column, the cursor restarts, to pull what was ignored. */
+/**
+ * After an upgrade that adds a table or a column, a cursor restarts, to pull what was ignored: the
+ * backfill's, or during the first sync the main one.
+ */
 export async function getSyncState(executor: Executor): Promise<SyncState> {
   const [row] = await executor.select().from(syncStates);
   if (!row) return INITIAL_STATE;
-  return row.schemaSignature === SCHEMA_SIGNATURE
-    ? row
-    : { ...row, cursor: restartCursor(row.cursor) };
+  if (row.schemaSignature === SCHEMA_SIGNATURE) return row;
+  const firstCursor = restartCursor(row.cursor);
+  return row.syncedAt ? { ...row, backfillCursor: firstCursor } : { ...row, cursor: firstCursor };
 }
 
 export async function putSyncState(executor: Executor, state: SyncState): Promise<void> {

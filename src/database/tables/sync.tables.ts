@@ -1,4 +1,4 @@
-import type { RecordByTable, TableName } from '@tezgah/domain';
+import type { RecordByTable, RecordChanges, TableName } from '@tezgah/domain';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Schemas } from '../../api/types';
 
@@ -26,11 +26,19 @@ export const serverSnapshots = sqliteTable(
   (table) => [primaryKey({ columns: [table.tableName, table.recordId] })],
 );
 
+/** The pages of the current pull that precede its last page. */
+export const stagedPages = sqliteTable('staged_pages', {
+  pageIndex: integer().primaryKey(),
+  changes: text({ mode: 'json' }).$type<RecordChanges>().notNull(),
+});
+
 /** Holds one row, from the first page of the first sync on. */
 export const syncStates = sqliteTable('sync_states', {
   id: integer().primaryKey(),
   cursor: text().notNull(),
-  /** The tables and columns that the app had when it pulled up to `cursor`. */
+  /** How far the earlier records have been pulled again after an upgrade; null once all are. */
+  backfillCursor: text(),
+  /** The tables and columns that the app had when it pulled up to the cursors. */
   schemaSignature: text().notNull(),
   /** The server's time at the last complete pull; null until the first sync ends. */
   syncedAt: text(),
