@@ -30,6 +30,10 @@ export async function waitUntilStable(page) {
 async function applyVariant(page, { colorScheme, width, height }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
+  // The app learns its new size in the next frame, and draws it in the one after.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
 }
 
 /** Writes the screen, in both themes and sizes, to `screenshots/<language>-<theme>-<width>`. */
@@ -43,4 +47,5 @@ export async function captureVariants(page, name, { hasToast = false, isMoving =
     await writeFile(`${outputDirectory}/${name}.png`, image);
   }
   await applyVariant(page, VARIANTS[0]);
+  if (!isMoving) await waitUntilStable(page);
 }
