@@ -22,7 +22,7 @@ function createAppProject(displayName, platform, testMatch) {
   return {
     displayName,
     // Projects with one id share their cache directory.
-    id: `tezgah-${platform}`,
+    id: 'tezgah',
     preset: `jest-expo/${platform}`,
     testMatch,
     modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/bench'],
