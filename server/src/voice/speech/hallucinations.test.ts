@@ -6,6 +6,7 @@ const PROMPT = 'Nuri Ak, iş emri, müşteri, batarya, şarj soketi.';
 it.each([
   ' altyazı: m.k',
   '[BLANK_AUDIO]',
+  '(müzik çalıyor)',
   'Thanks for watching!',
   ' ... ',
   'İş emri, müşteri, batarya, şarj soketi.',
@@ -19,6 +20,9 @@ it('keeps the speech before an invented ending', () => {
   );
 });
 
-it.each(['Nuri Ak', 'televizyonda altyazı çıkmıyor'])('keeps "%s"', (transcript) => {
-  expect(removeHallucinations(transcript, PROMPT)).toBe(transcript);
-});
+it.each(['Nuri Ak', 'televizyonda altyazı çıkmıyor', '0 (532) 410 20 30'])(
+  'keeps "%s"',
+  (transcript) => {
+    expect(removeHallucinations(transcript, PROMPT)).toBe(transcript);
+  },
+);

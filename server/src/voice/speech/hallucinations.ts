@@ -2,7 +2,8 @@ import { splitWords } from '@tezgah/domain';
 
 /** Whisper learnt from subtitled video, so it fills silence with sound captions and credits. */
 const HALLUCINATION_PATTERNS = [
-  /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*|♪/g,
+  // Digits in parentheses are an area code.
+  /\[[^\]]*\]|\([^)\d]*\)|\*[^*]*\*|♪/g,
   /alt ?yaz[ıi]:? m\.? ?k\b\.?/giu,
   /[iİ]zlediğiniz için (çok )?teşekkür(ler| ederi[mz])[.!]?/giu,
   /(kanal\p{L}* )?abone ol(mayı|un)[^.!]*[.!]?/giu,
