@@ -50,7 +50,7 @@ const fillerArbitrary = fc.oneof(
 );
 
 /** Returns what is wrong with the answer to `request`, or undefined if it is refused or valid. */
-function findFault(request) {
+function findParsingError(request) {
   const { data } = textRequestSchema.safeParse(request);
   try {
     return data && parsedCommandSchema.safeParse(parseCommand(data)).error;
@@ -78,12 +78,14 @@ it.each(TEMPLATES)(
       unbiased: true,
     });
 
-    expect(requests.filter(findFault)).toEqual([]);
+    expect(requests.filter(findParsingError)).toEqual([]);
   },
 );
 
 it.each(FRAGMENTS)('answers a command that "%s" fills to the length limit', (fragment) => {
   const text = 'gider yaz '.padEnd(MAX_NOTE_LENGTH, fragment);
 
-  expect(findFault({ text, language: 'tr', recordedAt: '2027-03-10T09:00:00Z' })).toBeUndefined();
+  expect(
+    findParsingError({ text, language: 'tr', recordedAt: '2027-03-10T09:00:00Z' }),
+  ).toBeUndefined();
 });

@@ -40,7 +40,7 @@ it('reports a reply that is not JSON as speech_unavailable', async () => {
   });
 });
 
-it('gives up after timeoutMs', async () => {
+it('reports a timeout as speech_unavailable', async () => {
   const recognizer = await createRecognizer(() => new Promise(() => {}), { timeoutMs: 20 });
 
   await expect(recognizer.transcribeAudio(REQUEST)).rejects.toMatchObject({

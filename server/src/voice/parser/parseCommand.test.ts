@@ -13,12 +13,21 @@ describe('amounts', () => {
     ['3 bin 500 TL', 350_000],
     ['₺2.340,75', 234_075],
     ['750tl', 75_000],
+    ['12 500 TL', 1_250_000],
+    ['3 000 lira', 300_000],
     ['bir buçuk milyon lira', 150_000_000],
     ['kırk lira beş kuruş', 4005],
     ['beş yüz pardon altı yüz lira', 60_000],
     ['iki yüz milyon lira', undefined],
   ])('reads "%s" as %s kuruş', (words, amount) => {
     expect(parseFields(`gider yaz ${words}`)).toMatchObject({ amount });
+  });
+
+  it('does not take a model number for the thousands of an estimate', () => {
+    expect(parseFields('ekranı kırık iPhone 13 900 lira')).toMatchObject({
+      model: 'iPhone 13',
+      estimate: 90_000,
+    });
   });
 });
 

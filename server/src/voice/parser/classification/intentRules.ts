@@ -2,7 +2,7 @@ import type { Intent } from '../../voice.dto.js';
 import { CASH_BOOK_WORDS, MONEY_VERBS, type Rule } from './rules.js';
 
 export const INTENT_RULES: Rule<Intent>[] = [
-  { result: 'unknown', when: ['refusal'] },
+  { result: 'unknown', when: ['refusal'], unless: ['refusalInFault'] },
 
   // A fault is free text and can hold any other cue, so a described repair is decided first.
   { result: 'new_work_order', when: ['workOrder', 'fault'], unless: ['question', 'pending'] },

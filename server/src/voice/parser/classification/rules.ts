@@ -15,7 +15,8 @@ export function applyRules<Result>(
   rules: readonly Rule<Result>[],
   signals: ReadonlySet<Signal>,
 ): Result | undefined {
-  const hasAny = (alternatives: Signal | Signal[]): boolean =>
+  const hasAnySignal = (alternatives: Signal | Signal[]): boolean =>
     [alternatives].flat().some((signal) => signals.has(signal));
-  return rules.find(({ when, unless = [] }) => when.every(hasAny) && !hasAny(unless))?.result;
+  return rules.find(({ when, unless = [] }) => when.every(hasAnySignal) && !hasAnySignal(unless))
+    ?.result;
 }

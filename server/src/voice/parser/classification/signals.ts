@@ -11,7 +11,6 @@ import type { Utterance } from '../text/utterance.js';
 import { CASH_CUES } from '../vocabulary/cashEntries.js';
 import { CUES } from '../vocabulary/cues.js';
 import { AMBIGUOUS_DEVICE_WORDS, DEVICE_PARTS, DEVICE_WORDS } from '../vocabulary/devices.js';
-
 import { ON_ACCOUNT_WORDS } from '../vocabulary/payments.js';
 import { RECIPIENT_MARKERS } from '../vocabulary/people.js';
 import { PRODUCTS } from '../vocabulary/products.js';

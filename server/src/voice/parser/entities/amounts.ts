@@ -1,4 +1,4 @@
-import { MAX_AMOUNT } from '@tezgah/domain';
+import { KURUS_PER_LIRA, MAX_AMOUNT } from '@tezgah/domain';
 import type { Match, Utterance } from '../text/utterance.js';
 import { CORRECTIONS } from '../vocabulary/grammar.js';
 import { CODE_LABELS, KURUS, LIRA, NON_MONEY_UNITS } from '../vocabulary/numbers.js';
@@ -12,10 +12,11 @@ export interface AmountMatch extends Match<number> {
 
 /** A smaller number without a currency is likelier a count than a price. */
 const MIN_BARE_LIRA = 20;
+const SPACED_THOUSANDS = /^[1-9]\d?\s\d{3}$/;
 
 function readKurus(utterance: Utterance, start: number): Match<number> | undefined {
   const number = utterance.isBoundary(start) ? undefined : readNumber(utterance, start);
-  if (!number || number.value >= 100 || number.hasSuffix) return undefined;
+  if (!number || number.value >= KURUS_PER_LIRA || number.hasSuffix) return undefined;
   const unit = utterance.matchAt(KURUS, number.end);
   if (unit) return { ...number, end: unit.end };
   return number.end === utterance.tokens.length ? number : undefined;
@@ -35,8 +36,16 @@ function canBeLira(utterance: Utterance, { start, end, value, hasSuffix }: Numbe
   );
 }
 
+/** Reads the number of `12 500 TL`. Without the currency, such digits are two numbers. */
+function readSpacedThousands(utterance: Utterance, start: number): NumberMatch | undefined {
+  const [thousands, rest] = [utterance.getToken(start), utterance.getToken(start + 1)];
+  if (!thousands || !rest || !utterance.matchAt(LIRA, start + 2)) return undefined;
+  if (!SPACED_THOUSANDS.test(thousands.word + thousands.separator + rest.word)) return undefined;
+  return { start, end: start + 2, value: Number(thousands.word + rest.word), hasSuffix: false };
+}
+
 export function readAmount(utterance: Utterance, start: number): AmountMatch | undefined {
-  const number = readNumber(utterance, start);
+  const number = readSpacedThousands(utterance, start) ?? readNumber(utterance, start);
   if (!number) return undefined;
 
   const kurusUnit = utterance.matchAt(KURUS, number.end);
@@ -45,7 +54,7 @@ export function readAmount(utterance: Utterance, start: number): AmountMatch | u
 
   const liraUnit = utterance.matchAt(LIRA, number.end);
   const kurus = liraUnit && readKurus(utterance, liraUnit.end);
-  const value = Math.round(number.value * 100 + (kurus?.value ?? 0));
+  const value = Math.round(number.value * KURUS_PER_LIRA + (kurus?.value ?? 0));
   if (liraUnit) return { start, end: (kurus ?? liraUnit).end, value, hasCurrency: true };
 
   return canBeLira(utterance, number)

@@ -66,7 +66,7 @@ export function addDuration(day: ShopDay, { unit, unitCount }: Duration): ShopDa
 }
 
 /** `weekday` is 0 for Monday. */
-export function getWeekday(today: ShopDay, weekday: number, weekOffset = 0): ShopDay {
+export function getWeekdayDate(today: ShopDay, weekday: number, weekOffset = 0): ShopDay {
   return addShopDays(getPeriodRange('week', today, weekOffset).startDate, weekday);
 }
 

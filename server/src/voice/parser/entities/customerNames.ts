@@ -22,7 +22,7 @@ import {
   isGivenName,
   isListedName,
   isOrdinaryWord,
-  measureNameEnding,
+  getNameEndingLength,
 } from './nameWords.js';
 
 interface NameOptions {
@@ -143,9 +143,10 @@ function collectEvidence(
   const isProperNoun = (token: Token, index: number): boolean =>
     isCapitalized(token) && (start + index > 0 || token.text.includes("'"));
   const hasExpectedCase = options.expectedCases.includes(reading.nounCase);
-  const standsLikeName =
+  const isInNamePosition =
     utterance.isBoundary(start) && (hasExpectedCase || reading.nounCase === 'nominative');
-  const isEverydayWord = tokens.length === 1 && NAME_HOMONYMS.has(reading.stem) && !standsLikeName;
+  const isEverydayWord =
+    tokens.length === 1 && NAME_HOMONYMS.has(reading.stem) && !isInNamePosition;
   return {
     hasHonorific: Boolean(
       utterance.matchAt(HONORIFICS, end) ?? utterance.matchBefore(TITLES, start),
@@ -156,7 +157,7 @@ function collectEvidence(
     hasFollower: Boolean(utterance.matchAt(NAME_FOLLOWERS, end)),
     hasPreposition: Boolean(utterance.matchBefore(NAME_PREPOSITIONS, start)),
     endsLikeSurname:
-      tokens.length > 1 && (SURNAMES.has(reading.stem) || measureNameEnding(reading.stem) > 2),
+      tokens.length > 1 && (SURNAMES.has(reading.stem) || getNameEndingLength(reading.stem) > 2),
     hasExpectedCase,
     hasSeveralWords: tokens.length > 1,
     startsClause: utterance.isBoundary(start),

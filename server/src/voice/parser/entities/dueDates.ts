@@ -18,7 +18,7 @@ import {
 } from '../vocabulary/calendar.js';
 import {
   addDuration,
-  getWeekday,
+  getWeekdayDate,
   readCalendarDate,
   readCalendarName,
   readDuration,
@@ -48,11 +48,11 @@ function readWeekday(utterance: Utterance, start: number): DateMatch {
 
   const trailingWeek = utterance.matchAt(WEEK_AHEAD, weekday.end);
   const isNextWeek =
-    Boolean(leadingWeek ?? trailingWeek) || getWeekday(today, weekday.value) <= today;
+    Boolean(leadingWeek ?? trailingWeek) || getWeekdayDate(today, weekday.value) <= today;
   return {
     start,
     end: (trailingWeek ?? weekday).end,
-    value: getWeekday(today, weekday.value, Number(isNextWeek)),
+    value: getWeekdayDate(today, weekday.value, Number(isNextWeek)),
   };
 }
 

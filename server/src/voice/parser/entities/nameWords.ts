@@ -1,6 +1,6 @@
+import type { Language } from '../../../mail/mail.service.js';
 import { hasVerbEnding, spellStem, type NounCase, type Reading } from '../text/morphology.js';
 import type { Token } from '../text/tokenize.js';
-import type { Language } from '../../../mail/mail.service.js';
 import { GIVEN_NAMES } from '../vocabulary/givenNames.js';
 import { KNOWN_WORDS } from '../vocabulary/knownWords.js';
 import { isKnownName } from '../vocabulary/people.js';
@@ -37,7 +37,7 @@ export function isOrdinaryWord(
 }
 
 /** Most Turkish surnames are compounds, so an unlisted one tends to end like a listed one. */
-export function measureNameEnding(stem: string): number {
+export function getNameEndingLength(stem: string): number {
   for (let length = Math.min(stem.length - 2, MAX_ENDING_LENGTH); length >= 2; length -= 1) {
     const ending = stem.slice(-length);
     if (SURNAME_ENDINGS.has(ending) || (length >= MIN_NAME_LENGTH && SURNAMES.has(ending)))
@@ -65,7 +65,7 @@ export function chooseNameReading(token: Token, expectedCases: readonly NounCase
   if (listedReading) return listedReading;
 
   const getScore = ({ stem, nounCase }: Reading): number =>
-    measureNameEnding(stem) + (SCORE_BY_CASE[nounCase] ?? 0);
+    getNameEndingLength(stem) + (SCORE_BY_CASE[nounCase] ?? 0);
   return token.readings
     .filter(
       ({ stem, nounCase }) => expectedCases.includes(nounCase) && stem.length >= MIN_NAME_LENGTH,

@@ -17,7 +17,7 @@ import {
 } from '../vocabulary/calendar.js';
 import {
   addDuration,
-  getWeekday,
+  getWeekdayDate,
   readCalendarDate,
   readCalendarName,
   readDayOfMonth,
@@ -93,8 +93,8 @@ function readPastWeekday(utterance: Utterance, start: number): PeriodMatch {
   if (!weekday) return undefined;
 
   const latestDay = offset?.value === -1 ? addShopDays(today, -1) : today;
-  const latestWeekOffset = getWeekday(today, weekday.value) > latestDay ? -1 : 0;
-  const startDate = getWeekday(today, weekday.value, week ? offset?.value : latestWeekOffset);
+  const latestWeekOffset = getWeekdayDate(today, weekday.value) > latestDay ? -1 : 0;
+  const startDate = getWeekdayDate(today, weekday.value, week ? offset?.value : latestWeekOffset);
   const endDate = addShopDays(startDate, utterance.matchAt(WEEKENDS, weekday.start) ? 1 : 0);
   return { start, end: weekday.end, value: { startDate, endDate } };
 }

@@ -114,7 +114,7 @@ export function extractPhoneNumber(utterance: Utterance): string | undefined {
     .sort((a, b) => countDigits(b) - countDigits(a));
   const terms = sequence?.value ?? [];
   // Only a trunk zero shows that a phone number starts in the middle of the sequence.
-  const [best] = terms
+  const [bestCandidate] = terms
     .slice(0, MAX_SKIPPED_TERM_COUNT + 1)
     .flatMap(({ value }, index) =>
       index === 0 || String(value).startsWith('0')
@@ -122,9 +122,9 @@ export function extractPhoneNumber(utterance: Utterance): string | undefined {
         : [],
     )
     .sort((a, b) => b.score - a.score);
-  if (!best) return undefined;
+  if (!bestCandidate) return undefined;
 
-  const { start } = utterance.expandSpan(best, PHONE_LABELS);
-  utterance.consumeSpan({ start, end: best.end });
-  return best.value;
+  const { start } = utterance.expandSpan(bestCandidate, PHONE_LABELS);
+  utterance.consumeSpan({ start, end: bestCandidate.end });
+  return bestCandidate.value;
 }

@@ -38,7 +38,7 @@ function isHandedIn(utterance: Utterance, { start, end }: Span): boolean {
 }
 
 /** Headphones are an accessory only beside another device. */
-function isTheDevice(utterance: Utterance, { start, end }: Span): boolean {
+function isRepairedDevice(utterance: Utterance, { start, end }: Span): boolean {
   const hasOtherDevice =
     utterance.hasPhrase(DEVICE_WORDS) ||
     utterance.tokens.some(({ deviceName }) => deviceName?.model);
@@ -55,7 +55,7 @@ export function extractAccessories(utterance: Utterance): string | undefined {
   const lists = utterance
     .findAll((_, start) => {
       const first = readAccessory(utterance, start);
-      return first && !isTheDevice(utterance, first)
+      return first && !isRepairedDevice(utterance, first)
         ? readAccessoryList(utterance, start)
         : undefined;
     })

@@ -1,4 +1,4 @@
-import { MAX_LINE_COUNT, MAX_QUANTITY } from '@tezgah/domain';
+import { MAX_LINE_COUNT, MAX_QUANTITY, QUANTITY_SCALE } from '@tezgah/domain';
 import { formatNounPhrase } from '../entities/freeText.js';
 import { readNumber } from '../entities/numbers.js';
 import type { Token } from '../text/tokenize.js';
@@ -20,8 +20,6 @@ interface SaleItem {
 /** A quantity in thousandths, or the words of a name. */
 type ListElement = number | Token[];
 
-const ONE_UNIT = 1000;
-
 /** Reads `iki tane` or `yarım düzine`, but not the `20` of `20 watt`. */
 export function readQuantity(utterance: Utterance, start: number): Match<number> | undefined {
   const number = readNumber(utterance, start);
@@ -33,7 +31,7 @@ export function readQuantity(utterance: Utterance, start: number): Match<number>
 
   const unit =
     utterance.matchAt(COUNTERS, lastPart.end) ?? utterance.matchAt(SALE_UNITS, lastPart.end);
-  const value = Math.round((number?.value ?? 1) * (multiplier?.value ?? 1) * ONE_UNIT);
+  const value = Math.round((number?.value ?? 1) * (multiplier?.value ?? 1) * QUANTITY_SCALE);
   return value > 0 && value <= MAX_QUANTITY
     ? { start, end: (unit ?? lastPart).end, value }
     : undefined;
@@ -80,7 +78,7 @@ export function getSaleItems(utterance: Utterance): SaleItem[] {
     const neighbors = areQuantitiesLast ? [after] : [before, isLastItem && after];
     const quantity = neighbors.find((element) => typeof element === 'number');
     const isProduct = PRODUCTS.occursIn(tokens, language);
-    const item = { name: formatNounPhrase(tokens, language), qty: quantity ?? ONE_UNIT };
+    const item = { name: formatNounPhrase(tokens, language), qty: quantity ?? QUANTITY_SCALE };
     return { item, isCertain: isProduct || quantity !== undefined };
   });
   const certainCandidates = candidates.filter(({ isCertain }) => isCertain);

@@ -78,11 +78,11 @@ export class Utterance {
     return undefined;
   }
 
-  /** Returns what `read` finds from left to right, without overlaps. */
-  findAll<Result extends Span>(read: Reader<Result>): Result[] {
+  /** Returns what `readMatch` finds from left to right, without overlaps. */
+  findAll<Result extends Span>(readMatch: Reader<Result>): Result[] {
     const results: Result[] = [];
     for (let index = 0; index < this.tokens.length;) {
-      const result = this.getToken(index) && read(this, index);
+      const result = this.getToken(index) && readMatch(this, index);
       if (result) results.push(result);
       index = result?.end ?? index + 1;
     }

@@ -9,6 +9,12 @@ export const CUES = {
     en: `delete, erase, cancel, undo, void, remind*, never mind, nevermind, forget it, dont add,
       dont record, dont sell, remove the, remove all, remove customer`,
   }),
+  /** A fault that holds a word of `refusal`: in the trade, a part that is `iptal` is dead. */
+  refusalInFault: createPhraseSet({
+    tr: `ahize iptal, anakart iptal, dokunmatik iptal, ekran iptal, face id iptal, hoparlör iptal,
+      kamera iptal, mikrofon iptal, şebeke iptal, sil tuş, iptal tuş`,
+    en: 'delete key, delete button, cancel button',
+  }),
   /** Work that has a screen but no intent. */
   otherAction: createPhraseSet({
     tr: `ara!, arar mısın, arasana, mesaj, sms, whatsapp, mail, haber ver*, güncelle!, değiştir!,

@@ -35,7 +35,8 @@ export const PAYMENT_METHOD_WORDS = createLexicon<PaymentMethod | undefined>([
 
 export const ON_ACCOUNT_WORDS = createPhraseSet({
   tr: `veresiye, veresi, hesabına!, hesaba!, açık hesap, cari, deftere!, defterine!, borç!,
-    borca!, borcuna!, sonra öde*, sonra ver*, parasını sonra, haftaya öde*, yarın öde*,
-    ay başı öde*, aybaşı öde*, ödemedi, yazdırdı, para almadım`,
+    borca!, borcuna!, sonra öde*, sonra ver*, parasını sonra, parasını haftaya,
+    parasını yarın, haftaya öde*, yarın öde*, ay başı öde*, aybaşı öde*, ödemedi, yazdırdı,
+    para almadım`,
   en: 'on account, account, on credit, tab, pay* later, unpaid',
 });

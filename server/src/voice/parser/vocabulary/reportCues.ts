@@ -84,9 +84,9 @@ export const REPORT_CUES = {
     en: 'left, do we have, have we got',
   }),
   shortage: createPhraseSet({
-    tr: `azal*, az kal*, az olan*, biten*, bitmek, bitmiş*, bitiyor, bitti, bitecek*, bitmeye,
-      tüken*, kritik, eksik*, eksil*, düşük, düşen*, stok az!, minimum, asgari, kalmayan*,
-      kalmadı, kalmamış, suyunu çek*`,
+    tr: `azal*, az kal*, az olan*, biten*, bitmek, bitmek üzere, bitmiş*, bitiyor, bitti,
+      bitecek*, bitmeye, tüken*, kritik, eksik*, eksil*, düşük, düşen*, stok az!, minimum, asgari,
+      kalmayan*, kalmadı, kalmamış, suyunu çek*`,
     en: `low, running out, run out, out of stock, out of, short, minimum, almost out,
       almost finished, almost gone, nearly finished, nearly out, sold out`,
   }),
