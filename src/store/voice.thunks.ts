@@ -7,6 +7,7 @@ import {
   updateVoiceCommand,
   type VoiceCommand,
   type VoiceCommandChanges,
+  type VoiceCommandCondition,
 } from '../database/queries/voiceCommand.queries';
 import { toErrorCode } from '../errors';
 import { getLanguage } from '../i18n';
@@ -32,8 +33,14 @@ function writeCommands(runStatements: (executor: Executor) => Promise<void>): Ap
   };
 }
 
-function changeCommand(id: string, changes: VoiceCommandChanges): AppThunk {
-  return writeCommands((executor) => updateVoiceCommand(executor, { id }, changes));
+function changeCommand(condition: VoiceCommandCondition, changes: VoiceCommandChanges): AppThunk {
+  return writeCommands((executor) => updateVoiceCommand(executor, condition, changes));
+}
+
+/** Neither a question nor an unknown command has anything to confirm once it has been shown. */
+function getShownStatus(intent: VoiceCommand['intent']): VoiceCommand['status'] {
+  if (intent === 'report_query') return 'confirmed';
+  return intent === 'unknown' ? 'discarded' : 'parsed';
 }
 
 async function requestParsing(
@@ -68,11 +75,7 @@ function sendQueuedCommand(id: string): AppThunk {
 
     // During the request, the user can sign out or discard the command.
     if (services.workspace !== workspace) return;
-    await dispatch(
-      writeCommands((executor) =>
-        updateVoiceCommand(executor, { id, expectedStatus: 'queued' }, changes),
-      ),
-    );
+    await dispatch(changeCommand({ id, expectedStatuses: ['queued'] }, changes));
     if (changes.status === 'parsed' && command.audioPath) {
       await services.platform.recorder.deleteAudio(command.audioPath);
     }
@@ -129,17 +132,34 @@ export function submitCommand(input: CommandInput): AppThunk<Promise<string>> {
 export function correctCommand(command: VoiceCommand, transcript: string): AppThunk {
   return async (dispatch, _getState, services) => {
     const parsedCommand = await requestParsing(services, { ...command, transcript });
-    await dispatch(changeCommand(command.id, { ...parsedCommand, status: 'parsed' }));
+    // During the request, the user can close the correction and save the command's form.
+    const condition = { id: command.id, expectedStatuses: [command.status] };
+    const status = getShownStatus(parsedCommand.intent);
+    await dispatch(changeCommand(condition, { ...parsedCommand, status }));
+  };
+}
+
+export function markCommandShown({ id, intent, status }: VoiceCommand): AppThunk {
+  return async (dispatch) => {
+    const shownStatus = getShownStatus(intent);
+    if (status !== 'parsed' || shownStatus === 'parsed') return;
+    await dispatch(changeCommand({ id, expectedStatuses: ['parsed'] }, { status: shownStatus }));
   };
 }
 
 export function confirmCommand(id: string, recordId: string | null): AppThunk {
-  return changeCommand(id, { status: 'confirmed', recordId });
+  return changeCommand({ id }, { status: 'confirmed', recordId });
 }
 
+/** A confirmed command stays confirmed, because a discarded one can be opened and saved again. */
 export function discardCommand({ id, audioPath }: VoiceCommand): AppThunk {
   return async (dispatch, _getState, { platform }) => {
-    await dispatch(changeCommand(id, { ...CLEARED_QUEUE_FIELDS, status: 'discarded' }));
+    await dispatch(
+      changeCommand(
+        { id, expectedStatuses: ['queued', 'parsed'] },
+        { ...CLEARED_QUEUE_FIELDS, status: 'discarded' },
+      ),
+    );
     if (audioPath) await platform.recorder.deleteAudio(audioPath);
   };
 }

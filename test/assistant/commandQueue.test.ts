@@ -3,6 +3,8 @@ import { findVoiceCommand } from '../../src/database/queries/voiceCommand.querie
 import { LANGUAGES, setLanguage, t } from '../../src/i18n';
 import { deleteAccount } from '../../src/store/account.thunks';
 import {
+  confirmCommand,
+  correctCommand,
   discardCommand,
   parseCommand,
   parseDueCommands,
@@ -76,6 +78,45 @@ it('leaves a command discarded when its reply arrives afterwards', async () => {
   await phone.store.dispatch(parseCommand(command.id));
 
   expect(await phone.runQuery(findVoiceCommand, command.id)).toMatchObject({ status: 'discarded' });
+});
+
+it('leaves a command confirmed when the reply to its correction arrives afterwards', async () => {
+  const phone = await createOwnerPhone();
+  const command = await submitAndWait(phone, { transcript: 'kargoya 85 lira verdim' });
+  phone.network.handleRequest = async (request, sendRequest) => {
+    await phone.store.dispatch(confirmCommand(command.id, null));
+    return sendRequest(request);
+  };
+
+  await phone.store.dispatch(correctCommand(command, 'kargoya 95 lira verdim'));
+
+  expect(await phone.runQuery(findVoiceCommand, command.id)).toMatchObject({
+    status: 'confirmed',
+    fields: { amount: 8500 },
+  });
+});
+
+it('does not discard a command that has been confirmed since it was read', async () => {
+  const phone = await createOwnerPhone();
+  const command = await submitAndWait(phone, { transcript: 'kargoya 85 lira verdim' });
+  await phone.store.dispatch(confirmCommand(command.id, null));
+
+  await phone.store.dispatch(discardCommand(command));
+
+  expect(await phone.runQuery(findVoiceCommand, command.id)).toMatchObject({ status: 'confirmed' });
+});
+
+it.each([
+  ['kasada ne kadar var', 'confirmed'],
+  ['yarın hava nasıl olacak', 'discarded'],
+  ['kargoya 95 lira verdim', 'parsed'],
+])('makes a command that is corrected to "%s" %s', async (transcript, status) => {
+  const phone = await createOwnerPhone();
+  const command = await submitAndWait(phone, { transcript: 'kargoya 85 lira verdim' });
+
+  await phone.store.dispatch(correctCommand(command, transcript));
+
+  expect(await phone.runQuery(findVoiceCommand, command.id)).toMatchObject({ status });
 });
 
 it('deletes a queued recording with the account', async () => {

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray } from 'drizzle-orm';
 import type { Schemas } from '../../api/types';
 import type { Executor } from '../database';
 import type { Page } from '../page';
@@ -8,6 +8,11 @@ type VoiceCommandRow = typeof voiceCommands.$inferSelect;
 
 export type VoiceCommand = Omit<VoiceCommandRow, 'intent' | 'fields'> & Schemas['ParsedCommand'];
 export type VoiceCommandChanges = Partial<Omit<VoiceCommandRow, 'id'>>;
+
+export interface VoiceCommandCondition {
+  id: string;
+  expectedStatuses?: VoiceCommand['status'][];
+}
 
 /** `intent` and `fields` are always written together, which the table's type cannot express. */
 function toVoiceCommand(row: VoiceCommandRow): VoiceCommand {
@@ -59,16 +64,19 @@ export async function queueVoiceCommand(
     .values({ ...command, status: 'queued', intent: 'unknown', fields: {} });
 }
 
-/** With an `expectedStatus`, a command that has another status is left as it is. */
+/** With `expectedStatuses`, a command that has another status is left as it is. */
 export async function updateVoiceCommand(
   executor: Executor,
-  { id, expectedStatus }: { id: string; expectedStatus?: VoiceCommand['status'] },
+  { id, expectedStatuses }: VoiceCommandCondition,
   changes: VoiceCommandChanges,
 ): Promise<void> {
   await executor
     .update(voiceCommands)
     .set(changes)
     .where(
-      and(eq(voiceCommands.id, id), expectedStatus && eq(voiceCommands.status, expectedStatus)),
+      and(
+        eq(voiceCommands.id, id),
+        expectedStatuses && inArray(voiceCommands.status, expectedStatuses),
+      ),
     );
 }

@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../routes';
 import { useVoiceCommandQuery } from '../../store/endpoints/voice.endpoints';
 import { useAppDispatch } from '../../store/hooks';
-import { confirmCommand, discardCommand } from '../../store/voice.thunks';
+import { markCommandShown } from '../../store/voice.thunks';
 import { QuestionAnswer } from './answers/QuestionAnswer';
 import { hasSavedRecord, type CommandProps } from './command.model';
 import { ConfirmedCommand } from './components/ConfirmedCommand';
@@ -20,12 +20,8 @@ import { CommandInputScreen } from './input/CommandInputScreen';
 function LoadedCommand({ command }: CommandProps): ReactNode {
   const dispatch = useAppDispatch();
 
-  // Neither a question nor an unknown command has anything to confirm once it has been shown.
   useEffect(() => {
-    const { id, status, intent } = command;
-    if (status !== 'parsed') return;
-    if (intent === 'report_query') dispatch(confirmCommand(id, null)).catch(toErrorCode);
-    if (intent === 'unknown') dispatch(discardCommand(command)).catch(toErrorCode);
+    dispatch(markCommandShown(command)).catch(toErrorCode);
   }, [command, dispatch]);
 
   if (command.status === 'queued') return <QueuedCommand command={command} />;

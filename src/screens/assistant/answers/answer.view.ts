@@ -35,7 +35,7 @@ const FIGURE_BY_METRIC = {
   expenses: 'expenses',
 } as const;
 
-/** With no spoken period, turnover is that of the day of `askedAt`, and the rest of its month. */
+/** With no spoken period, turnover covers the day of `askedAt`, and other metrics its month. */
 export function getQuestionRange(
   { metric, startDate, endDate }: CommandFields<'report_query'>,
   askedAt: Instant,
