@@ -48,7 +48,7 @@ function InvoiceForm({ refType, refId, source, onSaved }: InvoiceFormProps): Rea
   }
 
   const form = useBuyerForm({ knownBuyer, total, onSubmit: saveInvoice });
-  const typedTaxId = useWatch({ control: form.control, name: 'taxId' });
+  const values = useWatch({ control: form.control });
   return (
     <FormScreen
       title={t('invoices.form.title')}
@@ -63,7 +63,7 @@ function InvoiceForm({ refType, refId, source, onSaved }: InvoiceFormProps): Rea
       )}
       <BuyerFields
         form={form}
-        fields={isEditingBuyer ? BUYER_FIELDS : getMissingBuyerFields(knownBuyer, typedTaxId)}
+        fields={isEditingBuyer ? BUYER_FIELDS : getMissingBuyerFields(knownBuyer, values)}
       />
       <InvoiceLinesCard lines={source.lines} />
     </FormScreen>

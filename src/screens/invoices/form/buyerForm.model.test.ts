@@ -38,8 +38,15 @@ it.each([
   ['98765', ['taxId']],
   ['12345678950', ['taxId', 'district']],
   ['987 654 3217', ['taxId', 'taxOffice', 'address', 'district']],
-])('asks a known customer who types the ID "%s" only for %j', (typedTaxId, expectedFields) => {
-  expect(getMissingBuyerFields(CUSTOMER, typedTaxId)).toEqual(expectedFields);
+])('asks a known customer who types the ID "%s" only for %j', (taxId, expectedFields) => {
+  expect(getMissingBuyerFields(CUSTOMER, { taxId })).toEqual(expectedFields);
+});
+
+it('keeps a filled-in field after the ID that required it is cleared', () => {
+  expect(getMissingBuyerFields(CUSTOMER, { taxId: '', taxOffice: 'Konak' })).toEqual([
+    'taxId',
+    'taxOffice',
+  ]);
 });
 
 describe('toCustomerDrafts', () => {

@@ -59,13 +59,19 @@ export function toBuyerFormValues(buyer: BuyerDetails): BuyerFormValues {
   };
 }
 
-/** Returns the fields to ask for: the name, the ID and what that ID requires, unless known. */
-export function getMissingBuyerFields(knownBuyer: BuyerDetails, typedTaxId: string): BuyerField[] {
+/**
+ * Returns the fields to ask for: the name, the ID and what that ID requires, unless known. A field
+ * with a typed value stays after the ID changes, because the invoice states that value.
+ */
+export function getMissingBuyerFields(
+  knownBuyer: BuyerDetails,
+  values: Partial<BuyerFormValues>,
+): BuyerField[] {
   const knownValues = toBuyerFormValues(knownBuyer);
-  const taxId = buyerSchema.shape.taxId.safeParse(typedTaxId).data;
+  const taxId = buyerSchema.shape.taxId.safeParse(values.taxId).data;
   const requiredFields: BuyerField[] = ['name', 'taxId', ...getRequiredBuyerFields(taxId)];
   return BUYER_FIELDS.filter(
-    (field) => requiredFields.includes(field) && knownValues[field] === '',
+    (field) => knownValues[field] === '' && (requiredFields.includes(field) || values[field]),
   );
 }
 
