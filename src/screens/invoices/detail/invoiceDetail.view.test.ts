@@ -2,6 +2,8 @@ import { getFooterActions, formatStatusMessage } from './invoiceDetail.view';
 
 it.each([
   ['accepted', null, ['viewPdf', 'sharePdf']],
+  ['draft', null, ['viewPdf']],
+  ['cancelled', null, ['viewPdf']],
   ['rejected', 'invoice_rejected', ['editBuyer', 'send']],
   ['draft', 'integrator_key_missing', ['viewPdf', 'openSettings']],
   ['queued', 'integrator_key_invalid', ['openSettings']],

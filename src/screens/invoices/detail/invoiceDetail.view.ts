@@ -21,7 +21,10 @@ export function getFooterActions(invoice: Invoice, canOpenSettings: boolean): Fo
   const resolvingActions = (invoice.errorCode ? ACTIONS_BY_ERROR_CODE[invoice.errorCode] : [])
     .filter((action) => action !== 'send' || !isPendingInvoice(invoice))
     .filter((action) => action !== 'openSettings' || canOpenSettings);
-  return resolvingActions.length > 0 ? resolvingActions : ['viewPdf', 'sharePdf'];
+  if (resolvingActions.length > 0) return resolvingActions;
+  // The PDF of a draft or a cancelled invoice is marked as void, so only the menu shares it.
+  const isShareable = invoice.status === 'accepted' || isPendingInvoice(invoice);
+  return isShareable ? ['viewPdf', 'sharePdf'] : ['viewPdf'];
 }
 
 /** Whether the server will change the invoice's status with no action from the user. */
