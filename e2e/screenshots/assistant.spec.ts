@@ -7,6 +7,11 @@ const SENTENCES = {
     tr: 'Mehmet Temir’den 2.500 lira havale geldi',
     en: 'Mehmet Temir paid 2,500 lira by transfer',
   },
+  unmatchedCustomer: {
+    tr: 'Veli Sarıçam’ın borcu ne kadar?',
+    en: 'How much does Veli Sarıçam owe?',
+  },
+  balance: { tr: 'Çağrı Ünal’ın borcu ne kadar?', en: 'How much does Çağrı Ünal owe?' },
   topItems: { tr: 'Bu ay en çok ne sattık?', en: 'Top selling items this month' },
   receivables: { tr: 'Toplam alacağım ne kadar?', en: 'What are my total receivables?' },
   stockLevel: {
@@ -94,6 +99,7 @@ test('confirmations, answers and the history', async ({ app }) => {
   await typeCommand(app, t('assistant.examples.report_query'));
   await captureState(app, 'turnover', 'assistant.answer.links.report');
   for (const [sentenceName, name, messageKey] of [
+    ['balance', 'balance', 'assistant.answer.links.customer'],
     ['topItems', 'top-items', 'reports.sections.topItems'],
     ['receivables', 'receivables', 'assistant.answer.links.debtors'],
     ['stockLevel', 'stock-level', 'assistant.answer.links.item'],
@@ -111,4 +117,27 @@ test('confirmations, answers and the history', async ({ app }) => {
   await captureState(app, 'history', 'assistant.statuses.parsed');
   await app.pressText(t('assistant.statuses.confirmed'));
   await captureState(app, 'confirmed', 'assistant.confirmed.title');
+});
+
+test('an expired trial', async ({ app }) => {
+  await refuseMicrophone(app);
+  await app.open((await createServerShop({ trialAgeDays: 91 })).owner);
+  await app.pressControl(t('dashboard.voiceCommand'));
+  await typeCommand(app, t('assistant.examples.new_customer'));
+  await captureState(app, 'customer-read-only', 'assistant.transcript.unsaved');
+
+  await app.pressControl(t('assistant.speakAgain'));
+  await typeSentence(app, 'unmatchedCustomer');
+  await captureState(app, 'customer-not-found', 'assistant.customerChoice.search');
+});
+
+test('a command that is being parsed', async ({ app }) => {
+  await refuseMicrophone(app);
+  await app.open((await createServerShop()).owner);
+  // The handler never answers, so the request stays pending.
+  await app.page.route('**/voice/parse', () => undefined);
+  await app.pressControl(t('dashboard.voiceCommand'));
+  await typeCommand(app, t('assistant.examples.new_sale'));
+  await expect(app.getText(t('assistant.queue.parsing'))).toBeVisible();
+  await app.captureScreen('assistant-parsing', { isMoving: true });
 });

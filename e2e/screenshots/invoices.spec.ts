@@ -12,14 +12,23 @@ async function openFormForSale(app) {
   await app.pressText(t('invoices.buyer.anonymous'));
 }
 
+function setIntegratorMode(request, { account }, mode) {
+  return request.post(`${process.env.TEST_SERVER_URL}/dev/integrator`, {
+    data: { businessId: account.membership.businessId, mode },
+  });
+}
+
 test('issued invoices', async ({ app, request }) => {
   const { owner } = await createServerShop({ hasDemoData: true });
-  await request.post(`${process.env.TEST_SERVER_URL}/dev/integrator`, {
-    data: { businessId: owner.account.membership.businessId, mode: 'reject' },
-  });
+  await setIntegratorMode(request, owner, 'reject');
   await openInvoices(app, owner);
   await app.pressText('Deniz Eczanesi');
   await app.captureScreen('invoice-accepted');
+  await app.pressControl(t('common.moreActions'));
+  await app.pressControl(t('invoices.actions.cancel'));
+  await app.pressControl(t('invoices.actions.cancel'));
+  await expect(app.getText(t('invoices.cancellation.refused'))).toBeVisible();
+  await app.captureScreen('invoice-cancellation-refused');
   await app.pressControl(t('common.back'));
 
   await app.pressText('Oğuz Koç');
@@ -51,6 +60,19 @@ test('issued invoices', async ({ app, request }) => {
   await app.page.keyboard.press('Escape');
   await app.pressControl(t('common.back'));
   await app.captureScreen('invoices');
+  await app.enterText(t('invoices.list.searchPlaceholder'), 'zzz');
+  await expect(app.getText(t('common.noResults.title'))).toBeVisible();
+  await app.captureScreen('invoices-no-results');
+});
+
+test('an invoice that the integrator is processing', async ({ app, request }) => {
+  const { technician } = await createServerShop({ hasDemoData: true });
+  await setIntegratorMode(request, technician, 'keep_processing');
+  await openInvoices(app, technician);
+  await openFormForSale(app);
+  await app.pressControl(t('invoices.form.submit'));
+  await expect(app.getText(t('invoices.detail.messages.sent'))).toBeVisible();
+  await app.captureScreen('invoice-sent');
 });
 
 test('a shop with no integrator key', async ({ app }) => {
@@ -87,4 +109,10 @@ test('no invoices', async ({ app }) => {
   await app.pressControl(t('invoices.settings.title'));
   await expect(app.getText(t('errors.network_unavailable'))).toBeVisible();
   await app.captureScreen('invoice-settings-offline');
+});
+
+test('an expired trial', async ({ app }) => {
+  await openInvoices(app, (await createServerShop({ trialAgeDays: 91 })).owner);
+  await expect(app.getText(t('invoices.empty.title'))).toBeVisible();
+  await app.captureScreen('invoices-read-only');
 });
