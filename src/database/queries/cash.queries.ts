@@ -1,6 +1,5 @@
 import {
   sumBy,
-  toInstantRange,
   type CashBox,
   type CashCategory,
   type CashMoveKind,
@@ -8,10 +7,11 @@ import {
   type PaymentMethod,
   type ShopDay,
 } from '@tezgah/domain';
-import { and, asc, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database';
 import type { Page } from '../page';
 import { cashBoxes, cashCategories, cashMoves, dayCloses } from '../tables/cash.tables';
+import { isInRange, sumIntegers } from './reportSql';
 
 export interface CashDaySummary {
   /** The cash in the drawer before the day's first move. */
@@ -29,9 +29,8 @@ export interface CashDaySummary {
 /** The SQL form of `getSignedAmount`. */
 export const signedCashAmount = sql<number>`iif(${cashMoves.direction} = 'in', ${cashMoves.amount}, -${cashMoves.amount})`;
 
-export function isMoveInDays(startDate: ShopDay, endDate = startDate): SQL | undefined {
-  const { start, end } = toInstantRange({ startDate, endDate });
-  return and(gte(cashMoves.at, start), lt(cashMoves.at, end));
+function isMoveOnDay(day: ShopDay): SQL | undefined {
+  return isInRange(cashMoves.at, { startDate: day, endDate: day });
 }
 
 /** Returns the balance of each method; `getCashBalance` gives their sum. */
@@ -44,9 +43,9 @@ export async function getCashBox(executor: Executor): Promise<CashBox> {
 /** Returns Σin − Σout of `day`, over all methods. */
 export async function getCashChange(executor: Executor, day: ShopDay): Promise<number> {
   const [row] = await executor
-    .select({ change: sql<number | null>`sum(${signedCashAmount})` })
+    .select({ change: sumIntegers(signedCashAmount) })
     .from(cashMoves)
-    .where(isMoveInDays(day));
+    .where(isMoveOnDay(day));
   return row?.change ?? 0;
 }
 
@@ -72,11 +71,11 @@ export async function getCashDaySummary(
   executor: Executor,
   today: ShopDay,
 ): Promise<CashDaySummary> {
-  const change = sql<number>`sum(${signedCashAmount})`;
+  const change = sumIntegers(signedCashAmount);
   const changes = await executor
     .select({ method: cashMoves.method, kind: cashMoves.kind, change })
     .from(cashMoves)
-    .where(isMoveInDays(today))
+    .where(isMoveOnDay(today))
     .groupBy(cashMoves.method, cashMoves.kind)
     .orderBy(desc(change));
   const listChanges = (method: PaymentMethod): typeof changes =>

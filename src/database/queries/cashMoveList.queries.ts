@@ -5,7 +5,6 @@ import {
   type CashMove,
   type DayClose,
   type Payment,
-  type ShopDay,
   type StockItem,
 } from '@tezgah/domain';
 import { desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
@@ -18,7 +17,8 @@ import { customers } from '../tables/customer.tables';
 import { sales } from '../tables/sale.tables';
 import { stockItems, stockMoves } from '../tables/stock.tables';
 import { workOrders } from '../tables/workOrder.tables';
-import { getCashBox, isMoveInDays, signedCashAmount } from './cash.queries';
+import { getCashBox, signedCashAmount } from './cash.queries';
+import { getTotalByDay } from './dayTotals.queries';
 import { documentFields, type DocumentFields } from './payment.queries';
 
 interface CashMoveWithSource extends CashMove, DocumentFields {
@@ -79,26 +79,6 @@ async function getEarlierBalance(executor: Executor, moveCount: number): Promise
   return getCashBalance(await getCashBox(executor)) - (row?.change ?? 0);
 }
 
-/** Returns the change of each day that `moves`, newest first, span. */
-async function getChangeByDay(
-  executor: Executor,
-  moves: CashMove[],
-): Promise<Map<ShopDay, number>> {
-  const changeByDay = new Map<ShopDay, number>();
-  const [newestMove, oldestMove] = [moves[0], moves.at(-1)];
-  if (!newestMove || !oldestMove) return changeByDay;
-
-  const rows = await executor
-    .select({ at: cashMoves.at, change: signedCashAmount })
-    .from(cashMoves)
-    .where(isMoveInDays(toShopDay(oldestMove.at), toShopDay(newestMove.at)));
-  for (const { at, change } of rows) {
-    const day = toShopDay(at);
-    changeByDay.set(day, (changeByDay.get(day) ?? 0) + change);
-  }
-  return changeByDay;
-}
-
 /** Lists the cash moves, newest first. */
 export async function listCashMoves(
   executor: Executor,
@@ -107,7 +87,7 @@ export async function listCashMoves(
 ): Promise<CashMoveRow[]> {
   const moves = await listMovesWithSources(executor, page);
   const latestBalance = await getEarlierBalance(executor, page.offset);
-  const changeByDay = await getChangeByDay(executor, moves);
+  const changeByDay = await getTotalByDay(executor, cashMoves, signedCashAmount, moves);
   return addRunningBalances(moves, latestBalance, getSignedAmount).map((move) => ({
     ...move,
     dayChange: changeByDay.get(toShopDay(move.at)) ?? 0,

@@ -1,5 +1,5 @@
-import { toInstantRange, toShopDay, type Sale, type ShopDay } from '@tezgah/domain';
-import { and, desc, eq, getTableColumns, gte, lt, or, sql, type SQL } from 'drizzle-orm';
+import { toShopDay, type Sale } from '@tezgah/domain';
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { isOneOf } from '../bulkStatements';
 import type { Executor } from '../database';
 import type { Page } from '../page';
@@ -10,6 +10,7 @@ import { customers } from '../tables/customer.tables';
 import { lines } from '../tables/line.tables';
 import { sales } from '../tables/sale.tables';
 import { stockItems, stockMoves } from '../tables/stock.tables';
+import { getTotalByDay } from './dayTotals.queries';
 
 export const SALE_FILTERS = ['all', 'onAccount', 'returned'] as const;
 export type SaleFilter = (typeof SALE_FILTERS)[number];
@@ -98,27 +99,6 @@ async function planSaleSearch(
   };
 }
 
-/** Returns the sales total of each day that `page`, which is ordered newest first, touches. */
-async function getDayTotals(executor: Executor, page: Sale[]): Promise<Map<ShopDay, number>> {
-  const totalByDay = new Map<ShopDay, number>();
-  const [newestSale, oldestSale] = [page.at(0), page.at(-1)];
-  if (!newestSale || !oldestSale) return totalByDay;
-
-  const { start, end } = toInstantRange({
-    startDate: toShopDay(oldestSale.at),
-    endDate: toShopDay(newestSale.at),
-  });
-  const rows = await executor
-    .select({ at: sales.at, total: sales.total })
-    .from(sales)
-    .where(and(gte(sales.at, start), lt(sales.at, end)));
-  for (const { at, total } of rows) {
-    const day = toShopDay(at);
-    totalByDay.set(day, (totalByDay.get(day) ?? 0) + total);
-  }
-  return totalByDay;
-}
-
 /** Lists sales, newest first. */
 export async function listSales(
   executor: Executor,
@@ -142,7 +122,8 @@ export async function listSales(
     .where(await createPageCondition(executor, list, page))
     .orderBy(...list.order);
 
-  const totalByDay = list.filter || list.search ? undefined : await getDayTotals(executor, rows);
+  const isWholeList = !list.filter && !list.search;
+  const totalByDay = isWholeList ? await getTotalByDay(executor, sales, sales.total, rows) : null;
   return rows.map((row) => ({ ...row, dayTotal: totalByDay?.get(toShopDay(row.at)) ?? null }));
 }
 

@@ -17,7 +17,7 @@ it.each([
 
   const moves = await client.runQuery(listStockMoves, stockItem.id, { limit: 2, offset });
 
-  expect(moves.map(({ resultingQty }) => resultingQty)).toEqual(expected);
+  expect(moves.map(({ balance }) => balance)).toEqual(expected);
 });
 
 it('lists a voided purchase once, with its payment and its reversal', async () => {

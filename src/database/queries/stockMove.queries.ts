@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, isNull, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Executor } from '../database';
 import type { Page } from '../page';
+import { addRunningBalances } from '../runningBalance';
 import { cashMoves } from '../tables/cash.tables';
 import { sales } from '../tables/sale.tables';
 import { stockMoves } from '../tables/stock.tables';
@@ -11,7 +12,7 @@ import { findStockItem } from './stock.queries';
 
 export interface StockMoveRow extends StockMove {
   /** The item's quantity after the move. */
-  resultingQty: number;
+  balance: number;
   saleNumber: number | null;
   workOrderNumber: number | null;
   /** The move that voids this one. */
@@ -67,11 +68,6 @@ export async function listStockMoves(
     .limit(page.limit)
     .offset(page.offset);
 
-  let resultingQty = await getQuantityBeforeNewestMoves(executor, stockItemId, page.offset);
-  const rows: StockMoveRow[] = [];
-  for (const move of moves) {
-    rows.push({ ...move, resultingQty });
-    resultingQty -= move.delta;
-  }
-  return rows;
+  const latestQty = await getQuantityBeforeNewestMoves(executor, stockItemId, page.offset);
+  return addRunningBalances(moves, latestQty, (move) => move.delta);
 }

@@ -10,7 +10,7 @@ function createMove(overrides) {
     stockItemId: 'item',
     reason: 'purchase',
     delta: 3000,
-    resultingQty: 8000,
+    balance: 8000,
     at: '2026-03-10T07:00:00.000Z',
     refId: null,
     reversalOfId: null,

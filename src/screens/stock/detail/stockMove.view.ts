@@ -60,7 +60,7 @@ export function toStockMoveRowView(move: StockMoveRow, today: ShopDay): ListRowP
     subtitle: joinParts(formatRelativeDateTime(move.at, today), truncateNote(move.note)),
     value: formatSignedUnits(move.delta),
     valueColor: move.delta > 0 ? 'success' : undefined,
-    valueCaption: t('stock.moves.remaining', { quantity: formatQuantity(move.resultingQty) }),
+    valueCaption: t('stock.moves.remaining', { quantity: formatQuantity(move.balance) }),
   };
 }
 
