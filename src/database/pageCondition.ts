@@ -13,12 +13,14 @@ interface List {
   filter: SQL | undefined;
   order: SQL[];
   search: SearchPlan | undefined;
+  /** The most rows that a search scans before it sorts its candidates instead. */
+  maxScanRowCount?: number;
 }
 
 /** Searches the first rows of the list, and stops as soon as `page` is full. */
 async function scanFirstRows(
   executor: Executor,
-  { table, filter, order, search }: List,
+  { table, filter, order, search, maxScanRowCount = SCAN_ROW_COUNT }: List,
   page: Page,
 ): Promise<string[]> {
   const firstRows = executor
@@ -26,7 +28,7 @@ async function scanFirstRows(
     .from(table)
     .where(filter)
     .orderBy(...order)
-    .limit(SCAN_ROW_COUNT);
+    .limit(maxScanRowCount);
   const rows = await executor
     .select({ id: sql<string>`id` })
     // The subquery takes the table's name, by which the condition and the order refer to it.

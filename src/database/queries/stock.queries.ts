@@ -23,6 +23,9 @@ export interface StockShortage {
   remainingQty: number;
 }
 
+/** Items are named after their model, so a model's matches lie together anywhere in the list. */
+const MAX_SCAN_ROW_COUNT = 5000;
+
 const isActive = eq(stockItems.deleted, false);
 
 /**
@@ -46,6 +49,7 @@ export async function listStockItems(
     filter: CONDITION_BY_FILTER[filter],
     order: [asc(stockItems.sortKey), asc(stockItems.id)],
     search: await planSearch(executor, search, { stockItems: stockItems.id }),
+    maxScanRowCount: MAX_SCAN_ROW_COUNT,
   };
   return executor
     .select()

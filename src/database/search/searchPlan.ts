@@ -42,27 +42,42 @@ function isTokenPrefix(prefix: string | SQL): SQL {
   return sql`token >= ${prefix} and token < ${prefix} || ${LAST_CODE_POINT}`;
 }
 
-function selectRecordIds(tableName: TableName, prefix: string): SQL {
-  return sql`(
-    select record_id from ${searchTokens}
-    where table_name = ${tableName} and ${isTokenPrefix(prefix)})`;
-}
-
-function hasToken(idColumn: Column, prefix: string): SQL {
+function hasToken(recordId: Column | SQL, prefix: string): SQL {
   return sql`exists (
-    select 1 from ${searchTokens} where record_id = ${idColumn} and ${isTokenPrefix(prefix)})`;
+    select 1 from ${searchTokens} where record_id = ${recordId} and ${isTokenPrefix(prefix)})`;
 }
 
-function matchesByIndex({ prefix, sources }: CountedTerm): SQL | undefined {
-  return or(
-    ...sources.map(
-      ({ tableName, idColumn }) => sql`${idColumn} in ${selectRecordIds(tableName, prefix)}`,
-    ),
+/** Selects the ids of the records that have a token for `prefix` and for each of `otherTerms`. */
+function selectRecordIds(
+  tableName: TableName,
+  prefix: string,
+  otherTerms: CountedTerm[] = [],
+): SQL {
+  const condition = and(
+    sql`table_name = ${tableName}`,
+    isTokenPrefix(prefix),
+    ...otherTerms.map((term) => hasToken(sql`candidates.record_id`, term.prefix)),
   );
+  return sql`(select record_id from ${searchTokens} as candidates where ${condition})`;
 }
 
 function matchesByLookup({ prefix, sources }: CountedTerm): SQL | undefined {
   return or(...sources.map(({ idColumn }) => hasToken(idColumn, prefix)));
+}
+
+/** Terms that all occur in one table are combined on its tokens, so that only matches are read. */
+function matchesByIndex(rarestTerm: CountedTerm, otherTerms: CountedTerm[]): SQL | undefined {
+  const tableNames = [rarestTerm, ...otherTerms].flatMap(({ sources }) =>
+    sources.map(({ tableName }) => tableName),
+  );
+  const isSingleTable = new Set(tableNames).size === 1;
+  const isCandidate = or(
+    ...rarestTerm.sources.map(
+      ({ tableName, idColumn }) =>
+        sql`${idColumn} in ${selectRecordIds(tableName, rarestTerm.prefix, isSingleTable ? otherTerms : [])}`,
+    ),
+  );
+  return isSingleTable ? isCandidate : and(isCandidate, ...otherTerms.map(matchesByLookup));
 }
 
 /** The unary `+` makes SQLite test each scanned row against the ids, and not start from them. */
@@ -129,7 +144,7 @@ export async function planSearch(
   if (!rarestTerm) return undefined;
   if (rarestTerm.tokenCount === 0) return EMPTY_PLAN;
   return {
-    indexCondition: and(matchesByIndex(rarestTerm), ...otherTerms.map(matchesByLookup)),
+    indexCondition: matchesByIndex(rarestTerm, otherTerms),
     scanCondition: and(...terms.map(matchesByScan)),
     candidateCount: rarestTerm.tokenCount,
   };
