@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getTrackingUrl } from '@tezgah/domain';
 import {
   createCustomer,
   createSale,
@@ -121,10 +122,26 @@ describe('the search', () => {
     expect(await screen.findByText('Zeynep Kaya')).toBeOnTheScreen();
   });
 
-  it('finds an item by a scanned barcode', async () => {
+  it('opens the order of a scanned receipt', async () => {
+    const phone = await createOfflinePhone();
+    const { id, trackingToken } = await createWorkOrder(phone, { trackingToken: 'a'.repeat(32) });
+    await renderApp(phone, 'Search');
+    await pressControl('Barkod okut');
+
+    await enterText('Scanned code', getTrackingUrl('https://tezgah.example', trackingToken));
+
+    await screen.findByText('Ekran kırık');
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'WorkOrderDetail',
+      params: { id },
+    });
+  });
+
+  it('finds an item by a scanned barcode, whichever scope was chosen', async () => {
     const phone = await createOfflinePhone();
     await createStockItem(phone, { barcode: '012345678905' });
     await renderApp(phone, 'Search');
+    await pressControl('Müşteriler', 'radio');
     await pressControl('Barkod okut');
 
     await enterText('Scanned code', '0012345678905');

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/common';
+import { useAction } from '../../components/feedback';
 import { ChipSelector, ScannerSheet, SearchInput, type Option } from '../../components/forms';
 import { Screen } from '../../components/layout';
 import { PagedList } from '../../components/list';
@@ -13,6 +14,7 @@ import { getQueryTerms } from '../../database/search/searchTerms';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routes';
 import { useSearchRowsInfiniteQuery } from '../../store/endpoints/dashboard.endpoints';
+import { useLazyScannedWorkOrderIdQuery } from '../../store/endpoints/workOrder.endpoints';
 import { useShop } from '../../store/shopContext';
 import { CustomerCard } from '../customers/components/CustomerCard';
 import { ScanButton } from '../stock/components/ScanButton';
@@ -32,16 +34,21 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const [scope, setScope] = useState<SearchParams['scope']>('all');
   const [isScannerOpen, setIsScannerOpen] = useState(false);
   const rowsQuery = useSearchRowsInfiniteQuery({ search, scope, today });
+  const [findOrderId] = useLazyScannedWorkOrderIdQuery();
 
   function clearFilter(): void {
     setSearch('');
     setScope('all');
   }
 
-  function searchScannedCode(code: string): void {
+  // A receipt's QR code is a link, which no search token matches.
+  const [handleScan] = useAction(async (scannedText: string) => {
+    const orderId = await findOrderId(scannedText).unwrap();
     setIsScannerOpen(false);
-    setSearch(code);
-  }
+    if (orderId) return navigation.navigate('WorkOrderDetail', { id: orderId });
+    setSearch(scannedText);
+    setScope('all');
+  });
 
   function renderRow(row: SearchRow): ReactNode {
     const { id } = row;
@@ -103,7 +110,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         onClearFilter={getQueryTerms(search).length > 0 ? clearFilter : undefined}
       />
       {isScannerOpen && (
-        <ScannerSheet onScan={searchScannedCode} onClose={() => setIsScannerOpen(false)} />
+        <ScannerSheet onScan={handleScan} onClose={() => setIsScannerOpen(false)} />
       )}
     </Screen>
   );
