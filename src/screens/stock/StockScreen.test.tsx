@@ -103,17 +103,19 @@ describe('the item form', () => {
     expect(await phone.listRecords('stockItems')).toHaveLength(1);
   });
 
-  it('returns to the picker that opened it, which lists the new item', async () => {
+  it('returns to the picker that opened it, whose search finds the new item', async () => {
     const phone = await createOfflinePhone();
     await renderApp(phone, 'WorkOrderDetail', { id: (await createWorkOrder(phone)).id });
     await pressControl('Parça veya işçilik ekle');
     await pressControl(/^Stoktan parça/);
+    await enterText('Ürün adı veya barkod', 'cam');
     await pressControl('Ürün ekle');
     await enterRequiredFields();
 
     await pressControl('Kaydet');
 
     expect(await screen.findByRole('button', { name: /^Kırılmaz cam/ })).toBeEnabled();
+    expect(screen.getByLabelText('Ürün adı veya barkod')).toHaveDisplayValue('cam');
   });
 
   it.each([

@@ -47,7 +47,7 @@ export function StockScreen({ navigation, route }: TabScreenProps<'Stock'>): Rea
     <Screen
       variant="tab"
       title={t('navigation.Stock')}
-      subtitle={t('stock.itemCount', { itemCount: counts?.all ?? 0 })}
+      subtitle={counts && t('stock.itemCount', { itemCount: counts.all })}
       actions={<Button size="compact" label={t('common.new')} {...addAction} />}
       toolbar={
         <>

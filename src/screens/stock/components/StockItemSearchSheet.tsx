@@ -22,19 +22,26 @@ interface StockItemSearchSheetProps {
 }
 
 interface StockItemSearchProps extends Pick<StockItemSearchSheetProps, 'onSelect'> {
+  search: string;
+  onChangeSearch: (search: string) => void;
   onScan: () => void;
-  onAdd: (search: string) => void;
+  onAdd: () => void;
 }
 
-function StockItemSearch({ onSelect, onScan, onAdd }: StockItemSearchProps): ReactNode {
-  const [search, setSearch] = useState('');
+function StockItemSearch({
+  search,
+  onChangeSearch,
+  onSelect,
+  onScan,
+  onAdd,
+}: StockItemSearchProps): ReactNode {
   const itemsQuery = useStockItemsInfiniteQuery({ search, filter: 'all' });
   return (
     <>
       <SearchInput
         placeholder={t('stock.searchPlaceholder')}
         value={search}
-        onChangeText={setSearch}
+        onChangeText={onChangeSearch}
         trailing={<ScanButton onPress={onScan} />}
         autoFocus
       />
@@ -54,7 +61,7 @@ function StockItemSearch({ onSelect, onScan, onAdd }: StockItemSearchProps): Rea
                   label: t('stock.add'),
                   icon: Plus,
                   isWriteAction: true,
-                  onPress: () => onAdd(search.trim()),
+                  onPress: onAdd,
                 }}
               />
             )}
@@ -75,9 +82,12 @@ export function StockItemSearchSheet({ onSelect, onClose }: StockItemSearchSheet
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [isScanning, setIsScanning] = useState(false);
+  // The search outlives the sheet, so that it finds the item that is added for it.
+  const [search, setSearch] = useState('');
 
-  function openItemForm(search: string): void {
-    navigation.navigate('StockItemForm', { barcode: BARCODE_PATTERN.test(search) ? search : '' });
+  function openItemForm(): void {
+    const [barcode = ''] = BARCODE_PATTERN.exec(search.trim()) ?? [];
+    navigation.navigate('StockItemForm', { barcode });
   }
 
   if (isScanning) {
@@ -88,6 +98,8 @@ export function StockItemSearchSheet({ onSelect, onClose }: StockItemSearchSheet
   return (
     <Sheet title={t('stock.picker.title')} isFullHeight onClose={onClose}>
       <StockItemSearch
+        search={search}
+        onChangeSearch={setSearch}
         onSelect={onSelect}
         onScan={() => setIsScanning(true)}
         onAdd={openItemForm}
