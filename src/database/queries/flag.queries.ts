@@ -15,6 +15,15 @@ export interface OpenFlag extends Flag {
 
 const MAX_FLAG_COUNT = 50;
 
+/** A stock flag lapses once its cause is corrected. Any other flag stays until it is resolved. */
+const isFlagApplicable = sql`case ${flags.kind}
+  when 'negative_stock' then not ${stockItems.deleted} and ${stockItems.qty} < 0
+  when 'duplicate_barcode' then not ${stockItems.deleted} and exists (
+    select 1 from ${stockItems} as others
+    where others.barcode_key = ${stockItems.barcodeKey}
+      and others.id != ${stockItems.id} and not others.deleted)
+  else true end`;
+
 /** Lists the newest unresolved flags of one record, or of all. */
 export function listOpenFlags(executor: Executor, refId: string | void): Promise<OpenFlag[]> {
   return executor
@@ -34,7 +43,9 @@ export function listOpenFlags(executor: Executor, refId: string | void): Promise
         sql`coalesce(${workOrders.customerId}, ${sales.customerId}, ${flags.refId})`,
       ),
     )
-    .where(and(isNull(flags.resolvedAt), refId ? eq(flags.refId, refId) : undefined))
+    .where(
+      and(isNull(flags.resolvedAt), isFlagApplicable, refId ? eq(flags.refId, refId) : undefined),
+    )
     .orderBy(desc(flags.at))
     .limit(MAX_FLAG_COUNT);
 }
