@@ -1,14 +1,20 @@
 import type { Html } from '@tezgah/domain';
 import type { Report } from '../database/queries/report.queries';
 import { t } from '../i18n';
-import { formatAmount, formatDay, formatDayRange, formatQuantity } from '../i18n/format';
+import {
+  formatAmount,
+  formatCount,
+  formatDay,
+  formatDayRange,
+  formatQuantity,
+} from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
 import { toReportTables, type ReportRow, type ReportTable } from '../spreadsheets/reportTables';
 import { createA4Document } from './a4Document';
 import type { DocumentContext } from './documentContext';
 import { renderFooter, renderSection, renderTable, type TableColumn } from './parts';
 
-const FORMATTER_BY_TYPE = { money: formatAmount, quantity: formatQuantity, number: String };
+const FORMATTER_BY_TYPE = { money: formatAmount, quantity: formatQuantity, number: formatCount };
 
 function renderReportTable({ title, labelHeader, columns, rows }: ReportTable): Html {
   const valueColumns = columns.map(({ header, type }, index): TableColumn<ReportRow> => ({

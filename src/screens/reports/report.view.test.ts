@@ -1,4 +1,4 @@
-import { toComparisonView } from './report.view';
+import { toComparisonView, toStatusSlice } from './report.view';
 
 function compareTurnover(
   turnover,
@@ -30,5 +30,11 @@ describe('toComparisonView', () => {
     ['2026-12-28', '2027-01-01', '28 Ara 2026 – 1 Oca 2027'],
   ])('names the compared days %s to %s as %s', (startDate, endDate, expected) => {
     expect(compareTurnover(0, 10_000, startDate, endDate).caption).toContain(expected);
+  });
+});
+
+describe('toStatusSlice', () => {
+  it('separates the thousands of a count', () => {
+    expect(toStatusSlice({ status: 'delivered', orderCount: 4600 }).valueText).toBe('4.600');
   });
 });

@@ -12,7 +12,13 @@ import type {
 } from '../../database/queries/reportDocuments.queries';
 import type { TopItem } from '../../database/queries/reportTurnover.queries';
 import { t } from '../../i18n';
-import { formatAmount, formatCashCategory, formatDayRange, formatPercent } from '../../i18n/format';
+import {
+  formatAmount,
+  formatCashCategory,
+  formatCount,
+  formatDayRange,
+  formatPercent,
+} from '../../i18n/format';
 import type { ColorName } from '../../theme/tokens';
 import { formatUnits } from '../stock/stockItem.view';
 import { TONE_BY_STATUS } from '../workOrders/workOrder.view';
@@ -87,7 +93,7 @@ export function toStatusSlice({ status, orderCount }: StatusCount): Slice {
   return {
     label: t(`workOrders.statuses.${status}`),
     value: orderCount,
-    valueText: String(orderCount),
+    valueText: formatCount(orderCount),
     // Ready and delivered share a tone, and would merge into one slice.
     color: status === 'delivered' ? 'primary' : TONE_BY_STATUS[status],
   };

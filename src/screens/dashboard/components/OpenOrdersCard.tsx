@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, CardHeader, Column, Row, Text, Touchable } from '../../../components/common';
 import type { OpenWorkOrderCounts } from '../../../database/queries/workOrderList.queries';
 import { t } from '../../../i18n';
+import { formatCount } from '../../../i18n/format';
 import { RADII, SIZES, useTheme } from '../../../theme';
 import { TONE_BY_STATUS } from '../../workOrders/workOrder.view';
 import { useOrderListNavigation } from '../useOrderListNavigation';
@@ -57,7 +58,7 @@ export function OpenOrdersCard({ counts }: { counts: OpenWorkOrderCounts }): Rea
               style={styles.status}
             >
               <Text variant="heading" color={TONE_BY_STATUS[status]} isNumeric>
-                {counts[status]}
+                {formatCount(counts[status])}
               </Text>
               <Text variant="metadata" numberOfLines={1} adjustsFontSizeToFit>
                 {t(`dashboard.shortStatuses.${status}`)}
