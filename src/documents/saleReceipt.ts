@@ -1,20 +1,33 @@
-import { toShopDay, type HtmlContent } from '@tezgah/domain';
+import { getTotalAfterReturns, toShopDay, type HtmlContent } from '@tezgah/domain';
 import type { SaleDetail } from '../database/queries/sale.queries';
 import { t } from '../i18n';
-import { formatAmount, formatDateTime, formatDocumentNumber, formatQuantity } from '../i18n/format';
+import {
+  formatAmount,
+  formatDateTime,
+  formatDay,
+  formatDocumentNumber,
+  formatQuantity,
+} from '../i18n/format';
 import type { PrintableDocument } from '../platform/printer';
 import { createA4Document } from './a4Document';
 import type { DocumentContext } from './documentContext';
-import { renderLinesTable, toLineTotals, type PrintedLine } from './lines';
+import { renderLinesTable, toLineTotals } from './lines';
 import { toCustomerParty } from './parties';
 import { renderFooter, renderParties, renderSection, renderTable, renderTotals } from './parts';
 import { renderPayments, toPaymentTotals } from './payments';
 
 function renderReturns(sale: SaleDetail): HtmlContent {
-  const returnLines = sale.returns.flatMap(({ lines }) => lines);
+  const returnLines = sale.returns.flatMap(({ at, lines }) =>
+    lines.map((line) => ({ ...line, at })),
+  );
   if (returnLines.length === 0) return null;
-  const table = renderTable<PrintedLine>(
+  const table = renderTable(
     [
+      {
+        header: t('documents.date'),
+        kind: 'compact',
+        renderCell: (line) => formatDay(toShopDay(line.at)),
+      },
       { header: t('lines.form.description'), kind: 'text', renderCell: (line) => line.description },
       {
         header: t('lines.form.qty'),
@@ -32,9 +45,10 @@ function renderReturns(sale: SaleDetail): HtmlContent {
   return [
     renderSection(t('documents.saleReceipt.returns'), table),
     renderTotals([
+      { label: t('documents.saleReceipt.returnedTotal'), value: formatAmount(-sale.returnedTotal) },
       {
-        label: t('documents.saleReceipt.returnedTotal'),
-        value: formatAmount(-sale.returnedTotal),
+        label: t('sales.detail.totalAfterReturns'),
+        value: formatAmount(getTotalAfterReturns(sale)),
         style: 'emphasis',
       },
     ]),
