@@ -65,6 +65,8 @@ export const cash = {
     surplus: '{{amount}} over',
     shortage: '{{amount}} short',
     differenceNotice: 'It will be posted as a count difference.',
+    correctionNotice:
+      'An entry from before the count arrived later from another phone. The count difference was corrected for it.',
     submit: 'Close the day',
     saved: 'Day close saved',
     emptyTitle: 'No day closes yet',

@@ -65,6 +65,8 @@ export const cash = {
     surplus: '{{amount}} fazla',
     shortage: '{{amount}} eksik',
     differenceNotice: 'Kasaya sayım farkı olarak işlenecek.',
+    correctionNotice:
+      'Sayımdan önceki bir kayıt başka bir telefondan sonradan geldi. Sayım farkı buna göre düzeltildi.',
     submit: 'Günü kapat',
     saved: 'Gün sonu kaydedildi',
     emptyTitle: 'Henüz gün sonu yok',

@@ -15,7 +15,8 @@ import { formatCashMoveTitle, getCashMoveSection, toCashMoveRowView } from '../c
 import { DayCloseSheet } from '../dayClose/DayCloseSheet';
 
 function CashMoveSheet({ move, onClose }: { move: CashMoveRow; onClose: () => void }): ReactNode {
-  if (move.dayClose) return <DayCloseSheet dayClose={move.dayClose} onClose={onClose} />;
+  if (move.dayClose)
+    return <DayCloseSheet dayClose={move.dayClose} move={move} onClose={onClose} />;
   return (
     <ManualEntrySheet
       title={formatCashMoveTitle(move)}

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ListRow, PagedList } from '../../../components/list';
 import { t } from '../../../i18n';
 import { useDayClosesInfiniteQuery } from '../../../store/endpoints/cash.endpoints';
+import { useRequestSync } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
 import { toDayCloseRowView } from './dayClose.view';
 import { DayCloseSheet } from './DayCloseSheet';
@@ -13,6 +14,7 @@ import { DayCloseSheet } from './DayCloseSheet';
 export function DayCloseList({ header }: { header: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const { today, getMemberName } = useShop();
+  const requestSync = useRequestSync();
   const dayClosesQuery = useDayClosesInfiniteQuery();
   const [selectedClose, setSelectedClose] = useState<DayClose | null>(null);
   return (
@@ -38,6 +40,7 @@ export function DayCloseList({ header }: { header: ReactNode }): ReactNode {
             onPress: () => navigation.navigate('DayClose'),
           },
         }}
+        onRefresh={requestSync}
       />
       {selectedClose && (
         <DayCloseSheet dayClose={selectedClose} onClose={() => setSelectedClose(null)} />

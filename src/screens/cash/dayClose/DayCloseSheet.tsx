@@ -1,17 +1,19 @@
-import type { DayClose } from '@tezgah/domain';
+import type { CashMove, DayClose } from '@tezgah/domain';
 import type { ReactNode } from 'react';
-import { ValueRow } from '../../../components/common';
+import { Text, ValueRow } from '../../../components/common';
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
 import { EntrySheet } from '../../entries/EntrySheet';
-import { toCountResultView } from './dayClose.view';
+import { isDifferenceCorrected, toCountResultView } from './dayClose.view';
 
 interface DayCloseSheetProps {
   dayClose: DayClose;
+  /** The count difference by which the sheet was opened. */
+  move?: CashMove;
   onClose: () => void;
 }
 
-export function DayCloseSheet({ dayClose, onClose }: DayCloseSheetProps): ReactNode {
+export function DayCloseSheet({ dayClose, move, onClose }: DayCloseSheetProps): ReactNode {
   const { label, tone } = toCountResultView(dayClose);
   return (
     <EntrySheet title={t('cash.dayClose.title')} entry={dayClose} onClose={onClose}>
@@ -21,6 +23,9 @@ export function DayCloseSheet({ dayClose, onClose }: DayCloseSheetProps): ReactN
       />
       <ValueRow label={t('cash.dayClose.countedCash')} value={formatAmount(dayClose.countedCash)} />
       <ValueRow label={t('cash.dayClose.result')} value={label} color={tone} isEmphasized />
+      {move && isDifferenceCorrected(dayClose, move) && (
+        <Text variant="metadata">{t('cash.dayClose.correctionNotice')}</Text>
+      )}
     </EntrySheet>
   );
 }

@@ -1,4 +1,10 @@
-import { getCountDifference, type DayClose, type ShopDay } from '@tezgah/domain';
+import {
+  getCountDifference,
+  getSignedAmount,
+  type CashMove,
+  type DayClose,
+  type ShopDay,
+} from '@tezgah/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -26,6 +32,11 @@ export function toCountResultView(
     return { label: t('cash.dayClose.shortage', { amount }), icon: TrendingDown, tone: 'danger' };
   }
   return { label: t('cash.dayClose.balanced'), icon: CircleCheck, tone: 'success' };
+}
+
+/** A move that syncs after the count changes its result, and adds a further count difference. */
+export function isDifferenceCorrected(dayClose: DayClose, differenceMove: CashMove): boolean {
+  return getSignedAmount(differenceMove) !== getCountDifference(dayClose);
 }
 
 export function toDayCloseRowView(

@@ -36,6 +36,8 @@ function LoadedCashEntryForm({
   const form = useCashEntryForm({ draft, categories, expenseLimit, onSaved });
   const { control } = form;
   const direction = useWatch({ control, name: 'direction' });
+  const categoryIdByDirection = useWatch({ control, name: 'categoryIdByDirection' });
+  const category = categories.find(({ id }) => id === categoryIdByDirection[direction]);
   const isLimited = direction === 'out' && expenseLimit !== null;
 
   // The expense limit applies to one direction only, so its error must not outlast a change.
@@ -69,6 +71,7 @@ function LoadedCashEntryForm({
           value: id,
           label: formatCashCategory(name),
         }))}
+        hint={category && t(`cash.kindHints.${category.kind}`)}
         isWrapping
       />
       <PaymentMethodField control={control} name="method" label={t('common.paymentMethod')} />
