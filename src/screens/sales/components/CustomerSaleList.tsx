@@ -7,6 +7,7 @@ import { PagedList } from '../../../components/list';
 import { t } from '../../../i18n';
 import { formatRelativeDay } from '../../../i18n/format';
 import { useSalesInfiniteQuery } from '../../../store/endpoints/sale.endpoints';
+import { useRequestSync } from '../../../store/hooks';
 import { useShop } from '../../../store/shopContext';
 import { SaleCard } from './SaleCard';
 
@@ -19,6 +20,7 @@ interface CustomerSaleListProps {
 export function CustomerSaleList({ customerId, header }: CustomerSaleListProps): ReactNode {
   const navigation = useNavigation();
   const { today } = useShop();
+  const requestSync = useRequestSync();
   return (
     <PagedList
       query={useSalesInfiniteQuery({ customerId, filter: 'all' })}
@@ -40,6 +42,7 @@ export function CustomerSaleList({ customerId, header }: CustomerSaleListProps):
           onPress: () => navigation.navigate('NewSale', { customerId }),
         },
       }}
+      onRefresh={requestSync}
     />
   );
 }
