@@ -26,6 +26,9 @@ test('the cash box', async ({ app }) => {
 test('cash categories', async ({ app }) => {
   await openCashBox(app, (await createServerShop()).owner);
   await app.captureScreen('cash-box-empty');
+  await app.pressControl(t('cash.tabs.dayCloses'), 'radio');
+  await expect(app.getText(t('cash.dayClose.emptyTitle'))).toBeVisible();
+  await app.captureScreen('cash-day-closes-empty');
 
   await app.pressControl(t('cash.categoryList.title'));
   await app.captureScreen('cash-categories');

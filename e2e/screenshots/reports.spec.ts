@@ -21,6 +21,9 @@ test('dashboard, search and reports', async ({ app }) => {
   await app.enterText(t('dashboard.search.placeholder'), 'ka');
   await expect(app.getText('USB-C kablo 1 m')).toBeVisible();
   await app.captureScreen('search-results');
+  await app.enterText(t('dashboard.search.placeholder'), 'tornavida');
+  await expect(app.getText(t('common.noResults.title'))).toBeVisible();
+  await app.captureScreen('search-no-results');
   await app.pressControl(t('common.back'));
 
   await app.pressText(t('dashboard.turnover'));
@@ -33,6 +36,8 @@ test('dashboard, search and reports', async ({ app }) => {
   await captureReport(app, 'report-year');
   await app.pressControl(t('reports.chips.thisMonth'), 'radio');
   await captureReport(app, 'report-month');
+  await app.pressControl(t('reports.chart.showTable'));
+  await app.captureScreen('report-table');
   await scrollToText(app, t('reports.sections.expenses'));
   await app.captureScreen('report-expenses');
   await scrollToText(app, t('reports.sections.collections'));

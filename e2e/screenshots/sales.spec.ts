@@ -24,6 +24,10 @@ test('a sale and its return', async ({ app }) => {
   await app.captureScreen('sale-scanner');
   await app.pressControl(t('common.done'));
   await app.pressControl(t('sales.form.searchItems'));
+  await app.captureScreen('sale-item-picker');
+  await app.enterText(t('stock.searchPlaceholder'), 'tornavida');
+  await expect(app.getText(t('stock.picker.noMatch'))).toBeVisible();
+  await app.captureScreen('sale-item-picker-no-results');
   await app.enterText(t('stock.searchPlaceholder'), 'soket');
   await app.pressText('Redmi Note 12 şarj soketi');
   await app.pressControl(t('sales.form.increase', { name: 'Redmi Note 12 şarj soketi' }));
@@ -51,6 +55,8 @@ test('a sale and its return', async ({ app }) => {
   await app.captureScreen('sale-split');
   await app.page.getByRole('checkbox').click();
   await app.pressControl(t('sales.form.submit'));
+  await expect(app.getText(t('stock.negativeWarning.title'))).toBeVisible();
+  await app.captureScreen('sale-negative-stock');
   await app.pressControl(t('stock.negativeWarning.confirm'));
   await expect(app.getText(t('sales.receipt.title'))).toBeVisible();
   await app.captureScreen('sale-receipt');
@@ -67,6 +73,8 @@ test('a sale and its return', async ({ app }) => {
   await expect(app.getText(t('sales.detail.returns'))).toBeVisible();
   await expect(app.getText(t('sales.return.saved'))).toBeHidden();
   await app.captureScreen('sale-detail');
+  await app.getText(t('sales.detail.postedToAccount')).scrollIntoViewIfNeeded();
+  await app.captureScreen('sale-detail-payments');
 });
 
 test('the first sale, with a long name and a large amount', async ({ app }) => {
@@ -85,4 +93,15 @@ test('the first sale, with a long name and a large amount', async ({ app }) => {
   await app.pressControl(t('sales.form.submit'));
   await expect(app.getText(t('sales.receipt.title'))).toBeVisible();
   await app.captureScreen('sale-receipt-large');
+
+  await app.pressControl(t('common.done'));
+  await app.pressControl(new RegExp(t('sales.filters.returned')), 'radio');
+  await expect(app.getText(t('common.noResults.title'))).toBeVisible();
+  await app.captureScreen('sales-no-results');
+  await app.pressControl(t('common.back'));
+  await app.pressControl(t('navigation.Dashboard'), 'tab');
+  await app.captureScreen('dashboard-large-amounts');
+  await app.pressText(t('dashboard.turnover'));
+  await expect(app.getText(t('reports.figures.netProfit'))).toBeVisible();
+  await app.captureScreen('report-large-amounts');
 });

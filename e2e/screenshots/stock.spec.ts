@@ -40,6 +40,11 @@ test('stock and its movements', async ({ app }) => {
   await app.pressControl(t('stock.negativeWarning.confirm'));
   await expect(app.getText(t('stock.levels.negative'))).toBeVisible();
   await app.captureScreen('stock-negative');
+
+  await app.pressControl(t('common.back'));
+  await app.pressControl(t('navigation.Dashboard'), 'tab');
+  await app.getText(t('flags.kinds.negative_stock.label')).scrollIntoViewIfNeeded();
+  await app.captureScreen('dashboard-flag');
 });
 
 test('the first stock item', async ({ app }) => {
