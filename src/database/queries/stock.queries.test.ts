@@ -59,6 +59,14 @@ describe('listStockItems', () => {
   });
 });
 
+describe('a search with several terms', () => {
+  it('finds only the items that have all of them', async () => {
+    await createItems(['iPhone 13 ekran', 'iPhone 13 kılıf', 'iPhone 14 ekran', 'iPad 13 ekran']);
+
+    expect(await listNames({ search: 'ekran iph 13' })).toEqual(['iPhone 13 ekran']);
+  });
+});
+
 describe('the stock filters', () => {
   beforeEach(async () => {
     await createStockItem(client, { name: 'Above', qty: 2001, minQty: 2000 });
