@@ -3,6 +3,8 @@ import {
   createCustomer,
   createSale,
   createStockItem,
+  createWorkOrder,
+  payWorkOrder,
 } from '../../../packages/domain/test/builders';
 import { createOfflinePhone, renderApp } from '../../../test/support/testPhone';
 import { enterText, pressControl, setSwitch } from '../../../test/support/userActions';
@@ -166,6 +168,17 @@ describe('a return', () => {
     await pressControl('İadeyi kaydet');
 
     expect(await screen.findByText('−₺120,00')).toBeOnTheScreen();
+  });
+
+  it('credits an unpaid sale to the account although a deposit outweighs its debt', async () => {
+    const phone = await createOfflinePhone();
+    const order = await createWorkOrder(phone);
+    await payWorkOrder(phone, order, 200_000);
+    const sale = await createSale(phone, { customerId: order.customerId, payments: [] });
+
+    await renderApp(phone, 'SaleReturn', { saleId: sale.id });
+
+    expect(await screen.findByRole('radio', { name: 'Hesaba' })).toBeChecked();
   });
 
   it('refuses more than was sold', async () => {

@@ -1,4 +1,9 @@
-import { getResultingBalance, PAYMENT_METHODS, type Customer } from '@tezgah/domain';
+import {
+  getBalanceWithoutDeposits,
+  getResultingAccount,
+  PAYMENT_METHODS,
+  type AccountBalance,
+} from '@tezgah/domain';
 import Coins from 'lucide-react-native/icons/coins';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -11,7 +16,9 @@ import type { SaleDetail } from '../../../database/queries/sale.queries';
 import { t } from '../../../i18n';
 import { formatAmount } from '../../../i18n/format';
 import type { ScreenProps } from '../../../routes';
+import { useDepositAccountsQuery } from '../../../store/endpoints/ledger.endpoints';
 import { useSaleDetailQuery } from '../../../store/endpoints/sale.endpoints';
+import { appendBreakdown } from '../../accounts/account.view';
 import { formatResultingBalance, toPayMethodOption } from '../../payments/payment.view';
 import { formatSaleTitle } from '../sale.view';
 import {
@@ -25,11 +32,33 @@ import { useReturnForm } from './useReturnForm';
 
 interface RefundFieldsProps {
   form: ValidatedForm<ReturnFormValues>;
-  customer: Customer | null;
+  account: AccountBalance | null;
   total: number;
 }
 
-function RefundFields({ form: { control }, customer, total }: RefundFieldsProps): ReactNode {
+interface ReturnFormProps {
+  sale: SaleDetail;
+  /** Null for a sale with no customer. */
+  account: AccountBalance | null;
+  onSaved: () => void;
+}
+
+function AccountBanner({
+  account,
+  credit,
+}: {
+  account: AccountBalance;
+  credit: number;
+}): ReactNode {
+  if (credit === 0 && getBalanceWithoutDeposits(account) <= 0) return null;
+  const resultingAccount = getResultingAccount(account, { total: 0, paid: credit, deposit: 0 });
+  const balanceText = formatResultingBalance(resultingAccount.balance);
+  return (
+    <Banner tone="warning" icon={Coins} message={appendBreakdown(balanceText, resultingAccount)} />
+  );
+}
+
+function RefundFields({ form: { control }, account, total }: RefundFieldsProps): ReactNode {
   const credit = useWatch({ control, name: 'method' }) === 'account' ? total : 0;
   const methodOptions = PAYMENT_METHODS.map(toPayMethodOption);
   const accountOption = { ...toPayMethodOption('account'), label: t('sales.return.toAccount') };
@@ -39,23 +68,15 @@ function RefundFields({ form: { control }, customer, total }: RefundFieldsProps)
       <TileField
         control={control}
         name="method"
-        options={customer ? [...methodOptions, accountOption] : methodOptions}
+        options={account ? [...methodOptions, accountOption] : methodOptions}
       />
-      {customer && (credit > 0 || customer.balance > 0) && (
-        <Banner
-          tone="warning"
-          icon={Coins}
-          message={formatResultingBalance(
-            getResultingBalance(customer.balance, { total: 0, paid: credit }),
-          )}
-        />
-      )}
+      {account && <AccountBanner account={account} credit={credit} />}
     </>
   );
 }
 
-function ReturnForm({ sale, onSaved }: { sale: SaleDetail; onSaved: () => void }): ReactNode {
-  const form = useReturnForm(sale, onSaved);
+function ReturnForm({ sale, account, onSaved }: ReturnFormProps): ReactNode {
+  const form = useReturnForm(sale, account, onSaved);
   const lines = listReturnableLines(sale);
   const qtyByLineId = useWatch({ control: form.control, name: 'qtyByLineId' });
   const total = previewReturnTotal(lines, qtyByLineId);
@@ -90,7 +111,7 @@ function ReturnForm({ sale, onSaved }: { sale: SaleDetail; onSaved: () => void }
         <ReturnLineCard key={line.id} form={form} line={line} />
       ))}
       {lines.length > 0 ? (
-        <RefundFields form={form} customer={sale.customer} total={total} />
+        <RefundFields form={form} account={account} total={total} />
       ) : (
         <EmptyState
           icon={Undo2}
@@ -105,9 +126,27 @@ function ReturnForm({ sale, onSaved }: { sale: SaleDetail; onSaved: () => void }
 
 export function SaleReturnScreen({ navigation, route }: ScreenProps<'SaleReturn'>): ReactNode {
   const saleQuery = useSaleDetailQuery(route.params.saleId);
+  // The form's default refund method depends on the deposits, so it waits for them.
+  const accountsQuery = useDepositAccountsQuery();
+  const title = t('sales.return.title');
   return (
-    <QueryScreen query={saleQuery} variant="form" title={t('sales.return.title')}>
-      {(sale) => <ReturnForm sale={sale} onSaved={() => navigation.goBack()} />}
+    <QueryScreen query={saleQuery} variant="form" title={title}>
+      {(sale) => (
+        <QueryScreen query={accountsQuery} variant="form" title={title}>
+          {(accountByCustomerId) => (
+            <ReturnForm
+              sale={sale}
+              account={
+                sale.customer && {
+                  balance: sale.customer.balance,
+                  openDepositTotal: accountByCustomerId[sale.customer.id]?.openDepositTotal ?? 0,
+                }
+              }
+              onSaved={() => navigation.goBack()}
+            />
+          )}
+        </QueryScreen>
+      )}
     </QueryScreen>
   );
 }

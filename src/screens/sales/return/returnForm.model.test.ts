@@ -14,7 +14,6 @@ function createSaleDetail({ returnedQty = 0, total = 10_000, ...overrides } = {}
   return {
     total,
     paid: total,
-    customer: null,
     lines: priceLines([line], { kind: 'total', value: total }),
     payments: [{ kind: 'payment', method: 'card', voidedAt: null }],
     returns: [{ lines: [{ returnedLineId: 'cable', qty: -returnedQty }] }],
@@ -28,17 +27,26 @@ function getRefund(sale, method = 'cash') {
 
 describe('the return form', () => {
   it('starts with what is left of a single line, by the method that paid', () => {
-    expect(toReturnFormValues(createSaleDetail({ returnedQty: 1000 }))).toEqual({
+    expect(toReturnFormValues(createSaleDetail({ returnedQty: 1000 }), null)).toEqual({
       qtyByLineId: { cable: '2' },
       method: 'card',
     });
   });
 
-  it('starts with the account while the customer owes for the sale', () => {
-    const sale = createSaleDetail({ paid: 1000, customer: { balance: 9000 } });
-
-    expect(toReturnFormValues(sale).method).toBe('account');
-  });
+  it.each([
+    ['still owes for it', { balance: 9000, openDepositTotal: 0 }, 'account'],
+    [
+      'owes for it, beside a larger deposit',
+      { balance: -41_000, openDepositTotal: 50_000 },
+      'account',
+    ],
+    ['has paid the rest since', { balance: 0, openDepositTotal: 0 }, 'card'],
+  ])(
+    'chooses the method for a sale on account whose customer %s',
+    (_description, account, expected) => {
+      expect(toReturnFormValues(createSaleDetail({ paid: 1000 }), account).method).toBe(expected);
+    },
+  );
 
   it('leaves out a line that was returned in full', () => {
     expect(listReturnableLines(createSaleDetail({ returnedQty: 3000 }))).toEqual([]);

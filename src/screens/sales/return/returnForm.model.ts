@@ -1,9 +1,11 @@
 import {
   calculateReturnAmounts,
   getAmountDue,
+  getBalanceWithoutDeposits,
   getReturnedQuantity,
   PAYMENT_METHODS,
   sumBy,
+  type AccountBalance,
   type Line,
   type MutationDraft,
 } from '@tezgah/domain';
@@ -77,21 +79,24 @@ export function toFullQuantities(lines: ReturnableLine[]): ReturnFormValues['qty
 }
 
 /** Money that the customer still owes is not offered back; any other goes the way it came. */
-function getDefaultRefundMethod(sale: SaleDetail): RefundMethod {
-  if (sale.customer && sale.customer.balance > 0 && getAmountDue(sale) > 0) return 'account';
+function getDefaultRefundMethod(sale: SaleDetail, account: AccountBalance | null): RefundMethod {
+  if (account && getBalanceWithoutDeposits(account) > 0 && getAmountDue(sale) > 0) return 'account';
   const payment = sale.payments.find(({ kind, voidedAt }) => kind === 'payment' && !voidedAt);
   return payment?.method ?? 'cash';
 }
 
 /** A sale with one line left starts with that line chosen. */
-export function toReturnFormValues(sale: SaleDetail): ReturnFormValues {
+export function toReturnFormValues(
+  sale: SaleDetail,
+  account: AccountBalance | null,
+): ReturnFormValues {
   const lines = listReturnableLines(sale);
   return {
     qtyByLineId:
       lines.length === 1
         ? toFullQuantities(lines)
         : Object.fromEntries(lines.map(({ id }) => [id, ''])),
-    method: getDefaultRefundMethod(sale),
+    method: getDefaultRefundMethod(sale, account),
   };
 }
 

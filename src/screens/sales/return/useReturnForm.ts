@@ -1,3 +1,4 @@
+import type { AccountBalance } from '@tezgah/domain';
 import { useToast } from '../../../components/feedback';
 import { useValidatedForm, type ValidatedForm } from '../../../components/forms';
 import type { SaleDetail } from '../../../database/queries/sale.queries';
@@ -13,13 +14,14 @@ import {
 
 export function useReturnForm(
   sale: SaleDetail,
+  account: AccountBalance | null,
   onSaved: () => void,
 ): ValidatedForm<ReturnFormValues> {
   const saveMutations = useSaveMutations();
   const showToast = useToast();
   return useValidatedForm({
     schema: createReturnFormSchema(listReturnableLines(sale)),
-    defaultValues: toReturnFormValues(sale),
+    defaultValues: toReturnFormValues(sale, account),
     onSubmit: async (output) => {
       await saveMutations(toReturnDraft(sale, output));
       showToast(t('sales.return.saved'));
