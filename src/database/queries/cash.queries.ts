@@ -19,8 +19,6 @@ export interface CashDaySummary {
   /** The day's change in cash by each kind of move, from the largest gain to the largest loss. */
   cashChanges: { kind: CashMoveKind; change: number }[];
   expectedCash: number;
-  /** The part of `expectedCash` that earlier day closes have posted. */
-  expectedAdjustment: number;
   cardChange: number;
   transferChange: number;
   lastClose: DayClose | null;
@@ -83,13 +81,12 @@ export async function getCashDaySummary(
   const sumChanges = (method: PaymentMethod): number =>
     sumBy(listChanges(method), (row) => row.change);
 
-  const { cash, countAdjustment } = await getCashBox(executor);
+  const { cash } = await getCashBox(executor);
   const [lastClose = null] = await listDayCloses(executor, undefined, { limit: 1, offset: 0 });
   return {
     openingCash: cash - sumChanges('cash'),
     cashChanges: listChanges('cash'),
     expectedCash: cash,
-    expectedAdjustment: countAdjustment,
     cardChange: sumChanges('card'),
     transferChange: sumChanges('transfer'),
     lastClose,

@@ -1,6 +1,7 @@
 import { addShopDays, getDayStart, toShopDay } from '@tezgah/domain';
 import {
   addCashEntry,
+  closeDay,
   createCustomer,
   createStockItem,
   createTestId,
@@ -53,11 +54,7 @@ describe('listCashMoves', () => {
       qty: 1000,
       payment: { amount: 20_000, method: 'cash' },
     });
-    await client.saveMutation('closeDay', {
-      id: createTestId(),
-      expectedCash: 10_000,
-      countedCash: 9500,
-    });
+    await closeDay(client, 9500);
 
     expect(await client.runQuery(listCashMoves, undefined, FIRST_PAGE)).toMatchObject([
       { dayClose: { countedCash: 9500 }, stockItem: null, payment: null },

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   addCashEntry,
+  closeDay,
   createCustomer,
   createSale,
   createTestId,
@@ -184,7 +185,7 @@ describe('the day close', () => {
 
   it('lists an earlier close with its result', async () => {
     const phone = await createOfflinePhone();
-    await phone.saveMutation('closeDay', { id: createTestId(), expectedCash: 0, countedCash: 500 });
+    await closeDay(phone, 500);
     await renderApp(phone, 'CashBox');
 
     await pressControl('Gün sonları', 'radio');

@@ -60,7 +60,7 @@ function DayCloseForm({
 }): ReactNode {
   const { expectedCash, cardChange, transferChange, lastClose } = summary;
   const { today } = useShop();
-  const form = useDayCloseForm(summary, onSaved);
+  const form = useDayCloseForm(onSaved);
   const countedText = useWatch({ control: form.control, name: 'countedCash' });
   const { data: countedCash } = amountSchema.safeParse(countedText);
   const lastCloseText = lastClose
