@@ -73,8 +73,6 @@ test('a sale and its return', async ({ app }) => {
   await expect(app.getText(t('sales.detail.returns'))).toBeVisible();
   await expect(app.getText(t('sales.return.saved'))).toBeHidden();
   await app.captureScreen('sale-detail');
-  await app.getText(t('sales.detail.postedToAccount')).scrollIntoViewIfNeeded();
-  await app.captureScreen('sale-detail-payments');
 });
 
 test('the first sale, with a long name and a large amount', async ({ app }) => {
