@@ -38,6 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 variant={isSelected ? 'label' : 'metadata'}
                 color={color}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.15}
               >
                 {t(`navigation.${name}`)}

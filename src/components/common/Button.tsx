@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minWidth: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },
   regular: { minHeight: SIZES.button },

@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { GUTTER, SIZES, SPACING } from '../../theme';
 import { Column, IconButton, Row, Text } from '../common';
+
+/** The characters of a large title that fit on a 360-point screen at the default font size. */
+const MAX_LARGE_TITLE_LENGTH = 17;
 
 /** A notice that every screen shows under its title, such as that the app is read-only. */
 export const ScreenNoticeContext = createContext<ReactNode>(null);
@@ -34,6 +37,8 @@ export function Screen({
 }: ScreenFrameProps): ReactNode {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const isTitleLarge = variant === 'tab' && title.length * fontScale <= MAX_LARGE_TITLE_LENGTH;
   return (
     <Column isFlexible style={{ paddingTop: top }}>
       <Column gap="md" style={styles.header}>
@@ -51,13 +56,14 @@ export function Screen({
           <Column isFlexible>
             <Text
               role="heading"
-              variant={variant === 'tab' ? 'title' : 'heading'}
-              numberOfLines={variant === 'tab' ? 1 : 2}
+              variant={isTitleLarge ? 'title' : 'heading'}
+              numberOfLines={isTitleLarge ? 1 : 2}
+              adjustsFontSizeToFit={isTitleLarge}
             >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="metadata" numberOfLines={1}>
+              <Text variant="metadata" numberOfLines={variant === 'tab' ? 2 : 1}>
                 {subtitle}
               </Text>
             ) : null}

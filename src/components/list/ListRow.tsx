@@ -12,6 +12,7 @@ import {
   type ActionProps,
   type IconSource,
 } from '../common';
+import { SplitRow } from './SplitRow';
 
 export interface ListRowProps extends Partial<ActionProps> {
   title: string;
@@ -43,27 +44,29 @@ export function ListRow({
   ...actionProps
 }: ListRowProps): ReactNode {
   const hasChevron = onPress !== undefined && value === undefined && trailing === undefined;
+  const valueTexts = value !== undefined && (
+    <Column align="flex-end" style={styles.value}>
+      <Text variant="rowTitle" color={valueColor} align="right" isNumeric>
+        {value}
+      </Text>
+      {valueCaption ? (
+        <Text variant="metadata" align="right" isNumeric>
+          {valueCaption}
+        </Text>
+      ) : null}
+    </Column>
+  );
   const content = (
     <Row gap="md" style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} size="sm" />}
       <Column isFlexible>
-        <Text variant="rowTitle" weight="medium" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
-      </Column>
-      {value !== undefined && (
-        <Column align="flex-end" style={styles.value}>
-          <Text variant="rowTitle" color={valueColor} align="right" isNumeric>
-            {value}
+        <SplitRow trailing={valueTexts}>
+          <Text variant="rowTitle" weight="medium" numberOfLines={2}>
+            {title}
           </Text>
-          {valueCaption ? (
-            <Text variant="metadata" align="right" isNumeric>
-              {valueCaption}
-            </Text>
-          ) : null}
-        </Column>
-      )}
+          {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
+        </SplitRow>
+      </Column>
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
     </Row>
@@ -83,5 +86,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.button, paddingVertical: SPACING.sm },
-  value: { maxWidth: '58%' },
+  value: { maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ColorName } from '../../theme';
 import { Badge, Card, Column, Row, Text, Touchable, type BadgeProps } from '../common';
+import { SplitRow } from './SplitRow';
 
 /** The texts of a card, as a `*.view.ts` file derives them. */
 export interface RecordCardView {
@@ -36,34 +37,33 @@ export function RecordCard({
   onPress,
   children,
 }: RecordCardProps): ReactNode {
+  const amountText = amount ? (
+    <Text variant="rowTitle" color={amountColor} isNumeric>
+      {amount}
+    </Text>
+  ) : null;
   return (
     <Touchable onPress={onPress}>
       <Card gap="sm">
         <Row gap="md">
           {leading}
           <Column isFlexible style={LINE_GAP}>
-            <Row align="flex-start">
-              <Text variant="rowTitle" numberOfLines={2} isFlexible>
+            <SplitRow align="flex-start" trailing={amountText}>
+              <Text variant="rowTitle" numberOfLines={2}>
                 {title}
               </Text>
-              {amount ? (
-                <Text variant="rowTitle" color={amountColor} isNumeric>
-                  {amount}
-                </Text>
-              ) : null}
-            </Row>
+            </SplitRow>
             {subtitle ? (
               <Text color="textSecondary" numberOfLines={1}>
                 {subtitle}
               </Text>
             ) : null}
             {metadata || badge ? (
-              <Row>
-                <Text variant="metadata" color={metadataColor} numberOfLines={1} isFlexible>
+              <SplitRow trailing={badge && <Badge {...badge} />}>
+                <Text variant="metadata" color={metadataColor} numberOfLines={2}>
                   {metadata}
                 </Text>
-                {badge && <Badge {...badge} />}
-              </Row>
+              </SplitRow>
             ) : null}
           </Column>
         </Row>
