@@ -11,7 +11,9 @@ export function BusinessSettingsScreen({ navigation }: ScreenProps<'BusinessSett
   return (
     <FormScreen title={t('settings.business')} subtitle={t('settings.businessHint')} form={form}>
       <FormProvider {...form}>
-        <BusinessFields />
+        <BusinessFields
+          lastInputProps={{ returnKeyType: 'done', onSubmitEditing: form.submitForm }}
+        />
       </FormProvider>
     </FormScreen>
   );

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { PhoneField, TextField } from '../../components/forms';
+import { PhoneField, TextField, type InputProps } from '../../components/forms';
 import { t } from '../../i18n';
 import { AddressFields } from '../customers/form/AddressFields';
 import type { BusinessFormValues } from './businessForm.model';
 
 /** The inputs for the business of the form in the enclosing `FormProvider`. */
-export function BusinessFields(): ReactNode {
+export function BusinessFields({ lastInputProps }: { lastInputProps?: InputProps }): ReactNode {
   const { control } = useFormContext<BusinessFormValues>();
   return (
     <>
@@ -36,6 +36,7 @@ export function BusinessFields(): ReactNode {
         name="taxOffice"
         label={t('setup.taxOffice')}
         autoCapitalize="words"
+        {...lastInputProps}
       />
     </>
   );
