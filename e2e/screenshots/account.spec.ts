@@ -66,6 +66,8 @@ test('sync while offline', async ({ app }) => {
   await app.enterText(t('setup.name'), 'Usta Teknik Servis');
   await app.captureScreen('settings-business');
   await app.pressControl(t('common.save'));
+  await expect(app.getText(t('common.saved'))).toBeVisible();
+  await expect(app.getText(t('common.saved'))).toBeHidden();
   await app.pressControl(t('auth.signOut'));
   await app.captureScreen('settings-sign-out-warning');
   await app.pressControl(t('common.cancel'));
@@ -90,6 +92,6 @@ test('an expired trial', async ({ app }) => {
   await expect(app.getText(t('subscription.buy'))).toBeVisible();
   await app.captureScreen('subscription-expired');
   await app.pressControl(t('subscription.buy'));
-  await expect(app.getText(t('subscription.transfer.title'))).toBeVisible();
+  await expect(app.getText(t('subscription.results.pending'))).toBeVisible();
   await app.captureScreen('subscription-transfer');
 });
