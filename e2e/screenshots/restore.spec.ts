@@ -23,6 +23,7 @@ test('a restored server', async ({ app }) => {
   await app.pressControl(t('sync.restart'));
   await app.pressControl(`${t('navigation.Sync')}: ${t('sync.conditions.synced.title')}`);
   await app.getText(t('sync.archive.title')).waitFor();
+  await app.getText(t('sync.lists.pending.emptyTitle')).waitFor();
   await app.captureScreen('sync-archive');
 
   await app.pressControl(t('sync.archive.deletion.action'));

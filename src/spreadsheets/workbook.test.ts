@@ -34,10 +34,26 @@ describe('writeWorkbook', () => {
     expect(cell).toEqual(new Date('2026-03-10T01:30:00Z'));
   });
 
+  it('keeps the last instant of a day on that day', async () => {
+    const cell = await writeAndReadCell(
+      defineColumn('Tarih', 'instant', () => '2026-03-09T20:59:59.999Z'),
+    );
+
+    expect(Math.round(Number(cell) / 1000) * 1000).toBe(Date.parse('2026-03-09T23:59:59Z'));
+  });
+
   it.each(['=1+1', '012345678905', '<b>Ali & Veli</b>', 'A_x000D_B', 'Şarj 🔋'])(
     'keeps %s as text',
     async (text) => {
       expect(await writeAndReadCell(defineColumn('Ad', 'text', () => text))).toBe(text);
     },
   );
+});
+
+describe('createSheet', () => {
+  it('makes a date column that has no value yet wide enough for a date and time', () => {
+    const sheet = createSheet('Sayfa', [null], [defineColumn('İptal', 'instant', () => null)]);
+
+    expect(sheet.columnWidths).toEqual([18]);
+  });
 });

@@ -10,6 +10,10 @@ export type { Sheet };
 /** A spreadsheet date is the number of days since this one. It has no time zone; ours is Istanbul's. */
 const SPREADSHEET_EPOCH_MS = Date.parse(getDayStart('1899-12-30'));
 
+const MAX_COLUMN_WIDTH = 50;
+const TEXT_PADDING_WIDTH = 2;
+const FILTER_BUTTON_WIDTH = 4;
+
 /** What a column of each type takes: kuruş, thousandths, a `ShopDay` or an `Instant`. */
 interface ValueByColumnType {
   text: string;
@@ -48,6 +52,17 @@ const CELL_FACTORIES: { [Type in ColumnType]: (value: ValueByColumnType[Type]) =
   instant: (instant) => ({ value: toSerialDate(instant), style: 'instant' }),
 };
 
+/** Also for a column that starts empty, because a number that does not fit is shown as `###`. */
+const MIN_WIDTHS: Record<ColumnType, number> = {
+  text: 14,
+  yesNo: 8,
+  number: 10,
+  money: 16,
+  quantity: 12,
+  day: 12,
+  instant: 18,
+};
+
 /** Defines a column. A row for which `getValue` returns no value has an empty cell. */
 export function defineColumn<Row, Type extends ColumnType>(
   header: string,
@@ -62,19 +77,29 @@ export function defineColumn<Row, Type extends ColumnType>(
   return { header, type, createCell };
 }
 
+function getColumnWidth<Row>({ header, type }: Column<Row>, rows: Cell[][], index: number): number {
+  let width = Math.max(MIN_WIDTHS[type], header.length + FILTER_BUTTON_WIDTH);
+  for (const cells of type === 'text' ? rows : []) {
+    width = Math.max(width, String(cells[index]?.value ?? '').length + TEXT_PADDING_WIDTH);
+  }
+  return Math.min(width, MAX_COLUMN_WIDTH);
+}
+
 /** Creates a sheet with a frozen, filterable header. `name` has at most 31 characters. */
 export function createSheet<Row>(
   name: string,
   rows: readonly Row[],
   columns: Column<NoInfer<Row>>[],
 ): Sheet {
+  const cellRows = rows.map((row) => columns.map((column) => column.createCell(row)));
   return {
     name,
+    columnWidths: columns.map((column, index) => getColumnWidth(column, cellRows, index)),
     header: columns.map(({ header, type }) => ({
       value: header,
       style: type === 'text' || type === 'yesNo' ? 'leftHeader' : 'rightHeader',
     })),
-    rows: rows.map((row) => columns.map((column) => column.createCell(row))),
+    rows: cellRows,
   };
 }
 

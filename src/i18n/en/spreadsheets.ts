@@ -9,6 +9,7 @@ export const spreadsheets = {
     privacy: 'The file holds customer details and costs. Share it only with people you trust.',
     action: 'Share the Excel file',
     preparing: 'Preparing the file',
+    stayHint: 'Stay on this screen until it finishes.',
     fileName: 'Tezgah records {{day}}',
   },
   import: {

@@ -16,7 +16,7 @@ export const sync = {
     restored: {
       title: 'Server restored from a backup',
       message:
-        'The server may lack your latest work, so syncing has stopped. When you continue, a copy of this phone’s records is kept, waiting changes are sent, and the shop is downloaded again.',
+        'The server may lack your latest work, so syncing has stopped. When you continue, a copy of this phone’s records is kept (without photos and signatures), waiting changes are sent, and the shop is downloaded again.',
     },
   },
   restart: 'Keep a copy and sync',

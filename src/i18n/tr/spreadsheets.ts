@@ -10,6 +10,7 @@ export const spreadsheets = {
       'Dosyada müşteri bilgileri ve maliyetler var. Yalnızca güvendiğiniz kişilerle paylaşın.',
     action: 'Excel dosyasını paylaş',
     preparing: 'Dosya hazırlanıyor',
+    stayHint: 'Bitene kadar bu ekranda kalın.',
     fileName: 'Tezgah kayıtları {{day}}',
   },
   import: {

@@ -16,7 +16,7 @@ export const sync = {
     restored: {
       title: 'Sunucu yedekten geri yüklendi',
       message:
-        'Son işlemleriniz sunucuda olmayabilir, bu yüzden eşitleme durdu. Devam ettiğinizde bu telefondaki kayıtların bir kopyası saklanır, bekleyen kayıtlar gönderilir ve dükkan yeniden indirilir.',
+        'Son işlemleriniz sunucuda olmayabilir, bu yüzden eşitleme durdu. Devam ettiğinizde bu telefondaki kayıtların bir kopyası (fotoğraf ve imzalar hariç) saklanır, bekleyen kayıtlar gönderilir ve dükkan yeniden indirilir.',
     },
   },
   restart: 'Kopyayı sakla ve eşitle',

@@ -1,4 +1,3 @@
-import { toQuantity } from '@tezgah/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Package from 'lucide-react-native/icons/package';
@@ -8,19 +7,20 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useState, type ReactNode } from 'react';
-import { Button, Card, CardHeader, DividedList, ProgressBar, Text } from '../../components/common';
-import { Banner, QueryContent, useAction } from '../../components/feedback';
+import type { ReactNode } from 'react';
+import { Button, Card, CardHeader, DividedList, Text } from '../../components/common';
+import { Banner, QueryContent } from '../../components/feedback';
 import { Screen, ScreenContent, ScreenFooter } from '../../components/layout';
 import { ListRow } from '../../components/list';
 import { t } from '../../i18n';
-import { formatQuantity } from '../../i18n/format';
-import { usePlatform } from '../../platform/adapters';
+import { formatCount } from '../../i18n/format';
 import { writeExport } from '../../spreadsheets/export/writeExport';
 import { useExportRecordCountsQuery } from '../../store/endpoints/export.endpoints';
 import { useServices } from '../../store/hooks';
 import { requireWorkspace } from '../../store/services';
 import { useShop } from '../../store/shopContext';
+import { ExportProgress } from './components/ExportProgress';
+import { useExport } from './useExport';
 
 const MAIN_TABLES = [
   { name: 'customers', icon: Users, tone: 'info' },
@@ -33,19 +33,11 @@ const MAIN_TABLES = [
 
 export function ExportScreen(): ReactNode {
   const services = useServices();
-  const { files } = usePlatform();
   const { today } = useShop();
   const countsQuery = useExportRecordCountsQuery(MAIN_TABLES.map(({ name }) => name));
-  // Whole percents, so that most pages of a large export cause no render.
-  const [percent, setPercent] = useState(0);
-  const [shareExport, isExporting] = useAction(async () => {
-    setPercent(0);
-    const { database } = requireWorkspace(services);
-    const file = await writeExport(database, today, (progress) =>
-      setPercent(Math.floor(progress * 100)),
-    );
-    await files.shareFile(file);
-  });
+  const { shareExport, isExporting, progress } = useExport((options) =>
+    writeExport(requireWorkspace(services).database, today, options),
+  );
 
   return (
     <Screen title={t('spreadsheets.export.title')}>
@@ -53,9 +45,7 @@ export function ExportScreen(): ReactNode {
         <Card gap="sm">
           <CardHeader icon={FileSpreadsheet} title={t('spreadsheets.export.heading')} />
           <Text color="textSecondary">{t('spreadsheets.export.description')}</Text>
-          {isExporting && (
-            <ProgressBar value={percent / 100} label={t('spreadsheets.export.preparing')} />
-          )}
+          {isExporting && <ExportProgress progress={progress} />}
         </Card>
         <Banner tone="neutral" icon={ShieldAlert} message={t('spreadsheets.export.privacy')} />
         <QueryContent query={countsQuery}>
@@ -68,7 +58,7 @@ export function ExportScreen(): ReactNode {
                     icon={icon}
                     tone={tone}
                     title={t(`spreadsheets.sheets.${name}`)}
-                    value={formatQuantity(toQuantity(counts[name] ?? 0))}
+                    value={formatCount(counts[name] ?? 0)}
                   />
                 ))}
               </DividedList>

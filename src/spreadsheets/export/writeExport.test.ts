@@ -103,6 +103,39 @@ describe('writeExport', () => {
     ]);
   });
 
+  it('stops at the page after its signal is aborted', async () => {
+    const client = await openOfflineClient();
+    const abortController = new AbortController();
+    const onProgress = jest.fn(() => abortController.abort());
+    const options = { onProgress, signal: abortController.signal };
+
+    await expect(writeExport({ read: client.runQuery }, '2027-01-08', options)).rejects.toThrow(
+      'aborted',
+    );
+
+    expect(onProgress).toHaveBeenCalledTimes(1);
+  });
+
+  it('sorts customers in Turkish order across pages', async () => {
+    const client = await openOfflineClient();
+    const names = ['Zeynep', 'Çetin', ...Array.from({ length: 249 }, () => 'Can'), 'Deniz'];
+    await client.workspace.saveMutations(
+      names.map((name) => ({
+        name: 'createCustomer',
+        input: { id: createTestId(), name, phone: '+905321112233' },
+      })),
+    );
+
+    const rows = await exportSheet(client, 'Müşteriler');
+
+    expect(rows.slice(248).map((row) => row['Ad soyad'])).toEqual([
+      'Can',
+      'Çetin',
+      'Deniz',
+      'Zeynep',
+    ]);
+  });
+
   it('does not bring a deleted customer back on import', async () => {
     const client = await openOfflineClient();
     await client.saveMutation('deleteCustomer', { id: (await createCustomer(client)).id });

@@ -31,6 +31,13 @@ import { createWorkOrderSheet, WORK_ORDER_DETAIL_SHEET_FACTORIES } from './workO
 
 const PAGE_SIZE = 250;
 
+export interface ExportOptions {
+  /** Reports the share of the records that is written, from 0 to 1. */
+  onProgress?: (progress: number) => void;
+  /** Fails the export before its next page. */
+  signal?: AbortSignal;
+}
+
 type SheetFactory = (source: ExportSource) => Sheet | Sheet[];
 
 /** In the workbook's order. The type check fails until a new synced table has its sheet. */
@@ -59,14 +66,13 @@ function createSheetFactories(): Record<TableName, SheetFactory> {
 }
 
 /**
- * Writes every record of the shop as one workbook, and reports the share that is written, from 0
- * to 1. Other queries and saves run between its pages, so each sheet lists the records that existed
- * when that sheet was started.
+ * Writes every record of the shop as one workbook. Other queries and saves run between its pages,
+ * so each sheet lists the records that existed when that sheet was started.
  */
 export async function writeExport(
   database: Pick<Database, 'read'>,
   today: ShopDay,
-  onProgress?: (progress: number) => void,
+  { onProgress, signal }: ExportOptions = {},
 ): Promise<SharedFile> {
   const writer = new XlsxWriter();
   const factories = createSheetFactories();
@@ -76,6 +82,7 @@ export async function writeExport(
   for (const tableName of Object.keys(factories) as TableName[]) {
     const pages = await database.read((executor) => listPages(executor, tableName, PAGE_SIZE));
     for (const pageIds of pages) {
+      if (signal?.aborted) throw new Error('signal was aborted during the export');
       const source = await database.read(async (executor) => {
         const records = await listRecordPage(executor, tableName, pageIds);
         return new ExportSource(records, await findReferences(executor, records));

@@ -1,7 +1,6 @@
 import { sumBy } from '@tezgah/domain';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import type { SharedFile } from '../../platform/files';
-import { measureColumnWidths } from './columnWidths';
 import {
   createSheetEnd,
   createSheetStart,
@@ -23,6 +22,8 @@ const COMPRESSION_OPTIONS = { level: 3, mem: 4 } as const;
 
 export interface Sheet {
   name: string;
+  /** In characters. */
+  columnWidths: number[];
   header: Cell[];
   rows: Cell[][];
 }
@@ -79,15 +80,13 @@ export class XlsxWriter {
     return { name: `${name}.xlsx`, mimeType: XLSX_MIME_TYPE, bytes };
   }
 
-  private openSheet({ name, header, rows }: Sheet): OpenSheet {
+  private openSheet({ name, columnWidths, header }: Sheet): OpenSheet {
     if (!SHEET_NAME_PATTERN.test(name)) {
       throw new RangeError(`name must match ${SHEET_NAME_PATTERN.source}; received ${name}`);
     }
     const sheetId = this.sheets.length + 1;
     const stream = this.openStream(`xl/${getSheetPath(sheetId)}`);
-    stream.push(
-      strToU8(createSheetStart(measureColumnWidths(header, rows)) + toRowsXml([header], 1)),
-    );
+    stream.push(strToU8(createSheetStart(columnWidths) + toRowsXml([header], 1)));
     const sheet = { sheetId, name, stream, columnCount: header.length, rowCount: 1 };
     this.sheets.push(sheet);
     return sheet;

@@ -7,6 +7,7 @@ import { Button, Card, ProgressBar, ValueRow } from '../../../components/common'
 import { EmptyState } from '../../../components/feedback';
 import { ScreenContent, ScreenFooter } from '../../../components/layout';
 import { t } from '../../../i18n';
+import { formatCount } from '../../../i18n/format';
 import type { ImportPreview } from '../useImportPreview';
 import type { ImportRun } from '../useImportRun';
 import { NoticeCard } from './NoticeCard';
@@ -30,7 +31,7 @@ export function RunStep({ preview, run }: { preview: ImportPreview; run: ImportR
           <Card>
             <ValueRow
               label={t('spreadsheets.import.run.saved')}
-              value={`${run.savedCount} / ${records.length}`}
+              value={`${formatCount(run.savedCount)} / ${formatCount(records.length)}`}
             />
             <ProgressBar
               label={t('spreadsheets.import.run.title')}

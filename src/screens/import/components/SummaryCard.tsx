@@ -11,6 +11,7 @@ import {
   type ButtonProps,
 } from '../../../components/common';
 import { t } from '../../../i18n';
+import { formatCount } from '../../../i18n/format';
 import type { ImportPlan } from '../../../spreadsheets/import/planImport';
 import type { Tone } from '../../../theme';
 import { countRows, toControlTotals } from '../import.view';
@@ -19,7 +20,7 @@ function RowCount({ label, value, tone }: { label: string; value: number; tone: 
   return (
     <Column accessible role="group" aria-label={`${label}: ${value}`} isFlexible>
       <Text variant="figure" color={value === 0 ? 'textMuted' : tone} isNumeric>
-        {value}
+        {formatCount(value)}
       </Text>
       <Text variant="metadata">{label}</Text>
     </Column>

@@ -11,6 +11,8 @@ import { writeExport } from '../../../spreadsheets/export/writeExport';
 import { useArchivesQuery } from '../../../store/endpoints/archive.endpoints';
 import { useShop } from '../../../store/shopContext';
 import { deleteArchives, runWithArchive, type Archive } from '../../../sync/archives';
+import { ExportProgress } from '../../export/components/ExportProgress';
+import { useExport } from '../../export/useExport';
 
 interface ArchiveProps {
   archive: Archive;
@@ -18,13 +20,13 @@ interface ArchiveProps {
 }
 
 function ArchiveActions({ archive, onDeleted }: ArchiveProps): ReactNode {
-  const { files, sqlite } = usePlatform();
+  const { sqlite } = usePlatform();
   const askConfirmation = useConfirmation();
-  const [shareArchive, isExporting] = useAction(async () => {
+  const { shareExport, isExporting, progress } = useExport(async (options) => {
     const file = await runWithArchive(sqlite, archive, (database) =>
-      writeExport(database, toShopDay(archive.createdAt)),
+      writeExport(database, toShopDay(archive.createdAt), options),
     );
-    await files.shareFile({ ...file, name: t('sync.archive.fileName', { exportName: file.name }) });
+    return { ...file, name: t('sync.archive.fileName', { exportName: file.name }) };
   });
   const [deleteArchive] = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -39,24 +41,27 @@ function ArchiveActions({ archive, onDeleted }: ArchiveProps): ReactNode {
   });
 
   return (
-    <Row>
-      <Button
-        variant="danger"
-        size="compact"
-        label={t('sync.archive.deletion.action')}
-        isDisabled={isExporting}
-        isFlexible
-        onPress={deleteArchive}
-      />
-      <Button
-        size="compact"
-        icon={Share2}
-        label={t('sync.archive.export')}
-        isLoading={isExporting}
-        isFlexible
-        onPress={shareArchive}
-      />
-    </Row>
+    <>
+      {isExporting && <ExportProgress progress={progress} />}
+      <Row>
+        <Button
+          variant="danger"
+          size="compact"
+          label={t('sync.archive.deletion.action')}
+          isDisabled={isExporting}
+          isFlexible
+          onPress={deleteArchive}
+        />
+        <Button
+          size="compact"
+          icon={Share2}
+          label={t('sync.archive.export')}
+          isLoading={isExporting}
+          isFlexible
+          onPress={shareExport}
+        />
+      </Row>
+    </>
   );
 }
 
