@@ -32,9 +32,10 @@ function escapeText(text: string): string {
 }
 
 function toTextXml(text: string): string {
-  return PLAIN_TEXT.test(text)
-    ? `<t>${text}</t>`
-    : `<t xml:space="preserve">${escapeText(text)}</t>`;
+  if (PLAIN_TEXT.test(text)) return `<t>${text}</t>`;
+  const escapedText = escapeText(text);
+  const space = escapedText === escapedText.trim() ? '' : ' xml:space="preserve"';
+  return `<t${space}>${escapedText}</t>`;
 }
 
 function toCellXml(cell: Cell, address: string): string {
