@@ -89,3 +89,11 @@ it('prints the warranty of a delivered order on the service report', async () =>
     '6 ay süreyle, 2 Eyl 2026 tarihine kadar garantilidir',
   );
 });
+
+it('makes the 80 mm receipt longer for a text in capitals', async () => {
+  const source = await readSource(await createWorkOrder(client));
+  const getHeight = (fault) =>
+    createThermalIntakeReceipt({ ...source, order: { ...source.order, fault } }).pageSize.height;
+
+  expect(getHeight('Ş'.repeat(176)) - getHeight('ş'.repeat(176))).toBe(12);
+});

@@ -14,11 +14,19 @@ const ROLL_WIDTH = 227;
 const ROLL_MARGIN = 12;
 const LINE_HEIGHT = 12;
 /** The margins, the headings, the QR code and the signature. */
-const FIXED_HEIGHT = 370;
+const FIXED_HEIGHT = 410;
 const CHARACTERS_PER_LINE = { shopName: 22, factValue: 22, paragraph: 44 };
+/** How much wider than an average character a capital is. */
+const CAPITAL_EXTRA_WIDTH = 0.25;
+
+/** In average characters. */
+function estimateWidth(line: string): number {
+  const capitalCount = line.match(/\p{Lu}/gu)?.length ?? 0;
+  return line.length + capitalCount * CAPITAL_EXTRA_WIDTH;
+}
 
 function countLines(text: string, charactersPerLine: number): number {
-  return sumBy(text.split('\n'), (line) => Math.ceil(line.length / charactersPerLine));
+  return sumBy(text.split('\n'), (line) => Math.ceil(estimateWidth(line) / charactersPerLine));
 }
 
 /** A PDF needs its page height before layout, so it is estimated from the lengths of the texts. */
@@ -90,7 +98,7 @@ function renderStyles(height: number): Html {
       width: 112pt;
       margin: auto;
     }
-    .terms {
+    .prose {
       text-align: left;
     }
     .signature,
@@ -114,7 +122,6 @@ export function createThermalIntakeReceipt(source: IntakeReceiptSource): Printab
     { label: t('documents.serviceReport.device'), value: formatDeviceName(order.device) },
     { label: t('documents.serviceReport.serial'), value: order.device.serial },
     { label: t('documents.serviceReport.accessories'), value: order.accessories },
-    { label: t('workOrders.fields.fault'), value: order.fault },
     ...agreementFacts,
   ];
   const signer = {
@@ -122,7 +129,7 @@ export function createThermalIntakeReceipt(source: IntakeReceiptSource): Printab
     name: order.customer.name,
     drawing: signaturePath && renderSignature(signaturePath),
   };
-  const height = estimateHeight(business.name, facts, [address, terms, signer.name]);
+  const height = estimateHeight(business.name, facts, [address, order.fault, terms, signer.name]);
   return createPrintableDocument({
     name: `${title} ${code}`,
     pageSize: { width: ROLL_WIDTH, height },
@@ -136,11 +143,15 @@ export function createThermalIntakeReceipt(source: IntakeReceiptSource): Printab
         <p class="code">${code}</p>
         ${renderFacts(facts)}
       </section>
+      <section class="prose">
+        <b>${t('documents.serviceReport.fault')}</b>
+        ${renderParagraphs(order.fault)}
+      </section>
       <section>
         ${renderQrCode(qrText)}
         <p>${order.trackingUrl && t('documents.intakeReceipt.trackingHint')}</p>
       </section>
-      ${terms && html`<section class="terms">${renderParagraphs(terms)}</section>`}
+      ${terms && html`<section class="prose">${renderParagraphs(terms)}</section>`}
       ${renderFooter(t('documents.notInvoice'), renderSignatures([signer]))}`,
   });
 }
