@@ -18,6 +18,7 @@ export const screenLock = {
     pattern: {
       name: 'Pattern',
       label: 'Dot sequence',
+      hint: 'Draw the pattern, or type its dots in order (1–9).',
       invalid: 'Join at least two different dots (1–9).',
     },
   },

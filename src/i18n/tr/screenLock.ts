@@ -18,6 +18,7 @@ export const screenLock = {
     pattern: {
       name: 'Desen',
       label: 'Nokta sırası',
+      hint: 'Deseni çizin veya noktaları sırayla yazın (1–9).',
       invalid: 'En az iki farklı noktayı (1–9) birleştirin.',
     },
   },

@@ -62,6 +62,8 @@ export function ScreenLockSheet({
         control={control}
         name="secret"
         label={t(`screenLock.kinds.${kind}.label`)}
+        // An error takes the hint's line, so the pad does not move under a finger when it clears.
+        hint={kind === 'pattern' ? t('screenLock.kinds.pattern.hint') : undefined}
         keyboardType={kind === 'password' ? 'visible-password' : 'number-pad'}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="none"
