@@ -145,7 +145,6 @@ export async function getDepositAccounts(
     .from(workOrders)
     .innerJoin(customers, eq(customers.id, workOrders.customerId))
     .where(hasOpenDeposit)
-    // The unary plus keeps SQLite on the status index, which reads only the open orders.
-    .groupBy(sql`+${workOrders.customerId}`);
+    .groupBy(workOrders.customerId);
   return Object.fromEntries(rows.map(({ id, ...account }) => [id, account]));
 }
