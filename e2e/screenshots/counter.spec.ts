@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { t } from '../../src/i18n';
+import { getLanguage, t } from '../../src/i18n';
 import { createServerShop, expect, test } from '../support/fixtures';
+import { waitUntilStable } from '../support/screenshots';
 
 async function openDemoShop(app, tabName) {
   await app.open((await createServerShop({ hasDemoData: true })).owner);
@@ -8,7 +9,11 @@ async function openDemoShop(app, tabName) {
 }
 
 /** Drags through `points`, each a share of the width and the height of `pad`. */
-async function drawStroke({ mouse }, pad, points) {
+async function drawStroke(page, pad, points) {
+  const { mouse } = page;
+  // A capture ends by resizing the page, after which the sheet slides to its new position.
+  await waitUntilStable(page);
+  await pad.hover();
   const box = await pad.boundingBox();
   for (const [index, [x, y]] of points.entries()) {
     await mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: 6 });
@@ -114,7 +119,10 @@ test('an intake with photos, a lock and a signature, to its tracking page', asyn
   for (const { kind, size, html } of printouts) {
     await customerPhone.page.setViewportSize(size);
     await customerPhone.page.setContent(html);
-    await customerPhone.captureScreen(`counter-printout-${kind}`);
+    await customerPhone.page.screenshot({
+      path: `screenshots/${getLanguage()}-print/${kind}.png`,
+      fullPage: true,
+    });
     const pdf = await customerPhone.page.pdf({ preferCSSPageSize: true });
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   }

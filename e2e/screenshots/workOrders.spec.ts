@@ -22,6 +22,10 @@ test('a returning customer, from intake to delivery', async ({ app }) => {
   await openWorkOrders(app, { hasDemoData: true });
   await expect(app.getText('Ayla Kaya')).toBeVisible();
   await app.captureScreen('work-orders');
+  await app.enterText(t('workOrders.searchPlaceholder'), 'xyz');
+  await expect(app.getText(t('common.noResults.title'))).toBeVisible();
+  await app.captureScreen('work-orders-no-results');
+  await app.pressControl(t('common.noResults.clear'));
 
   await app.pressControl(t('common.new'));
   await app.enterText(t('customers.form.name'), 'ay');
@@ -120,4 +124,17 @@ test('a new customer with long values, from intake to cancellation', async ({ ap
   await app.pressControl(t('workOrders.surplus.advance'), 'radio');
   await app.pressControl(t('workOrders.cancellation.confirm'));
   await captureAfterToast(app, 'work-order-cancelled');
+});
+
+test('an order that waits to sync', async ({ app }) => {
+  await openWorkOrders(app);
+  await app.disconnect();
+  await app.pressControl(t('common.new'));
+  await app.enterText(t('intake.phone'), '0533 444 55 66');
+  await app.enterText(t('customers.form.name'), 'Emre Yıldız');
+  await app.enterText(t('workOrders.fields.fault'), 'Şarj almıyor');
+  await app.pressControl(t('intake.submit'));
+  await expect(app.getText(t('common.pendingNumber'))).toBeVisible();
+  await app.pressControl(t('common.back'));
+  await app.captureScreen('work-orders-offline');
 });
