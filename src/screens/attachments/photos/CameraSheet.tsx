@@ -1,9 +1,10 @@
 import { assertAttachmentFile, MAX_PHOTO_COUNT } from '@tezgah/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Button, Row } from '../../../components/common';
 import { PermissionDenied, useAction, useToast } from '../../../components/feedback';
+import { useCameraPermission } from '../../../components/forms/useCameraPermission';
 import { Sheet } from '../../../components/layout';
 import { t } from '../../../i18n';
 import { usePlatform } from '../../../platform/adapters';
@@ -67,13 +68,7 @@ function Viewfinder({ photoCount, onPhoto, onClose }: CameraSheetProps): ReactNo
 }
 
 export function CameraSheet(props: CameraSheetProps): ReactNode {
-  const { camera } = usePlatform();
-  const [isPermitted, setIsPermitted] = useState<boolean>();
-
-  useEffect(() => {
-    camera.requestPermission().then(setIsPermitted, () => setIsPermitted(false));
-  }, [camera]);
-
+  const { isPermitted, requestPermission } = useCameraPermission();
   return (
     <Sheet
       title={t('attachments.photos.title')}
@@ -90,6 +85,7 @@ export function CameraSheet(props: CameraSheetProps): ReactNode {
           icon={CameraOff}
           title={t('common.scanner.deniedTitle')}
           message={t('attachments.photos.cameraDenied')}
+          onReturn={requestPermission}
         />
       )}
     </Sheet>
