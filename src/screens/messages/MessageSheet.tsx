@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { Button, Column, Row } from '../../components/common';
 import { Banner, useAction } from '../../components/feedback';
 import { ChipSelector, Input } from '../../components/forms';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { Sheet } from '../../components/layout';
 import { AppError } from '../../errors';
 import { t } from '../../i18n';
@@ -39,7 +40,7 @@ export function MessageSheet({ customer, messages, onClose }: MessageSheetProps)
     await links.openUrl(getSmsUrl(customer.phone, text, Platform.OS));
     onClose();
   });
-  const [openWhatsApp] = useAction(async () => {
+  const [openWhatsApp, isOpeningWhatsApp] = useAction(async () => {
     try {
       await links.openUrl(getWhatsAppUrl(customer.phone, text));
       onClose();
@@ -47,6 +48,14 @@ export function MessageSheet({ customer, messages, onClose }: MessageSheetProps)
       if (!(error instanceof AppError)) throw error;
       setIsWhatsAppMissing(true);
     }
+  });
+
+  const isDirty = Object.keys(editedTextByIndex).length > 0;
+  const leaveSheet = useDiscardGuard({
+    submitForm: openWhatsApp,
+    isSubmitting: isOpeningWhatsApp,
+    isDirty,
+    isCommitted: () => false,
   });
 
   const footer = (
@@ -79,7 +88,8 @@ export function MessageSheet({ customer, messages, onClose }: MessageSheetProps)
       title={t('messages.title')}
       subtitle={joinParts(customer.name, formatPhone(customer.phone))}
       footer={footer}
-      onClose={onClose}
+      isSwipeable={!isDirty}
+      onClose={() => leaveSheet(onClose)}
     >
       {messages.length > 1 && (
         <ChipSelector

@@ -53,6 +53,17 @@ it('keeps an edited message while another one is viewed', async () => {
   expect(screen.getByDisplayValue('Yarın hazır olur.')).toBeOnTheScreen();
 });
 
+it('asks before discarding an edited message', async () => {
+  const { id } = await createWorkOrder(phone);
+  await renderApp(phone, 'WorkOrderDetail', { id });
+  await pressControl('Mesaj gönder');
+  await enterText('Mesaj', 'Yarın hazır olur.');
+
+  await pressControl('Kapat');
+
+  expect(await screen.findByText('Değişiklikler kaydedilmedi')).toBeOnTheScreen();
+});
+
 it('reminds a customer of their debt', async () => {
   const customer = await createCustomer(phone);
   await addLedgerEntry(phone, customer);
