@@ -50,6 +50,7 @@ export const assistant = {
     dueDate: 'Due: {{day}}',
     unsaved: 'Not saved yet',
   },
+  noCandidates: 'Correct the sentence, or search your records.',
   customerChoice: {
     title: 'Which customer is “{{name}}”?',
     notFound: '“{{name}}” is not among your customers',

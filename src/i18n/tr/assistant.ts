@@ -51,6 +51,7 @@ export const assistant = {
     dueDate: 'Teslim: {{day}}',
     unsaved: 'Henüz kaydedilmedi',
   },
+  noCandidates: 'Cümleyi düzeltin veya kayıtlarınızda arayın.',
   customerChoice: {
     title: '“{{name}}” hangi müşteri?',
     notFound: '“{{name}}” müşterileriniz arasında yok',

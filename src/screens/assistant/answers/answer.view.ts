@@ -10,7 +10,7 @@ import type { Dashboard } from '../../../database/queries/dashboard.queries';
 import type { AccountSummary } from '../../../database/queries/ledger.queries';
 import type { Report } from '../../../database/queries/report.queries';
 import { t } from '../../../i18n';
-import { formatAmount, formatDayRange, joinParts } from '../../../i18n/format';
+import { formatAmount, formatCount, formatDayRange, joinParts } from '../../../i18n/format';
 import { formatBalanceWithoutDeposits } from '../../accounts/account.view';
 import { toFigureViews } from '../../dashboard/dashboard.view';
 import { formatDocumentCounts } from '../../reports/report.view';
@@ -69,7 +69,7 @@ export function toDashboardAnswer(metric: DashboardMetric, dashboard: Dashboard)
     low_stock: lowStock,
     open_orders: {
       label: t('assistant.answer.openOrders'),
-      value: String(open),
+      value: formatCount(open),
       caption: t('assistant.answer.orderCounts', { readyCount: ready, overdueCount: overdue }),
     },
   };

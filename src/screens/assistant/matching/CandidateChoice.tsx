@@ -49,7 +49,11 @@ export function CandidateChoice({
       <Text role="heading" variant="heading">
         {t(`assistant.${kind}Choice.${spokenName ? titleKey : 'unnamed'}`, { name: spokenName })}
       </Text>
-      <Column gap="sm">{candidateCards}</Column>
+      {candidateCards.length > 0 ? (
+        <Column gap="sm">{candidateCards}</Column>
+      ) : (
+        <Text color="textMuted">{t('assistant.noCandidates')}</Text>
+      )}
     </AssistantFrame>
   );
 }
