@@ -19,11 +19,15 @@ describe('the tracking page', () => {
     return server.createClient().get(`/track/${token}`);
   }
 
-  async function createTrackedOrder({ token = createToken(), model = 'iPhone 13' } = {}) {
+  async function createTrackedOrder({
+    token = createToken(),
+    model = 'iPhone 13',
+    estimate = null,
+  } = {}) {
     const { owner } = await createShop(server);
     const [customer, device, order] = createIntakeMutations();
     Object.assign(device.input, { model, serial: 'SN48210377' });
-    Object.assign(order.input, { trackingToken: token, dueDate: '2030-03-04' });
+    Object.assign(order.input, { trackingToken: token, dueDate: '2030-03-04', estimate });
     await owner.pushMutations([customer, device, order]);
     return { owner, token, workOrderId: order.input.id, customerId: customer.input.id };
   }
@@ -56,6 +60,14 @@ describe('the tracking page', () => {
     await owner.pushMutation('setWorkOrderStatus', { id: workOrderId, status: 'ready' });
 
     expect((await getPage(token)).text).toContain('₺0,00');
+  });
+
+  it('promises no free repair for a ready order that has only an estimate', async () => {
+    const { owner, token, workOrderId } = await createTrackedOrder({ estimate: 420_000 });
+
+    await owner.pushMutation('setWorkOrderStatus', { id: workOrderId, status: 'ready' });
+
+    expect((await getPage(token)).text).toMatch(/Ödenecek tutar.*Belli değil/s);
   });
 
   it('shows no customer, serial, note or cost', async () => {

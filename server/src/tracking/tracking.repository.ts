@@ -8,9 +8,9 @@ import { devices } from '../records/tables/customer.tables.js';
 import { workOrderEvents, workOrders } from '../records/tables/workOrder.tables.js';
 import { trackingLinks } from './tracking.tables.js';
 
-/** Everything that the public page may show. */
+/** Everything that the public page may use. */
 export interface TrackedOrder {
-  order: Pick<WorkOrder, 'id' | 'status' | 'dueDate' | 'total' | 'paid'>;
+  order: Pick<WorkOrder, 'id' | 'status' | 'dueDate' | 'estimate' | 'total' | 'paid'>;
   business: Pick<Business, 'id' | 'name' | 'address' | 'district' | 'city' | 'phone'>;
   device: Pick<Device, 'type' | 'brand' | 'model'>;
   /** Oldest first. */
@@ -57,11 +57,11 @@ export async function findTrackedOrder(
   executor: Executor,
   trackingToken: string,
 ): Promise<TrackedOrder | undefined> {
-  const { businessId, id, status, dueDate, total, paid } = workOrders;
+  const { businessId, id, status, dueDate, estimate, total, paid } = workOrders;
   const { name, address, district, city, phone } = businesses;
   const [row] = await executor
     .select({
-      order: { id, status, dueDate, total, paid },
+      order: { id, status, dueDate, estimate, total, paid },
       business: { id: businesses.id, name, address, district, city, phone },
       device: { type: devices.type, brand: devices.brand, model: devices.model },
     })

@@ -94,7 +94,8 @@ function formatDeviceName({ type, brand, model }: TrackedOrder['device']): strin
 /** A closed order has no figures: what it left unpaid is settled on the customer's account. */
 function listFigures(order: TrackedOrder['order']): TrackingView['figures'] {
   if (!isOpenStatus(order.status)) return [];
-  const isPriced = order.total > 0 || order.status === 'ready';
+  // A shop that has quoted an estimate may enter the lines only at delivery.
+  const isPriced = order.total > 0 || (order.status === 'ready' && !order.estimate);
   return [
     {
       label: 'Tahmini teslim',
