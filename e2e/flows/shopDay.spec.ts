@@ -179,7 +179,7 @@ async function collectDebt(app) {
   await app.pressControl('Tahsilat yap');
   await app.enterText('Alınan tutar', '200');
   await app.pressControl('Tahsilatı kaydet');
-  await expectText(app, '₺500,00 kapora hariç: ₺100,00 borç');
+  await expectText(app, '₺100,00 veresiye − ₺500,00 kapora');
   await app.pressControl('Geri');
 }
 
