@@ -16,12 +16,12 @@ function createIncomeMutation(amount, occurredAt) {
   return createMutation('addCashEntry', input, occurredAt);
 }
 
-/** The drawer is 5 lira short at the count. */
+/** The drawer is 5 lira short. The count has the input that a phone of release 1.0.0 queues. */
 const MUTATION_BY_NAME = {
   earlierIncome: createIncomeMutation(20_000, '2026-03-02T15:00:00Z'),
   count: createMutation(
     'closeDay',
-    { id: createId(), expectedCash: 0, countedCash: 19_500 },
+    { id: createId(), expectedCash: 0, expectedAdjustment: 0, countedCash: 19_500 },
     '2026-03-02T16:00:00Z',
   ),
   laterIncome: createIncomeMutation(7000, '2026-03-02T17:00:00Z'),

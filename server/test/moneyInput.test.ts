@@ -36,7 +36,7 @@ const AMOUNT_FIELDS = [
     'amount',
     (amount) => ({ ...createPayment(amount), kind: 'expense', category: 'meals' }),
   ],
-  ['closeDay', 'countedCash', (countedCash) => ({ id: createId(), expectedCash: 0, countedCash })],
+  ['closeDay', 'countedCash', (countedCash) => ({ id: createId(), countedCash })],
   ['addWorkOrderLine', 'unitPrice', (unitPrice) => createSampleLine({ workOrderId, unitPrice })],
   ['addWorkOrderLine', 'unitCost', (unitCost) => createSampleLine({ workOrderId, unitCost })],
   [

@@ -98,7 +98,7 @@ export function createSampleInputs() {
     voidLedgerEntry: ledgerEntry,
     addCashEntry: cashEntry,
     voidCashEntry: cashEntry,
-    closeDay: { id: createId(), expectedCash: 0, countedCash: 100 },
+    closeDay: { id: createId(), countedCash: 100 },
     createCashCategory: category,
     deleteCashCategory: category,
   };

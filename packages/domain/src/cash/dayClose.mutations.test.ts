@@ -1,4 +1,4 @@
-import { addCashEntry, closeDay, createSale, createTestId } from '../../test/builders.ts';
+import { addCashEntry, closeDay, createSale } from '../../test/builders.ts';
 import { createMemoryShop } from '../../test/memoryShop.ts';
 import { getCashTotal, listCashAmounts } from '../../test/readers.ts';
 
@@ -87,14 +87,8 @@ describe('an earlier move that arrives after the count', () => {
 describe('a count that arrives after a sale which its phone had not seen', () => {
   it('posts no difference for an earlier sale', async () => {
     await createSaleAt('15:00');
-    shop.setTime('2026-03-02T16:00Z');
 
-    await shop.saveMutation('closeDay', {
-      id: createTestId(),
-      expectedCash: 50_000,
-      expectedAdjustment: 0,
-      countedCash: 170_000,
-    });
+    await closeDayAt('16:00', 170_000);
 
     expect(await listCashAmounts(shop)).toEqual([50_000, 120_000]);
   });

@@ -8,9 +8,6 @@ export interface DayCloseInput {
   id: string;
   countedCash: number;
   note?: string | null;
-  /** Ignored, like `expectedAdjustment`: the phone may not have seen every earlier move. */
-  expectedCash?: number;
-  expectedAdjustment?: number;
 }
 
 /** Positive when the drawer holds more than expected. */

@@ -1,12 +1,6 @@
 import { CASH_ENTRY_KINDS } from '@tezgah/domain';
 import { z } from 'zod';
-import {
-  amountSchema,
-  balanceSchema,
-  idSchema,
-  nameSchema,
-  noteSchema,
-} from '../../http/fields.dto.js';
+import { amountSchema, idSchema, nameSchema, noteSchema } from '../../http/fields.dto.js';
 import { idInput, paymentInput } from './common.inputs.js';
 
 const customerPaymentInput = paymentInput.extend({
@@ -26,8 +20,6 @@ export const cashInputs = {
   }),
   voidCashEntry: idInput,
   closeDay: idInput.extend({
-    expectedCash: balanceSchema.optional(),
-    expectedAdjustment: balanceSchema.optional(),
     countedCash: amountSchema,
     note: noteSchema.nullish(),
   }),
