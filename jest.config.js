@@ -14,15 +14,14 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'lucide-react-native',
   'uuid',
-  'victory',
 ];
 
 function createAppProject(displayName, platform, testMatch) {
   const transformer = ['<rootDir>/test/support/babelTransformer.js', { platform }];
   return {
     displayName,
-    // Projects with one id share their cache directory.
-    id: 'tezgah',
+    // Projects with one id share their cache and their resolver, so each platform needs its own.
+    id: `tezgah-${platform}`,
     preset: `jest-expo/${platform}`,
     testMatch,
     modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/bench'],
