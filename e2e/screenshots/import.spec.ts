@@ -63,3 +63,20 @@ test('import and export', async ({ app }) => {
   await expect(app.getText(t('spreadsheets.import.kinds.customers.open'))).toBeVisible();
   await app.captureScreen('import-9-stopped');
 });
+
+test('an export under way', async ({ app }) => {
+  await openSettings(app);
+  await app.pressText(t('settings.export'));
+  // The export goes on from a timer with no delay after each page. Without it, it stays at the first.
+  await app.page.evaluate(() => {
+    const startTimer = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (handler, delayMs) => (delayMs === undefined ? 0 : startTimer(handler, delayMs)),
+    });
+  });
+
+  await app.pressControl(t('spreadsheets.export.action'));
+
+  await expect(app.getText(t('spreadsheets.export.stayHint'))).toBeVisible();
+  await app.captureScreen('export-progress', { isMoving: true });
+});
