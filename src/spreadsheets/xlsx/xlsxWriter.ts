@@ -15,8 +15,8 @@ import {
 const SHEET_NAME_PATTERN = /^[^[\]:*?/\\]{1,31}$/;
 
 /**
- * Level 3 is as fast as level 1 on this XML. Each open sheet has a hash table, which takes 128 KB
- * at `mem` 4 and 2 MB by default.
+ * Level 3 takes a tenth longer than level 1, for a tenth fewer bytes. Each open sheet has a hash
+ * table, which takes 128 KB at `mem` 4 and 2 MB by default.
  */
 const COMPRESSION_OPTIONS = { level: 3, mem: 4 } as const;
 
