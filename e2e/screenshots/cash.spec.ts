@@ -23,6 +23,32 @@ test('the cash box', async ({ app }) => {
   await app.captureScreen('cash-day-close-sheet');
 });
 
+test('a count that a late entry corrects', async ({ app, createPhone }) => {
+  const shop = await createServerShop();
+  const technicianApp = await createPhone();
+  await openCashBox(technicianApp, shop.technician);
+  await technicianApp.disconnect();
+  await technicianApp.pressControl(t('cash.entry.add.in'));
+  await technicianApp.enterText(t('accounts.amount'), '200');
+  await technicianApp.pressControl(t('common.save'));
+
+  await openCashBox(app, shop.owner);
+  await app.pressControl(t('cash.dayClose.title'));
+  await app.enterText(t('cash.dayClose.countedCash'), '200');
+  const pushResponse = app.page.waitForResponse('**/sync/push');
+  await app.pressControl(t('cash.dayClose.submit'));
+  await pushResponse;
+  await technicianApp.reconnect();
+
+  // The owner's phone pulls every 15 s.
+  const differenceRows = app.page.getByText(t('cash.categories.count_difference'), { exact: true });
+  await expect(differenceRows).toHaveCount(2, { timeout: 40_000 });
+  await app.captureScreen('cash-box-corrected-count');
+  await app.pressText(t('cash.categories.count_difference'));
+  await expect(app.getText(t('cash.dayClose.correctionNotice'))).toBeVisible();
+  await app.captureScreen('cash-day-close-corrected');
+});
+
 test('cash categories', async ({ app }) => {
   await openCashBox(app, (await createServerShop()).owner);
   await app.captureScreen('cash-box-empty');
