@@ -9,12 +9,34 @@ import { ListRow } from '../../../components/list';
 import { t } from '../../../i18n';
 import { formatPhone } from '../../../i18n/format';
 import { SPACING } from '../../../theme';
+import { appendBreakdown } from '../../accounts/account.view';
+import { useAccountBalance } from '../../accounts/useAccountBalance';
 import { getBalanceBadge } from '../../customers/customer.view';
 
 interface SaleCustomerCardProps {
   customer: Customer | null;
   onChoose: () => void;
   onRemove: () => void;
+}
+
+function CustomerRow({
+  customer,
+  onPress,
+}: {
+  customer: Customer;
+  onPress: () => void;
+}): ReactNode {
+  const account = useAccountBalance(customer);
+  const subtitle = getBalanceBadge(account.balance)?.label ?? formatPhone(customer.phone);
+  return (
+    <ListRow
+      icon={User}
+      title={customer.name}
+      subtitle={appendBreakdown(subtitle, account)}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
 }
 
 export function SaleCustomerCard({
@@ -33,13 +55,7 @@ export function SaleCustomerCard({
     <Card isFlush>
       <Row style={styles.row}>
         <Column isFlexible>
-          <ListRow
-            icon={User}
-            title={customer.name}
-            subtitle={getBalanceBadge(customer.balance)?.label ?? formatPhone(customer.phone)}
-            trailing={null}
-            onPress={onChoose}
-          />
+          <CustomerRow customer={customer} onPress={onChoose} />
         </Column>
         <IconButton
           variant="plain"
