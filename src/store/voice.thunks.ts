@@ -147,10 +147,6 @@ export function markCommandShown({ id, intent, status }: VoiceCommand): AppThunk
   };
 }
 
-export function confirmCommand(id: string, recordId: string | null): AppThunk {
-  return changeCommand({ id }, { status: 'confirmed', recordId });
-}
-
 /** A confirmed command stays confirmed, because a discarded one can be opened and saved again. */
 export function discardCommand({ id, audioPath }: VoiceCommand): AppThunk {
   return async (dispatch, _getState, { platform }) => {

@@ -14,6 +14,9 @@ import { SqliteRecordReader } from '../database/recordReader';
 import { createId } from '../platform/createId';
 import type { ChangedTable, SyncContext } from './syncContext';
 
+/** Runs in the transaction that saves `drafts`, so that both commit or neither does. */
+export type SaveEffect = (executor: Executor, drafts: MutationDraft[]) => Promise<void>;
+
 async function applyAndEnqueue(
   { businessId, memberId, clock }: SyncContext,
   executor: Executor,
@@ -39,9 +42,11 @@ export async function saveMutations(
   context: SyncContext,
   drafts: MutationDraft[],
   files: AttachmentFile[],
+  runEffect?: SaveEffect,
 ): Promise<void> {
   const tables = await context.database.write(async (executor) => {
     for (const file of files) await insertFile(executor, { ...file, isUploaded: false });
+    await runEffect?.(executor, drafts);
     return applyAndEnqueue(context, executor, drafts);
   });
   context.onTablesChanged(tables);

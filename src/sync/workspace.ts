@@ -6,7 +6,7 @@ import type { Sqlite } from '../platform/sqlite';
 import { Clock } from './clock';
 import { loadFile, uploadPendingFiles } from './fileTransfer';
 import { runSync } from './runSync';
-import { discardMutation, retryMutation, saveMutations } from './saveMutations';
+import { discardMutation, retryMutation, saveMutations, type SaveEffect } from './saveMutations';
 import type { SyncContext } from './syncContext';
 import { SyncScheduler, type SyncListener } from './syncScheduler';
 
@@ -50,8 +50,12 @@ export class Workspace {
   }
 
   /** Resolves once the change is on the phone; it reaches the server in the background. */
-  async saveMutations(drafts: MutationDraft[], files: AttachmentFile[] = []): Promise<void> {
-    await saveMutations(this.context, drafts, files);
+  async saveMutations(
+    drafts: MutationDraft[],
+    files: AttachmentFile[] = [],
+    runEffect?: SaveEffect,
+  ): Promise<void> {
+    await saveMutations(this.context, drafts, files, runEffect);
     void this.scheduler.requestSync();
   }
 

@@ -1,9 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
-import { findVoiceCommand } from '../../src/database/queries/voiceCommand.queries';
+import {
+  findVoiceCommand,
+  updateVoiceCommand,
+} from '../../src/database/queries/voiceCommand.queries';
 import { LANGUAGES, setLanguage, t } from '../../src/i18n';
 import { deleteAccount } from '../../src/store/account.thunks';
 import {
-  confirmCommand,
   correctCommand,
   discardCommand,
   parseCommand,
@@ -84,7 +86,7 @@ it('leaves a command confirmed when the reply to its correction arrives afterwar
   const phone = await createOwnerPhone();
   const command = await submitAndWait(phone, { transcript: 'kargoya 85 lira verdim' });
   phone.network.handleRequest = async (request, sendRequest) => {
-    await phone.store.dispatch(confirmCommand(command.id, null));
+    await phone.runQuery(updateVoiceCommand, { id: command.id }, { status: 'confirmed' });
     return sendRequest(request);
   };
 
@@ -99,7 +101,7 @@ it('leaves a command confirmed when the reply to its correction arrives afterwar
 it('does not discard a command that has been confirmed since it was read', async () => {
   const phone = await createOwnerPhone();
   const command = await submitAndWait(phone, { transcript: 'kargoya 85 lira verdim' });
-  await phone.store.dispatch(confirmCommand(command.id, null));
+  await phone.runQuery(updateVoiceCommand, { id: command.id }, { status: 'confirmed' });
 
   await phone.store.dispatch(discardCommand(command));
 

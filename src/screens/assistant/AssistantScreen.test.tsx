@@ -8,7 +8,11 @@ import {
 import { createOfflinePhone, renderApp } from '../../../test/support/testPhone';
 import { pressControl } from '../../../test/support/userActions';
 import { speakCommand } from '../../../test/support/voiceActions';
-import { queueVoiceCommand, updateVoiceCommand } from '../../database/queries/voiceCommand.queries';
+import {
+  findVoiceCommand,
+  queueVoiceCommand,
+  updateVoiceCommand,
+} from '../../database/queries/voiceCommand.queries';
 
 async function openParsedCommand(phone, intent, fields) {
   const id = 'command';
@@ -97,6 +101,21 @@ it('does not offer the form of a confirmed command again', async () => {
   await pressControl(/Deneme/);
 
   expect(await screen.findByText('Bu komut kaydedildi')).toBeOnTheScreen();
+});
+
+it('confirms a work order’s command with its save', async () => {
+  const phone = await createOfflinePhone();
+  const fields = { customerName: 'Veli', phone: '+905051234567', deviceType: 'tv', fault: 'bozuk' };
+  await openParsedCommand(phone, 'new_work_order', fields);
+
+  await pressControl('İş emrini aç');
+
+  await waitFor(async () => expect(await phone.listRecords('workOrders')).toHaveLength(1));
+  const [{ id: recordId }] = await phone.listRecords('workOrders');
+  expect(await phone.runQuery(findVoiceCommand, 'command')).toMatchObject({
+    status: 'confirmed',
+    recordId,
+  });
 });
 
 it('offers a command that was closed unconfirmed on the dashboard', async () => {

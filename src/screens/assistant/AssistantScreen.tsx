@@ -4,8 +4,9 @@ import { toErrorCode } from '../../errors';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../routes';
 import { useVoiceCommandQuery } from '../../store/endpoints/voice.endpoints';
-import { useAppDispatch } from '../../store/hooks';
+import { SaveEffectContext, useAppDispatch } from '../../store/hooks';
 import { markCommandShown } from '../../store/voice.thunks';
+import { createConfirmationEffect } from '../../store/voiceConfirmation';
 import { QuestionAnswer } from './answers/QuestionAnswer';
 import { hasSavedRecord, type CommandProps } from './command.model';
 import { ConfirmedCommand } from './components/ConfirmedCommand';
@@ -49,8 +50,12 @@ function CommandScreen({ commandId }: { commandId: string }): ReactNode {
       variant="form"
       title={t('assistant.title')}
     >
-      {/* A corrected transcript starts its choices and its form anew. */}
-      {(command) => <LoadedCommand key={command.transcript} command={command} />}
+      {(command) => (
+        <SaveEffectContext value={createConfirmationEffect(command)}>
+          {/* A corrected transcript starts its choices and its form anew. */}
+          <LoadedCommand key={command.transcript} command={command} />
+        </SaveEffectContext>
+      )}
     </QueryScreen>
   );
 }

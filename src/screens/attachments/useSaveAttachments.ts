@@ -1,6 +1,7 @@
 import type { MutationDraft } from '@tezgah/domain';
+import { use } from 'react';
 import { createId } from '../../platform/createId';
-import { useServices } from '../../store/hooks';
+import { SaveEffectContext, useServices } from '../../store/hooks';
 import { requireWorkspace } from '../../store/services';
 import { toAttachmentChange, type NewAttachment } from './attachment.model';
 
@@ -10,11 +11,13 @@ export function useSaveAttachments(): (
   precedingDrafts?: MutationDraft[],
 ) => Promise<void> {
   const services = useServices();
+  const runEffect = use(SaveEffectContext);
   return async (attachments, precedingDrafts = []) => {
     const changes = attachments.map((attachment) => toAttachmentChange(attachment, createId()));
     await requireWorkspace(services).saveMutations(
       [...precedingDrafts, ...changes.map(({ draft }) => draft)],
       changes.map(({ file }) => file),
+      runEffect,
     );
   };
 }

@@ -7,24 +7,12 @@ import { CustomerResolver } from '../matching/CustomerResolver';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { ConfirmationHeader } from './ConfirmationHeader';
 import { toCashEntryDraft } from './drafts.model';
-import { useCommandConfirmation } from './useCommandConfirmation';
 
 /** Money from a customer is a collection; any other entry is an income or an expense. */
 export function CashEntryConfirmation({ command }: CommandProps<'cash_entry'>): ReactNode {
   const navigation = useAssistantNavigation();
-  const markConfirmed = useCommandConfirmation(command.id);
   const { fields } = command;
   const header = <ConfirmationHeader command={command} />;
-
-  function openCustomer(id: string): void {
-    markConfirmed(id);
-    navigation.replace('CustomerDetail', { id });
-  }
-
-  function openCashBox(): void {
-    markConfirmed(null);
-    navigation.replace('CashBox');
-  }
 
   return (
     <CustomerResolver
@@ -38,10 +26,14 @@ export function CashEntryConfirmation({ command }: CommandProps<'cash_entry'>): 
           <CollectionForm
             draft={{ ...fields, customerId }}
             header={header}
-            onSaved={openCustomer}
+            onSaved={(id) => navigation.replace('CustomerDetail', { id })}
           />
         ) : (
-          <CashEntryForm draft={toCashEntryDraft(fields)} header={header} onSaved={openCashBox} />
+          <CashEntryForm
+            draft={toCashEntryDraft(fields)}
+            header={header}
+            onSaved={() => navigation.replace('CashBox')}
+          />
         )
       }
     </CustomerResolver>

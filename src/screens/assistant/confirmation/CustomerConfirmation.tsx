@@ -3,19 +3,14 @@ import { CustomerForm } from '../../customers/form/CustomerForm';
 import type { CommandProps } from '../command.model';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { ConfirmationHeader } from './ConfirmationHeader';
-import { useCommandConfirmation } from './useCommandConfirmation';
 
 export function CustomerConfirmation({ command }: CommandProps<'new_customer'>): ReactNode {
   const navigation = useAssistantNavigation();
-  const markConfirmed = useCommandConfirmation(command.id);
   return (
     <CustomerForm
       draft={{ name: command.fields.customerName, phone: command.fields.phone }}
       header={<ConfirmationHeader command={command} />}
-      onSaved={(id) => {
-        markConfirmed(id);
-        navigation.replace('CustomerDetail', { id });
-      }}
+      onSaved={(id) => navigation.replace('CustomerDetail', { id })}
     />
   );
 }

@@ -7,18 +7,11 @@ import { ItemResolver } from '../matching/ItemResolver';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { ConfirmationHeader } from './ConfirmationHeader';
 import { toSaleDraft } from './drafts.model';
-import { useCommandConfirmation } from './useCommandConfirmation';
 
 export function SaleConfirmation({ command }: CommandProps<'new_sale'>): ReactNode {
   const navigation = useAssistantNavigation();
-  const markConfirmed = useCommandConfirmation(command.id);
   const { fields } = command;
   const header = <ConfirmationHeader command={command} />;
-
-  function openReceipt(id: string, change: number): void {
-    markConfirmed(id);
-    navigation.replace('SaleReceipt', { id, change });
-  }
 
   return (
     <CustomerResolver
@@ -37,7 +30,7 @@ export function SaleConfirmation({ command }: CommandProps<'new_sale'>): ReactNo
             <SaleForm
               draft={toSaleDraft(fields, customerId, stockItems)}
               header={header}
-              onSaved={openReceipt}
+              onSaved={(id, change) => navigation.replace('SaleReceipt', { id, change })}
             />
           )}
         </ItemResolver>

@@ -10,14 +10,12 @@ import { CustomerResolver } from '../matching/CustomerResolver';
 import { useAssistantNavigation } from '../useAssistantNavigation';
 import { ConfirmationHeader } from './ConfirmationHeader';
 import { toIntakeDraft } from './drafts.model';
-import { useCommandConfirmation } from './useCommandConfirmation';
 
 function SpokenIntakeForm({
   command,
   customerId,
 }: CommandProps<'new_work_order'> & { customerId: string | null }): ReactNode {
   const navigation = useAssistantNavigation();
-  const markConfirmed = useCommandConfirmation(command.id);
   const devicesQuery = useCustomerDevicesQuery(customerId ?? skipToken);
 
   function renderForm(devices: Device[]): ReactNode {
@@ -25,10 +23,7 @@ function SpokenIntakeForm({
       <IntakeForm
         draft={toIntakeDraft(command.fields, customerId, devices)}
         header={<ConfirmationHeader command={command} />}
-        onSaved={(id) => {
-          markConfirmed(id);
-          navigation.replace('WorkOrderDetail', { id });
-        }}
+        onSaved={(id) => navigation.replace('WorkOrderDetail', { id })}
       />
     );
   }
