@@ -131,8 +131,8 @@ export function Input({
             sheetFocus?.setFocusedInput(null);
             onBlur?.(event);
           }}
-          {...(hasOwnReturnKey ? {} : nextKeyProps)}
           {...inputProps}
+          {...(hasOwnReturnKey ? {} : nextKeyProps)}
         />
       </InputFrame>
     </Field>

@@ -64,7 +64,13 @@ export function LineFormSheet({
           label={t('lines.form.unitPrice')}
           isFlexible
         />
-        <QuantityField control={control} name="qty" label={t('lines.form.qty')} isFlexible />
+        <QuantityField
+          control={control}
+          name="qty"
+          label={t('lines.form.qty')}
+          returnKeyType={hasTypedCost ? undefined : 'done'}
+          isFlexible
+        />
       </Row>
       <FormProvider {...form}>
         <VatFields

@@ -77,6 +77,7 @@ function SplitAmountFields({ remainder }: { remainder: number }): ReactNode {
         name={name}
         label={label}
         icon={ICON_BY_PAY_METHOD[method]}
+        returnKeyType={method === PAYMENT_METHODS.at(-1) ? 'done' : undefined}
         trailing={
           canTakeRemainder && (
             <Button

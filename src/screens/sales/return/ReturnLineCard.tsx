@@ -47,6 +47,7 @@ export function ReturnLineCard({ form, line }: ReturnLineCardProps): ReactNode {
         name={fieldName}
         label={t('sales.return.qty')}
         aria-label={`${name}: ${t('sales.return.qty')}`}
+        returnKeyType="done"
         trailing={
           <Button
             variant="text"

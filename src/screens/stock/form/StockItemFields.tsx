@@ -53,7 +53,12 @@ export function PriceFields({ form }: StockItemFieldsProps): ReactNode {
         <VatFields hint={sellPriceHint} />
       </Card>
       <Card>
-        <AmountField control={control} name="buyPrice" label={t('stock.form.buyPrice')} />
+        <AmountField
+          control={control}
+          name="buyPrice"
+          label={t('stock.form.buyPrice')}
+          returnKeyType="done"
+        />
         <SwitchField
           control={control}
           name="buyPriceIncludesVat"
