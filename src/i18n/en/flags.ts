@@ -13,7 +13,7 @@ export const flags = {
     excess_refund: {
       label: 'Excess refund',
       message:
-        'More was refunded than was paid for this job. The difference is on the customer’s account.',
+        'More was refunded than was paid for this order. The difference is on the customer’s account.',
     },
     total_changed: {
       label: 'Total changed',

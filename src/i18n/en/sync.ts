@@ -76,7 +76,7 @@ export const sync = {
     createWorkOrder: 'New work order',
     updateWorkOrder: 'Work order edit',
     assignWorkOrder: 'Assignment',
-    addWorkOrderNote: 'Job note',
+    addWorkOrderNote: 'Order note',
     setWorkOrderStatus: 'Status change',
     deliverWorkOrder: 'Delivery',
     cancelWorkOrder: 'Work order cancellation',
