@@ -33,7 +33,7 @@ export type StackParams = {
   WorkOrderEdit: { id: string };
 
   StockItemDetail: { id: string };
-  StockItemForm: { id?: string; barcode?: string } | undefined;
+  StockItemForm: { id?: string; name?: string; barcode?: string } | undefined;
 
   Sales: undefined;
   NewSale: { customerId: string } | undefined;

@@ -103,13 +103,23 @@ describe('the item form', () => {
     expect(await phone.listRecords('stockItems')).toHaveLength(1);
   });
 
-  it('returns to the picker that opened it, whose search finds the new item', async () => {
+  async function openFromPicker(search) {
     const phone = await createOfflinePhone();
     await renderApp(phone, 'WorkOrderDetail', { id: (await createWorkOrder(phone)).id });
     await pressControl('Parça veya işçilik ekle');
     await pressControl(/^Stoktan parça/);
-    await enterText('Ürün adı veya barkod', 'cam');
+    await enterText('Ürün adı veya barkod', search);
     await pressControl('Ürün ekle');
+  }
+
+  it('starts with the name that the picker did not find', async () => {
+    await openFromPicker('Kırılmaz cam');
+
+    expect(await screen.findByLabelText('Ürün adı')).toHaveDisplayValue('Kırılmaz cam');
+  });
+
+  it('returns to the picker that opened it, whose search finds the new item', async () => {
+    await openFromPicker('cam');
     await enterRequiredFields();
 
     await pressControl('Kaydet');

@@ -13,7 +13,7 @@ import { ScanButton } from './ScanButton';
 import { StockItemCard } from './StockItemCard';
 import { StockScannerSheet } from './StockScannerSheet';
 
-/** A search of this form is a typed barcode, which a new item takes over. */
+/** A new item takes a search of this form as its barcode, and any other as its name. */
 const BARCODE_PATTERN = /^\d{8,14}$/;
 
 interface StockItemSearchSheetProps {
@@ -86,8 +86,11 @@ export function StockItemSearchSheet({ onSelect, onClose }: StockItemSearchSheet
   const [search, setSearch] = useState('');
 
   function openItemForm(): void {
-    const [barcode = ''] = BARCODE_PATTERN.exec(search.trim()) ?? [];
-    navigation.navigate('StockItemForm', { barcode });
+    const text = search.trim();
+    navigation.navigate(
+      'StockItemForm',
+      BARCODE_PATTERN.test(text) ? { barcode: text } : { name: text },
+    );
   }
 
   if (isScanning) {

@@ -34,12 +34,12 @@ function StockItemForm(options: StockItemFormOptions): ReactNode {
   );
 }
 
-/** With a `barcode`, even an empty one, saving returns to the picker that opened the form. */
+/** With any route parameter, saving returns to the screen or picker that opened the form. */
 export function StockItemFormScreen({
   navigation,
   route,
 }: ScreenProps<'StockItemForm'>): ReactNode {
-  const { id, barcode } = route.params ?? {};
+  const { id, ...draft } = route.params ?? {};
   const itemQuery = useStockItemQuery(id ?? skipToken);
 
   function leaveForm(savedId: string): void {
@@ -47,7 +47,7 @@ export function StockItemFormScreen({
     else navigation.replace('StockItemDetail', { id: savedId });
   }
 
-  if (id === undefined) return <StockItemForm draft={{ barcode }} onSaved={leaveForm} />;
+  if (id === undefined) return <StockItemForm draft={draft} onSaved={leaveForm} />;
   return (
     <QueryScreen query={itemQuery} variant="form" title={t('stock.form.editTitle')}>
       {(item) => <StockItemForm draft={item} onSaved={leaveForm} />}
