@@ -1,6 +1,6 @@
 import {
   formatAccountLine,
-  formatBalanceWithoutDeposits,
+  formatBalanceBreakdown,
   formatTotalOwedBreakdown,
   toBalanceView,
   toLedgerRowView,
@@ -35,7 +35,7 @@ describe('toBalanceView', () => {
   });
 });
 
-describe('formatBalanceWithoutDeposits', () => {
+describe('formatBalanceBreakdown', () => {
   it.each([
     [30_000, 50_000, '₺800,00 veresiye − ₺500,00 kapora'],
     [-20_000, 50_000, '₺300,00 veresiye − ₺500,00 kapora'],
@@ -43,7 +43,7 @@ describe('formatBalanceWithoutDeposits', () => {
     [-70_000, 50_000, '₺200,00 fazla ödeme + ₺500,00 kapora'],
     [30_000, 0, null],
   ])('splits a balance of %i with deposits of %i', (balance, openDepositTotal, expectedText) => {
-    expect(formatBalanceWithoutDeposits({ balance, openDepositTotal })).toBe(expectedText);
+    expect(formatBalanceBreakdown({ balance, openDepositTotal })).toBe(expectedText);
   });
 });
 

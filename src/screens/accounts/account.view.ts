@@ -48,7 +48,7 @@ export function toBalanceView(balance: number): BalanceView {
  * Splits the balance into what it is without the open deposits, and those deposits:
  * `₺300,00 veresiye − ₺500,00 kapora`. Returns null when no open order has a deposit.
  */
-export function formatBalanceWithoutDeposits(account: AccountBalance): string | null {
+export function formatBalanceBreakdown(account: AccountBalance): string | null {
   if (account.openDepositTotal === 0) return null;
   const balance = getBalanceWithoutDeposits(account);
   if (balance === 0) return t('accounts.breakdown.depositOnly');
@@ -60,7 +60,7 @@ export function formatBalanceWithoutDeposits(account: AccountBalance): string | 
 
 /** Follows `balanceText`, which words the balance of `account`, with its breakdown if it has one. */
 export function appendBreakdown(balanceText: string, account: AccountBalance): string {
-  const breakdown = formatBalanceWithoutDeposits(account);
+  const breakdown = formatBalanceBreakdown(account);
   return breakdown ? `${balanceText}\n${breakdown}` : balanceText;
 }
 

@@ -7,7 +7,7 @@ import { t } from '../../../i18n';
 import { formatAmount, formatAmountInput } from '../../../i18n/format';
 import { EntryNoteField } from '../../entries/EntryNoteField';
 import { PaymentMethodField } from '../../payments/PaymentMethodField';
-import { formatBalanceWithoutDeposits } from '../account.view';
+import { formatBalanceBreakdown } from '../account.view';
 import {
   collectionFormSchema,
   getCollectibleAmount,
@@ -33,7 +33,7 @@ function CollectionOutcome({
   const hasExcessCash =
     settleCollection(account, { amount, method, shouldKeepChange: false }).change > 0;
   const { balance } = resultingAccount;
-  const breakdown = formatBalanceWithoutDeposits(resultingAccount);
+  const breakdown = formatBalanceBreakdown(resultingAccount);
   return (
     <>
       <Card gap="sm" tone={change > 0 ? 'success' : undefined}>

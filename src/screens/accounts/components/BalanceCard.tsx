@@ -8,7 +8,7 @@ import { useShop } from '../../../store/shopContext';
 import { BalanceFigure } from '../../entries/BalanceFigure';
 import { listDebtMessages } from '../../messages/message.view';
 import { MessageSheet } from '../../messages/MessageSheet';
-import { formatBalanceWithoutDeposits, formatLastPayment, toBalanceView } from '../account.view';
+import { formatBalanceBreakdown, formatLastPayment, toBalanceView } from '../account.view';
 import { CollectionSheet } from '../collection/CollectionSheet';
 import { getCollectibleAmount } from '../collection/collectionForm.model';
 import { getRefundableAdvance } from '../refund/advanceRefund.model';
@@ -19,7 +19,7 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
   const [sheet, setSheet] = useState<'collection' | 'refund' | 'reminder' | null>(null);
   const { data: summary } = useAccountSummaryQuery(customer.id);
   const account = summary ?? { balance: customer.balance, openDepositTotal: 0 };
-  const breakdown = formatBalanceWithoutDeposits(account);
+  const breakdown = formatBalanceBreakdown(account);
   const isCollectible = getCollectibleAmount(account) > 0;
   // Until the summary has loaded, a deposit would pass for an advance that can be refunded.
   const isRefundable = summary !== undefined && getRefundableAdvance(summary) > 0;

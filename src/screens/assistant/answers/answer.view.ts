@@ -11,7 +11,7 @@ import type { AccountSummary } from '../../../database/queries/ledger.queries';
 import type { Report } from '../../../database/queries/report.queries';
 import { t } from '../../../i18n';
 import { formatAmount, formatCount, formatDayRange, joinParts } from '../../../i18n/format';
-import { formatBalanceWithoutDeposits } from '../../accounts/account.view';
+import { formatBalanceBreakdown } from '../../accounts/account.view';
 import { toFigureViews } from '../../dashboard/dashboard.view';
 import { formatDocumentCounts } from '../../reports/report.view';
 import { formatUnits, getLevelBadge } from '../../stock/stockItem.view';
@@ -83,7 +83,7 @@ export function toBalanceAnswer({ name, balance }: Customer, summary?: AccountSu
     value: formatAmount(Math.abs(balance)),
     caption: joinParts(
       t(`assistant.answer.${balance === 0 ? 'settled' : side}`),
-      summary && formatBalanceWithoutDeposits(summary),
+      summary && formatBalanceBreakdown(summary),
     ),
   };
 }

@@ -2,7 +2,7 @@ import type { Customer } from '@tezgah/domain';
 import type { ReactNode } from 'react';
 import { Avatar, Text } from '../../../components/common';
 import { RecordCard } from '../../../components/list';
-import { formatBalanceWithoutDeposits } from '../../accounts/account.view';
+import { formatBalanceBreakdown } from '../../accounts/account.view';
 import { useAccountBalance } from '../../accounts/useAccountBalance';
 import { toCustomerCardView } from '../customer.view';
 
@@ -13,7 +13,7 @@ export function CustomerCard({
   customer: Customer;
   onPress: () => void;
 }): ReactNode {
-  const breakdown = formatBalanceWithoutDeposits(useAccountBalance(customer));
+  const breakdown = formatBalanceBreakdown(useAccountBalance(customer));
   return (
     <RecordCard
       leading={<Avatar name={customer.name} />}

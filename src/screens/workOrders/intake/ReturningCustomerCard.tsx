@@ -21,7 +21,7 @@ import { t } from '../../../i18n';
 import { formatPhone, joinParts } from '../../../i18n/format';
 import { useShop } from '../../../store/shopContext';
 import { SPACING } from '../../../theme';
-import { formatBalanceWithoutDeposits } from '../../accounts/account.view';
+import { formatBalanceBreakdown } from '../../accounts/account.view';
 import { getBalanceBadge } from '../../customers/customer.view';
 import { getStatusBadge } from '../workOrder.view';
 import { formatLastOrder, toPastOrderRow } from './returningCustomer.view';
@@ -83,7 +83,7 @@ export function ReturningCustomerCard({
 }: ReturningCustomerCardProps): ReactNode {
   const { name, phone, balance, orderCount } = customer;
   const balanceBadge = getBalanceBadge(balance);
-  const breakdown = formatBalanceWithoutDeposits(customer);
+  const breakdown = formatBalanceBreakdown(customer);
   return (
     <Card tone={isSelected ? 'success' : undefined}>
       <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect(customer)}>
