@@ -1,3 +1,4 @@
+import { collectFile } from '../../src/platform/collectFile';
 import type { Files, PickedFile, SharedFile } from '../../src/platform/files';
 import type { PrintableDocument, Printer } from '../../src/platform/printer';
 
@@ -31,7 +32,11 @@ function downloadDocument({ fileName, html }: PrintableDocument): Promise<void> 
   });
 }
 
-export const browserFiles: Files = { pickFile, shareFile: downloadFile };
+export const browserFiles: Files = {
+  pickFile,
+  shareFile: downloadFile,
+  shareStreamedFile: async (file) => downloadFile(await collectFile(file)),
+};
 export const browserPrinter: Printer = {
   printDocument: downloadDocument,
   sharePdf: downloadDocument,

@@ -1,9 +1,10 @@
 import { DAY_MS, getDayStart, KURUS_PER_LIRA, QUANTITY_SCALE, type Instant } from '@tezgah/domain';
 import { t } from '../i18n';
+import { collectFile } from '../platform/collectFile';
 import type { SharedFile } from '../platform/files';
 import { yieldToEventLoop } from './chunks';
 import type { Cell } from './xlsx/spreadsheetXml';
-import { XlsxWriter, type Sheet } from './xlsx/xlsxWriter';
+import { createXlsxFile, type Sheet } from './xlsx/xlsxWriter';
 
 export type { Sheet };
 
@@ -104,11 +105,13 @@ export function createSheet<Row>(
 }
 
 /** Returns `sheets` as the XLSX file `${name}.xlsx`. */
-export async function writeWorkbook(name: string, sheets: Sheet[]): Promise<SharedFile> {
-  const writer = new XlsxWriter();
-  for (const sheet of sheets) {
-    await yieldToEventLoop();
-    writer.appendRows(sheet);
-  }
-  return writer.finishFile(name);
+export function writeWorkbook(name: string, sheets: Sheet[]): Promise<SharedFile> {
+  return collectFile(
+    createXlsxFile(name, async (writer) => {
+      for (const sheet of sheets) {
+        await yieldToEventLoop();
+        writer.appendRows(sheet);
+      }
+    }),
+  );
 }

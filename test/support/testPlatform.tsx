@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { collectFile } from '../../src/platform/collectFile';
 import { createMemoryStorage } from './memoryStorage';
 import { createNodeSqlite } from './nodeSqlite';
 import { createTestCamera } from './testCamera';
@@ -7,11 +8,16 @@ import { createTestRecorder } from './testRecorder';
 /** Device features that record their calls. The scanner and the calendar take typed text. */
 export function createTestPlatform(network) {
   const backListeners = [];
+  const shareFile = jest.fn(async (_file) => {});
   return {
     sqlite: createNodeSqlite(),
     secureStorage: createMemoryStorage(),
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
-    files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => {}) },
+    files: {
+      pickFile: jest.fn(async () => null),
+      shareFile,
+      shareStreamedFile: async (file) => shareFile(await collectFile(file)),
+    },
     printer: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     camera: createTestCamera(),
     recorder: createTestRecorder(),

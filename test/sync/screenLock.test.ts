@@ -6,7 +6,8 @@ import {
   deliverWorkOrder,
 } from '../../packages/domain/test/builders';
 import { countOutbox } from '../../src/database/queries/outbox.queries';
-import { writeExport } from '../../src/spreadsheets/export/writeExport';
+import { collectFile } from '../../src/platform/collectFile';
+import { createExportFile } from '../../src/spreadsheets/export/writeExport';
 import { openClient } from '../support/testClient';
 import { createServerShop } from '../support/testServer';
 
@@ -102,7 +103,7 @@ it('restores the lock when the server rejects the closing', async () => {
 it("leaves an open order's lock out of the export", async () => {
   await setScreenLock(owner);
 
-  const { bytes } = await writeExport({ read: owner.runQuery }, '2027-01-08');
+  const { bytes } = await collectFile(createExportFile({ read: owner.runQuery }, '2027-01-08'));
 
   const workbookParts = Object.values(unzipSync(bytes)).map((part) => strFromU8(part));
   expect(workbookParts.join()).not.toContain(CREDENTIAL.secret);

@@ -45,3 +45,29 @@ describe('shareFile', () => {
     });
   });
 });
+
+describe('shareStreamedFile', () => {
+  const file = { name: 'kayitlar.xlsx', mimeType: 'application/zip' };
+
+  it('shares the chunks in order', async () => {
+    await expoFiles.shareStreamedFile({
+      ...file,
+      writeContent: async (writeChunk) => {
+        writeChunk(Uint8Array.of(1, 2));
+        writeChunk(Uint8Array.of(3));
+      },
+    });
+
+    expect(await new File(shareAsync.mock.lastCall[0]).bytes()).toEqual(BYTES);
+  });
+
+  it('deletes a file whose content fails', async () => {
+    const writeContent = () => Promise.reject(new Error('no content'));
+
+    await expect(expoFiles.shareStreamedFile({ ...file, writeContent })).rejects.toThrow(
+      'no content',
+    );
+
+    expect(new File(Paths.cache, file.name).exists).toBe(false);
+  });
+});

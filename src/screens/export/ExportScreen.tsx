@@ -14,7 +14,8 @@ import { Screen, ScreenContent, ScreenFooter } from '../../components/layout';
 import { ListRow } from '../../components/list';
 import { t } from '../../i18n';
 import { formatCount } from '../../i18n/format';
-import { writeExport } from '../../spreadsheets/export/writeExport';
+import { usePlatform } from '../../platform/adapters';
+import { createExportFile } from '../../spreadsheets/export/writeExport';
 import { useExportRecordCountsQuery } from '../../store/endpoints/export.endpoints';
 import { useServices } from '../../store/hooks';
 import { requireWorkspace } from '../../store/services';
@@ -33,10 +34,11 @@ const MAIN_TABLES = [
 
 export function ExportScreen(): ReactNode {
   const services = useServices();
+  const { files } = usePlatform();
   const { today } = useShop();
   const countsQuery = useExportRecordCountsQuery(MAIN_TABLES.map(({ name }) => name));
   const { shareExport, isExporting, progress } = useExport((options) =>
-    writeExport(requireWorkspace(services).database, today, options),
+    files.shareStreamedFile(createExportFile(requireWorkspace(services).database, today, options)),
   );
 
   return (

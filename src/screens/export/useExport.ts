@@ -1,7 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { useAction } from '../../components/feedback';
-import { usePlatform } from '../../platform/adapters';
-import type { SharedFile } from '../../platform/files';
 import type { ExportOptions } from '../../spreadsheets/export/writeExport';
 
 interface ExportState {
@@ -12,11 +10,10 @@ interface ExportState {
 }
 
 /**
- * Shares the file of `writeFile`. A large shop's takes minutes, so leaving the screen stops it:
- * otherwise a share sheet would open over other work, and two exports could fill the memory.
+ * Runs `shareFile`. A large shop's export takes minutes, so leaving the screen stops it: otherwise
+ * a share sheet would open over other work, and two exports could write one file.
  */
-export function useExport(writeFile: (options: ExportOptions) => Promise<SharedFile>): ExportState {
-  const { files } = usePlatform();
+export function useExport(shareFile: (options: ExportOptions) => Promise<void>): ExportState {
   const abortControllerRef = useRef<AbortController>(null);
   // Whole percents, so that most pages of a large export cause no render.
   const [percent, setPercent] = useState(0);
@@ -29,8 +26,7 @@ export function useExport(writeFile: (options: ExportOptions) => Promise<SharedF
     setPercent(0);
     try {
       const onProgress = (progress: number): void => setPercent(Math.floor(progress * 100));
-      const file = await writeFile({ onProgress, signal });
-      if (!signal.aborted) await files.shareFile(file);
+      await shareFile({ onProgress, signal });
     } catch (error) {
       if (!signal.aborted) throw error;
     }

@@ -9,11 +9,14 @@ import {
 import { importFile, planFile, toPickedFile } from '../../../test/support/importFiles';
 import { openOfflineClient } from '../../../test/support/testClient';
 import { setLanguage } from '../../i18n';
+import { collectFile } from '../../platform/collectFile';
 import { readTables } from '../import/readTables';
-import { writeExport } from './writeExport';
+import { createExportFile } from './writeExport';
 
-async function exportShop(client) {
-  return toPickedFile(await writeExport({ read: client.runQuery }, '2027-01-08'));
+async function exportShop(client, options = {}) {
+  return toPickedFile(
+    await collectFile(createExportFile({ read: client.runQuery }, '2027-01-08', options)),
+  );
 }
 
 /** Returns each row of the exported sheet `sheetName` as an object keyed by header. */
@@ -27,7 +30,7 @@ async function exportSheet(client, sheetName) {
 
 afterEach(() => setLanguage('tr'));
 
-describe('writeExport', () => {
+describe('an export', () => {
   it('lists cash sales of 300 and 200 and a refund of 50 with a total of 450', async () => {
     const client = await openOfflineClient();
     const line = { id: createTestId(), qty: 4000, unitPrice: 5000, priceIncludesVat: true };
@@ -109,11 +112,22 @@ describe('writeExport', () => {
     const onProgress = jest.fn(() => abortController.abort());
     const options = { onProgress, signal: abortController.signal };
 
-    await expect(writeExport({ read: client.runQuery }, '2027-01-08', options)).rejects.toThrow(
-      'aborted',
-    );
+    await expect(exportShop(client, options)).rejects.toThrow('aborted');
 
     expect(onProgress).toHaveBeenCalledTimes(1);
+  });
+
+  it("hands over a sheet's bytes before the last table is read", async () => {
+    const client = await openOfflineClient();
+    let writtenText = '';
+    const onProgress = jest.fn(() => writtenText);
+    const file = createExportFile({ read: client.runQuery }, '2027-01-08', { onProgress });
+
+    await file.writeContent((chunk) => {
+      writtenText += Buffer.from(chunk).toString('latin1');
+    });
+
+    expect(onProgress).toHaveLastReturnedWith(expect.stringContaining('worksheets/sheet20.xml'));
   });
 
   it('sorts customers in Turkish order across pages', async () => {

@@ -7,9 +7,9 @@ import {
   listRecordPage,
 } from '../../database/queries/export.queries';
 import { t } from '../../i18n';
-import type { SharedFile } from '../../platform/files';
+import type { StreamedFile } from '../../platform/files';
 import { yieldToEventLoop } from '../chunks';
-import { XlsxWriter, type Sheet } from '../xlsx/xlsxWriter';
+import { createXlsxFile, type Sheet, type XlsxWriter } from '../xlsx/xlsxWriter';
 import { createBusinessSheet, createFlagSheet, createMemberSheet } from './businessSheets';
 import {
   createCashBoxSheet,
@@ -66,15 +66,14 @@ function createSheetFactories(): Record<TableName, SheetFactory> {
 }
 
 /**
- * Writes every record of the shop as one workbook. Other queries and saves run between its pages,
- * so each sheet lists the records that existed when that sheet was started.
+ * Other queries and saves run between the pages, so each sheet lists the records that existed when
+ * that sheet was started.
  */
-export async function writeExport(
+async function writeSheets(
+  writer: XlsxWriter,
   database: Pick<Database, 'read'>,
-  today: ShopDay,
-  { onProgress, signal }: ExportOptions = {},
-): Promise<SharedFile> {
-  const writer = new XlsxWriter();
+  { onProgress, signal }: ExportOptions,
+): Promise<void> {
   const factories = createSheetFactories();
   const recordCount = await database.read(countAllRecords);
   let writtenCount = 0;
@@ -92,6 +91,17 @@ export async function writeExport(
       onProgress?.(Math.min(writtenCount / recordCount, 1));
       await yieldToEventLoop();
     }
+    writer.endSheets();
   }
-  return writer.finishFile(t('spreadsheets.export.fileName', { day: today }));
+}
+
+/** Returns the workbook with every record of the shop. They are read as its content is written. */
+export function createExportFile(
+  database: Pick<Database, 'read'>,
+  today: ShopDay,
+  options: ExportOptions = {},
+): StreamedFile {
+  return createXlsxFile(t('spreadsheets.export.fileName', { day: today }), (writer) =>
+    writeSheets(writer, database, options),
+  );
 }

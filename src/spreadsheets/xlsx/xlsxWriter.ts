@@ -1,6 +1,5 @@
-import { sumBy } from '@tezgah/domain';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-import type { SharedFile } from '../../platform/files';
+import type { ChunkWriter, StreamedFile } from '../../platform/files';
 import {
   createSheetEnd,
   createSheetStart,
@@ -32,52 +31,54 @@ interface OpenSheet extends SheetSummary {
   stream: ZipDeflate;
 }
 
-function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
-function collectChunks(archive: Zip): Promise<Uint8Array[]> {
-  const chunks: Uint8Array[] = [];
-  return new Promise((resolve, reject) => {
-    archive.ondata = (error, chunk, isFinal) => {
-      if (error) return reject(error);
-      chunks.push(chunk);
-      if (isFinal) resolve(chunks);
-    };
-  });
-}
-
 /**
- * Compresses rows as they are added, and keeps only the compressed bytes. write-excel-file keeps
- * every cell until the end, which takes more memory for one year's records than a phone has free.
+ * Compresses rows as they are added, and keeps none. write-excel-file keeps every cell until the
+ * end, which takes more memory for one year's records than a phone has free.
  */
 export class XlsxWriter {
   private readonly sheets: OpenSheet[] = [];
+  private endedSheetCount = 0;
+  /** fflate also emits chunks from microtasks, where nobody would catch a failure to write them. */
+  private readonly pendingChunks: Uint8Array[] = [];
   private readonly archive = new Zip();
-  private readonly output = collectChunks(this.archive);
+  private readonly archiveEnd = new Promise<void>((resolve, reject) => {
+    this.archive.ondata = (error, chunk, isFinal) => {
+      if (error) return reject(error);
+      this.pendingChunks.push(chunk);
+      if (isFinal) resolve();
+    };
+  });
+
+  constructor(private readonly writeChunk: ChunkWriter) {}
 
   /** The first call with a sheet's name sets its header and widths; later ones only add rows. */
   appendRows(sheet: Sheet): void {
     const openSheet = this.sheets.find(({ name }) => name === sheet.name) ?? this.openSheet(sheet);
     openSheet.stream.push(strToU8(toRowsXml(sheet.rows, openSheet.rowCount + 1)));
     openSheet.rowCount += sheet.rows.length;
+    this.writePendingChunks();
   }
 
-  /** Ends the workbook and returns it as the file `${name}.xlsx`. */
-  async finishFile(name: string): Promise<SharedFile> {
-    for (const sheet of this.sheets) sheet.stream.push(strToU8(createSheetEnd(sheet)), true);
+  /** Ends the open sheets. A sheet's bytes wait in memory until every sheet before it has ended. */
+  endSheets(): void {
+    for (const sheet of this.sheets.slice(this.endedSheetCount)) {
+      sheet.stream.push(strToU8(createSheetEnd(sheet)), true);
+    }
+    this.endedSheetCount = this.sheets.length;
+  }
+
+  async endWorkbook(): Promise<void> {
+    this.endSheets();
     for (const [path, xml] of Object.entries(createWorkbookFiles(this.sheets))) {
       this.openStream(path).push(strToU8(xml), true);
     }
     this.archive.end();
-    const bytes = concatenateBytes(await this.output);
-    return { name: `${name}.xlsx`, mimeType: XLSX_MIME_TYPE, bytes };
+    await this.archiveEnd;
+    this.writePendingChunks();
+  }
+
+  private writePendingChunks(): void {
+    for (const chunk of this.pendingChunks.splice(0)) this.writeChunk(chunk);
   }
 
   private openSheet({ name, columnWidths, header }: Sheet): OpenSheet {
@@ -97,4 +98,17 @@ export class XlsxWriter {
     this.archive.add(stream);
     return stream;
   }
+}
+
+/** Returns the file `${name}.xlsx`, whose sheets `writeSheets` adds when its content is written. */
+export function createXlsxFile(
+  name: string,
+  writeSheets: (writer: XlsxWriter) => Promise<void>,
+): StreamedFile {
+  async function writeContent(writeChunk: ChunkWriter): Promise<void> {
+    const writer = new XlsxWriter(writeChunk);
+    await writeSheets(writer);
+    await writer.endWorkbook();
+  }
+  return { name: `${name}.xlsx`, mimeType: XLSX_MIME_TYPE, writeContent };
 }

@@ -7,7 +7,7 @@ import { useAction, useConfirmation } from '../../../components/feedback';
 import { t } from '../../../i18n';
 import { formatRelativeDateTime, joinParts } from '../../../i18n/format';
 import { usePlatform } from '../../../platform/adapters';
-import { writeExport } from '../../../spreadsheets/export/writeExport';
+import { createExportFile } from '../../../spreadsheets/export/writeExport';
 import { useArchivesQuery } from '../../../store/endpoints/archive.endpoints';
 import { useShop } from '../../../store/shopContext';
 import { deleteArchives, runWithArchive, type Archive } from '../../../sync/archives';
@@ -20,14 +20,15 @@ interface ArchiveProps {
 }
 
 function ArchiveActions({ archive, onDeleted }: ArchiveProps): ReactNode {
-  const { sqlite } = usePlatform();
+  const { files, sqlite } = usePlatform();
   const askConfirmation = useConfirmation();
-  const { shareExport, isExporting, progress } = useExport(async (options) => {
-    const file = await runWithArchive(sqlite, archive, (database) =>
-      writeExport(database, toShopDay(archive.createdAt), options),
-    );
-    return { ...file, name: t('sync.archive.fileName', { exportName: file.name }) };
-  });
+  const { shareExport, isExporting, progress } = useExport((options) =>
+    runWithArchive(sqlite, archive, (database) => {
+      const file = createExportFile(database, toShopDay(archive.createdAt), options);
+      const name = t('sync.archive.fileName', { exportName: file.name });
+      return files.shareStreamedFile({ ...file, name });
+    }),
+  );
   const [deleteArchive] = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: t('sync.archive.deletion.title'),
