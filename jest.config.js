@@ -14,6 +14,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'lucide-react-native',
   'uuid',
+  'victory',
 ];
 
 function createAppProject(displayName, platform, testMatch) {
