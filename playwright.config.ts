@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
@@ -14,7 +15,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   reporter: 'dot',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: {
