@@ -6,7 +6,7 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import { DomainError } from '@tezgah/domain';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 import { z } from 'zod';
 import type { ErrorDto } from './error.dto.js';
 
@@ -38,7 +38,12 @@ export class ErrorFilter implements ExceptionFilter {
 
   catch(exception: unknown, host: ArgumentsHost): void {
     const { status, code, message, cause } = toDomainError(exception);
+    const http = host.switchToHttp();
+    // A phone that loses its connection during an upload is no fault of the server.
+    const { destroyed, complete } = http.getRequest<Request>();
+    if (destroyed && !complete) return;
+
     if (status >= 500 && cause) this.logger.error({ err: cause }, message);
-    host.switchToHttp().getResponse<Response<ErrorDto>>().status(status).json({ code, message });
+    http.getResponse<Response<ErrorDto>>().status(status).json({ code, message });
   }
 }
