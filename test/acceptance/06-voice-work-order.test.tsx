@@ -74,7 +74,7 @@ it('leaves nothing to confirm when a command is unknown again after its correcti
 
   await pressControl('Düzelt');
   await pressControl('Gönder');
-  await waitFor(() => expect(screen.queryByText('Komutu düzelt')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Komutu düzelt')).not.toBeOnTheScreen());
   await pressControl('Komut geçmişi');
 
   expect(await screen.findByText('Vazgeçildi')).toBeOnTheScreen();

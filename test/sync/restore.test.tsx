@@ -171,7 +171,9 @@ describe('the archive', () => {
 
     await pressControl('Kopyayı sil');
 
-    await waitFor(() => expect(screen.queryByText('Geri yükleme öncesi kayıtlar')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Geri yükleme öncesi kayıtlar')).not.toBeOnTheScreen(),
+    );
     expect(phone.platform.sqlite.databases.has(ARCHIVE_NAME)).toBe(false);
   });
 });
