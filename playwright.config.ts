@@ -22,7 +22,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    // Where there is no GPU, Chromium would emulate one, which is slower than drawing without it.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows', use: { locale: 'tr' } },

@@ -62,6 +62,8 @@ function createApp(page) {
     checkAccessibility: async () => {
       await waitUntilStable(page);
       const { violations } = await new AxeBuilder({ page })
+        // The app has no frames, so axe needs no second page.
+        .setLegacyMode()
         .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
         // It asks for keyboard scrolling, which a phone does not have.
         .disableRules(['scrollable-region-focusable'])

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { availableParallelism } from 'node:os';
 import { expect } from '@playwright/test';
 import { startExpo, startTemporaryServer } from '../../dev/processes';
 
@@ -23,7 +24,13 @@ async function buildBundle(appUrl) {
 export default async function startPreview() {
   const server = await startTemporaryServer();
   const port = await findFreePort();
-  const expo = startExpo(server.url, ['--localhost', '--port', String(port)], {
+  // By default Metro leaves a core idle, which doubles a cold build on two cores.
+  const expoArguments = [
+    '--localhost',
+    `--port=${port}`,
+    `--max-workers=${availableParallelism()}`,
+  ];
+  const expo = startExpo(server.url, expoArguments, {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { CI: '1' },
   });
