@@ -1,13 +1,20 @@
+const { default: createCacheKeyFunction } = require('@jest/create-cache-key-function');
 const babelJest = require('babel-jest');
 
-/** The transform of a Hermes build, with a cache key that the projects of one platform share. */
-exports.createTransformer = async ({ platform }) => {
-  const transformer = await babelJest.createTransformer({
+const getFileCacheKey = createCacheKeyFunction([
+  __filename,
+  require.resolve('../../babel.config.js'),
+  require.resolve('../../package-lock.json'),
+]);
+
+/**
+ * The transform of a Hermes build, with one cache for all projects. Outside production, the preset
+ * uses `platform` only to inline `process.env.EXPO_OS`, so other files compile once for both.
+ */
+exports.createTransformer = async ({ platform }) => ({
+  ...(await babelJest.createTransformer({
     caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
-  });
-  return {
-    ...transformer,
-    getCacheKey: (source, path, options) =>
-      transformer.getCacheKey(source, path, { ...options, configString: platform }),
-  };
-};
+  })),
+  getCacheKey: (source, path, options) =>
+    getFileCacheKey(source, path, options) + (source.includes('EXPO_OS') ? platform : ''),
+});
