@@ -28,7 +28,7 @@ export async function createOpenApiDocument(): Promise<OpenAPIObject> {
   const metadata = new DocumentBuilder()
     .setTitle('Tezgah API')
     .setDescription('Amounts are integer kuruş, and quantities are integer thousandths.')
-    .setVersion('1.0.0')
+    .setVersion('1.1.0')
     .addBearerAuth()
     .build();
   return SwaggerModule.createDocument(application, metadata, {
