@@ -53,6 +53,16 @@ function waitForSpeech(app) {
   return app.page.getByText(/^0:0[3-9]/).waitFor();
 }
 
+test('a silent recording', async ({ app }) => {
+  await simulateContinuousSpeech(app);
+  await app.open((await createServerShop()).owner);
+  await app.page.evaluate(() => {
+    AnalyserNode.prototype.getFloatTimeDomainData = (samples) => samples.fill(0);
+  });
+  await app.pressControl(t('dashboard.voiceCommand'));
+  await captureState(app, 'silent', 'assistant.recording.silent.title');
+});
+
 test('recording and the queue', async ({ app }) => {
   await simulateContinuousSpeech(app);
   await app.open((await createServerShop()).technician);
