@@ -95,6 +95,8 @@ describe('periods', () => {
     ['geçen çeyrek', '2026-10-01', '2026-12-31'],
     ['pazartesiden beri', '2027-03-08', '2027-03-10'],
     ['5-20 şubat arası', '2027-02-05', '2027-02-20'],
+    ['1 şubat 15 mart arası', '2027-02-01', '2027-03-15'],
+    ['1 mart 15 şubat arası', '2027-02-15', '2027-03-01'],
   ])('reads "%s" as %s to %s', (words, startDate, endDate) => {
     expect(parseFields(`${words} ciro`)).toEqual({ metric: 'turnover', startDate, endDate });
   });

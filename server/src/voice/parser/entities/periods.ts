@@ -151,6 +151,19 @@ function isWholePeriod(unit: 'month' | 'year', { startDate, endDate }: DayRange)
   return period.startDate === startDate && period.endDate === endDate;
 }
 
+/**
+ * A date with no year resolves to the past, which puts the end of `1 Aralık - 15 Ocak` before its
+ * start when asked on 8 January. Ends less than half a year apart were only said in reverse.
+ */
+function findRangeWithFutureEnd([first, last]: readonly DayRange[]): DayRange | undefined {
+  if (!first || !last) return undefined;
+  const endDate = addDuration(last.endDate, { unit: 'year', unitCount: 1 });
+  const halfYearLater = addDuration(last.endDate, { unit: 'month', unitCount: 6 });
+  return halfYearLater < first.startDate && first.endDate <= endDate
+    ? { startDate: first.startDate, endDate }
+    : undefined;
+}
+
 /** A year qualifies a month (`geçen yıl mart`); any other two periods are the ends of a range. */
 function combineRanges(ranges: readonly DayRange[]): DayRange | undefined {
   const year = ranges.find((range) => isWholePeriod('year', range));
@@ -160,7 +173,8 @@ function combineRanges(ranges: readonly DayRange[]): DayRange | undefined {
 
   const days = ranges.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
   const [startDate, endDate] = [days[0], days.at(-1)];
-  return startDate && endDate ? { startDate, endDate } : undefined;
+  if (!startDate || !endDate) return undefined;
+  return findRangeWithFutureEnd(ranges) ?? { startDate, endDate };
 }
 
 /** Consumes the period that a question is about. */
