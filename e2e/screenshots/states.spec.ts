@@ -78,6 +78,7 @@ test('a list that is loading', async ({ app }) => {
   });
   await app.pressControl(t('navigation.WorkOrders'), 'tab');
   await expect(app.page.getByLabel(t('common.loading')).last()).toBeVisible();
+  await expect(app.getText(t('workOrders.openCount', { orderCount: 0 }))).toBeHidden();
   await app.captureScreen('list-loading');
 });
 

@@ -26,8 +26,8 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
   const filter = route.params?.filter ?? 'all';
   const [search, setSearch] = useState('');
   const customersQuery = useCustomersInfiniteQuery({ search, filter });
-  const { data: customerCount = 0 } = useCustomerCountQuery();
-  const { debtorCount = 0, totalOwed = 0 } = useReceivablesQuery().data ?? {};
+  const { data: customerCount } = useCustomerCountQuery();
+  const { debtorCount, totalOwed = 0 } = useReceivablesQuery().data ?? {};
   const { data: accountByCustomerId = {} } = useDepositAccountsQuery();
   const breakdown = formatTotalOwedBreakdown(totalOwed, Object.values(accountByCustomerId));
   const requestSync = useRequestSync();
@@ -48,7 +48,7 @@ export function CustomersScreen({ navigation, route }: TabScreenProps<'Customers
       variant="tab"
       title={t('customers.title')}
       subtitle={joinParts(
-        t('customers.count', { customerCount }),
+        customerCount !== undefined && t('customers.count', { customerCount }),
         totalOwed > 0 && t('customers.totalOwed', { amount: formatAmount(totalOwed) }),
       )}
       actions={<Button size="compact" label={t('common.new')} {...addAction} />}

@@ -30,7 +30,6 @@ export function WorkOrdersScreen({ navigation, route }: TabScreenProps<'WorkOrde
   const timeField = getListTimeField(filter);
   const ordersQuery = useWorkOrdersInfiniteQuery({ search, filter, today });
   const { data: counts } = useOpenWorkOrderCountsQuery(today);
-  const { open: openCount = 0, overdue: overdueCount = 0 } = counts ?? {};
   const requestSync = useRequestSync();
   const addAction = {
     icon: Plus,
@@ -47,10 +46,13 @@ export function WorkOrdersScreen({ navigation, route }: TabScreenProps<'WorkOrde
     <Screen
       variant="tab"
       title={t('workOrders.title')}
-      subtitle={joinParts(
-        t('workOrders.openCount', { orderCount: openCount }),
-        overdueCount > 0 && t('workOrders.overdueCount', { orderCount: overdueCount }),
-      )}
+      subtitle={
+        counts &&
+        joinParts(
+          t('workOrders.openCount', { orderCount: counts.open }),
+          counts.overdue > 0 && t('workOrders.overdueCount', { orderCount: counts.overdue }),
+        )
+      }
       actions={<Button size="compact" label={t('common.new')} {...addAction} />}
       toolbar={
         <>
