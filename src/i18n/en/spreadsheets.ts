@@ -83,7 +83,7 @@ export const spreadsheets = {
       message: 'Keep the app open until it finishes.',
       saved: 'Added',
       stop: 'Stop',
-      complete: 'You can use them now. They reach other phones with the next sync.',
+      complete: 'Ready to use now, and on other phones after the next sync.',
       incomplete:
         'The import did not finish. Import the same file again to add the remaining {{remainingCount}}.',
     },
